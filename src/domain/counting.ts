@@ -1,0 +1,100 @@
+import { isKept, type Entry } from './records';
+import { addDays, daysFromTo, daysOf, type Day, type Month } from './time/calendar';
+import { floorToMinute, minutesIn, type Instant, type Span } from './time/instant';
+import { dayAt, startOfDay, type Moment, type Zone } from './time/zone';
+
+// The one calculation behind Home, the calendar, reports and the desktop editor.
+
+/** One entry's part of one local day. */
+export interface Part extends Span {
+  entry: Entry;
+  minutes: number;
+}
+
+/** A local day, from midnight to midnight, and the work that fell in it. */
+export interface DayCount extends Span {
+  day: Day;
+  minutes: number;
+  /** Earliest first. */
+  parts: Part[];
+}
+
+export interface Share {
+  workplaceId: string;
+  minutes: number;
+}
+
+export interface MonthCount {
+  month: Month;
+  minutes: number;
+  days: DayCount[];
+  /** Largest first. */
+  shares: Share[];
+}
+
+/** Running work counts up to now, and as nothing while the clock is behind its start. */
+export function workedSpan(entry: Pick<Entry, 'start' | 'end'>, now: Instant): Span {
+  return { start: entry.start, end: entry.end ?? Math.max(entry.start, floorToMinute(now)) };
+}
+
+export function minutesWorked(entry: Pick<Entry, 'start' | 'end'>, now: Instant): number {
+  return minutesIn(workedSpan(entry, now));
+}
+
+/** Splits entries at the local midnights of consecutive days. Work outside them is left out. */
+export function countDays(entries: Entry[], days: Day[], { now, zone }: Moment): DayCount[] {
+  const counts = emptyDays(days, zone);
+  for (const entry of entries.filter(isKept).sort((a, b) => a.start - b.start)) {
+    const worked = workedSpan(entry, now);
+    for (const count of counts) {
+      if (count.start >= worked.end) break;
+      if (count.end > worked.start) addPart(count, entry, worked);
+    }
+  }
+  return counts;
+}
+
+export function countMonth(entries: Entry[], month: Month, moment: Moment): MonthCount {
+  const days = countDays(entries, daysOf(month), moment);
+  const shares = sharesOf(days.flatMap((day) => day.parts)).sort((a, b) => b.minutes - a.minutes);
+  return { month, minutes: totalMinutes(days), days, shares };
+}
+
+/** The days on which one entry has any minutes. */
+export function countEntry(entry: Entry, moment: Moment): DayCount[] {
+  const { start, end } = workedSpan(entry, moment.now);
+  const days = daysFromTo(dayAt(start, moment.zone), dayAt(end, moment.zone));
+  return countDays([entry], days, moment).filter((day) => day.minutes > 0);
+}
+
+/** Minutes for each workplace, in the order in which the workplaces first appear. */
+export function sharesOf(parts: Part[]): Share[] {
+  const sums = new Map<string, number>();
+  for (const { entry, minutes } of parts) {
+    sums.set(entry.workplaceId, (sums.get(entry.workplaceId) ?? 0) + minutes);
+  }
+  return Array.from(sums, ([workplaceId, minutes]) => ({ workplaceId, minutes }));
+}
+
+export function totalMinutes(counts: { minutes: number }[]): number {
+  return counts.reduce((sum, { minutes }) => sum + minutes, 0);
+}
+
+function emptyDays(days: Day[], zone: Zone): DayCount[] {
+  const counts: DayCount[] = [];
+  for (const [index, day] of days.entries()) {
+    const start = counts[index - 1]?.end ?? startOfDay(day, zone);
+    const end = startOfDay(days[index + 1] ?? addDays(day, 1), zone);
+    counts.push({ day, start, end, minutes: 0, parts: [] });
+  }
+  return counts;
+}
+
+function addPart(count: DayCount, entry: Entry, worked: Span): void {
+  const start = Math.max(worked.start, count.start);
+  const end = Math.min(worked.end, count.end);
+  const minutes = minutesIn({ start, end });
+  if (minutes === 0) return;
+  count.parts.push({ entry, start, end, minutes });
+  count.minutes += minutes;
+}

@@ -1,0 +1,16 @@
+import { isKept, type Entry } from '../records';
+import { overlaps, type Span } from '../time/instant';
+
+/** A running entry blocks everything from its start on. */
+export function blockedSpan(entry: Pick<Entry, 'start' | 'end'>): Span {
+  return { start: entry.start, end: entry.end ?? Number.MAX_SAFE_INTEGER };
+}
+
+/** The first of `others` that is in the entry's way. Tombstones neither block nor are blocked. */
+export function findOverlap(entry: Entry, others: Entry[]): Entry | undefined {
+  if (!isKept(entry)) return undefined;
+  const span = blockedSpan(entry);
+  return others.find(
+    (other) => other.id !== entry.id && isKept(other) && overlaps(span, blockedSpan(other)),
+  );
+}

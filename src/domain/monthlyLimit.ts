@@ -1,0 +1,18 @@
+const NEAR_PERCENT = 90;
+
+export interface LimitStanding {
+  level: 'below' | 'near' | 'reached' | 'over';
+  /** Rounded down, so that 100% is never shown early. */
+  percent: number;
+  /** The distance to the limit, from either side. */
+  minutesApart: number;
+}
+
+export function standingAgainstLimit(minutes: number, limitHours: number): LimitStanding {
+  const limit = limitHours * 60;
+  const percent = Math.floor((minutes * 100) / limit);
+  const figures = { percent, minutesApart: Math.abs(limit - minutes) };
+  if (minutes > limit) return { level: 'over', ...figures };
+  if (minutes === limit) return { level: 'reached', ...figures };
+  return { level: percent >= NEAR_PERCENT ? 'near' : 'below', ...figures };
+}

@@ -1,0 +1,80 @@
+import type { ClockTime } from './time/calendar';
+import type { Instant } from './time/instant';
+
+/** A deleted record stays as a tombstone, so that merging an old backup cannot bring it back. */
+export interface StoredRecord {
+  id: string;
+  updatedAt: Instant;
+  deletedAt: Instant | null;
+}
+
+export interface Workplace extends StoredRecord {
+  name: string;
+  color: string;
+  /** In PLN. */
+  hourlyRate: number | null;
+  lat: number | null;
+  lon: number | null;
+  radiusM: number;
+  createdAt: Instant;
+}
+
+export interface Template extends StoredRecord {
+  workplaceId: string;
+  label: string;
+  startTime: ClockTime;
+  /** Minutes on the wall clock: 1440 always ends at the start time on the next day. */
+  durationMin: number;
+}
+
+export const ORIGINS = ['live', 'manual', 'edited'] as const;
+export type Origin = (typeof ORIGINS)[number];
+
+export interface Entry extends StoredRecord {
+  workplaceId: string;
+  start: Instant;
+  /** Null while the work runs. */
+  end: Instant | null;
+  origin: Origin;
+  note: string;
+  createdAt: Instant;
+}
+
+/** What a rule needs from outside in order to make or change records. */
+export interface Stamper {
+  now: Instant;
+  newId: () => string;
+}
+
+export const DEFAULT_RADIUS_M = 300;
+
+export function isKept(record: StoredRecord): boolean {
+  return record.deletedAt === null;
+}
+
+export function isRunning(entry: Entry): boolean {
+  return entry.end === null && isKept(entry);
+}
+
+/** The new stamp always beats the old one, so a change made on a slow clock still wins a merge. */
+export function revise<T extends StoredRecord>(record: T, changes: Partial<T>, now: Instant): T {
+  return { ...record, ...changes, updatedAt: Math.max(now, record.updatedAt + 1) };
+}
+
+export function tombstone<T extends StoredRecord>(record: T, now: Instant): T {
+  const revised = revise(record, {}, now);
+  return { ...revised, deletedAt: revised.updatedAt };
+}
+
+/** The fields of `wanted` that differ from the record's. */
+export function differences<T extends object>(record: NoInfer<T>, wanted: T): Partial<T> {
+  const changed = Object.entries(wanted).filter(([key, value]) => record[key as keyof T] !== value);
+  return Object.fromEntries(changed) as Partial<T>;
+}
+
+/** Workplaces are never purged, so every entry and template finds its own. */
+export function workplaceOf(record: { workplaceId: string }, workplaces: Workplace[]): Workplace {
+  const workplace = workplaces.find(({ id }) => id === record.workplaceId);
+  if (!workplace) throw new Error(`There is no workplace ${record.workplaceId}`);
+  return workplace;
+}

@@ -1,0 +1,98 @@
+import {
+  addDays,
+  addMonths,
+  asUtc,
+  firstDayOf,
+  midnightOf,
+  monthOf,
+  readUtc,
+  type ClockTime,
+  type Day,
+  type Month,
+  type WallClock,
+} from './calendar';
+import { DAY, floorToMinute, MINUTE, type Instant, type Span } from './instant';
+import { offsetAt, type Zone } from './offset';
+
+export type { Zone };
+
+/** The present, and the zone that decides which day it is. */
+export interface Moment {
+  now: Instant;
+  zone: Zone;
+}
+
+export function wallClockAt(instant: Instant, zone: Zone): WallClock {
+  return readUtc(instant + offsetAt(instant, zone));
+}
+
+export function dayAt(instant: Instant, zone: Zone): Day {
+  return wallClockAt(instant, zone).day;
+}
+
+export function timeAt(instant: Instant, zone: Zone): ClockTime {
+  return wallClockAt(instant, zone).time;
+}
+
+export function monthAt(instant: Instant, zone: Zone): Month {
+  return monthOf(dayAt(instant, zone));
+}
+
+/** When the clocks show this reading: never in the missing hour, and twice in the repeated one. */
+export function instantsShowing(clock: WallClock, zone: Zone): Instant[] {
+  const reading = asUtc(clock);
+  const before = offsetAt(reading - DAY, zone);
+  const after = offsetAt(reading + DAY, zone);
+  if (before === after) return [reading - before];
+  return [reading - before, reading - after].filter(
+    (instant) => instant + offsetAt(instant, zone) === reading,
+  );
+}
+
+/** A time as a roster means it: the first of a repeated 02:30, and 03:30 for a missing one. */
+export function rosterInstant(clock: WallClock, zone: Zone): Instant {
+  const [first] = instantsShowing(clock, zone);
+  return first ?? asUtc(clock) - offsetAt(asUtc(clock) - DAY, zone);
+}
+
+export function startOfDay(day: Day, zone: Zone): Instant {
+  return rosterInstant(midnightOf(day), zone);
+}
+
+export function spanOfDay(day: Day, zone: Zone): Span {
+  return { start: startOfDay(day, zone), end: startOfDay(addDays(day, 1), zone) };
+}
+
+export function spanOfMonth(month: Month, zone: Zone): Span {
+  return {
+    start: startOfDay(firstDayOf(month), zone),
+    end: startOfDay(firstDayOf(addMonths(month, 1)), zone),
+  };
+}
+
+export interface ClockChange {
+  direction: 'back' | 'forward';
+  minutes: number;
+  /** What the clocks showed as they were changed. */
+  time: ClockTime;
+}
+
+/** The clock change that makes this span longer or shorter than its two readings suggest. */
+export function clockChangeIn(span: Span, zone: Zone): ClockChange | null {
+  const oldOffset = offsetAt(span.start, zone);
+  const shift = offsetAt(span.end, zone) - oldOffset;
+  if (shift === 0) return null;
+
+  // Halve the span until only the minute of the change is left.
+  let { start, end } = span;
+  while (end - start > MINUTE) {
+    const middle = start + Math.max(MINUTE, floorToMinute((end - start) / 2));
+    if (offsetAt(middle, zone) === oldOffset) start = middle;
+    else end = middle;
+  }
+  return {
+    direction: shift < 0 ? 'back' : 'forward',
+    minutes: Math.abs(shift) / MINUTE,
+    time: readUtc(end + oldOffset).time,
+  };
+}
