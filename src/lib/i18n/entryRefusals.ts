@@ -1,0 +1,41 @@
+import type { EntryRefusal } from '@/domain/entries/refusal';
+import { LIMITS } from '@/domain/limits';
+import { workplaceOf, type Entry, type Workplace } from '@/domain/records';
+import type { Moment } from '@/domain/time/zone';
+
+import { formatEntryTimes, formatNearDay } from './dates';
+import type { Translate } from './translate';
+
+interface Surroundings extends Moment {
+  workplaces: Workplace[];
+}
+
+/** "Ward A, Wed 21 Oct 07:30–15:05" */
+export function nameEntry(t: Translate, entry: Entry, around: Surroundings): string {
+  return `${workplaceOf(entry, around.workplaces).name}, ${formatEntryTimes(t, entry, around)}`;
+}
+
+export function explainEntryRefusal(
+  t: Translate,
+  refusal: EntryRefusal,
+  around: Surroundings,
+): string {
+  switch (refusal.kind) {
+    case 'overlap':
+      return t('refusals.overlap', { entry: nameEntry(t, refusal.other, around) });
+    case 'tooLong':
+      return t('refusals.tooLong', { hours: LIMITS.entryHours });
+    case 'noteTooLong':
+      return t('common.tooManyCharacters', { count: LIMITS.noteLength });
+    case 'missingHour':
+    case 'repeatedHour':
+      return t(`refusals.${refusal.kind}`, {
+        time: refusal.clock.time,
+        day: formatNearDay(t, refusal.clock.day, around),
+      });
+    case 'endNotAfterStart':
+    case 'startInFuture':
+    case 'alreadyDeleted':
+      return t(`refusals.${refusal.kind}`);
+  }
+}
