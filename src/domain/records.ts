@@ -78,3 +78,8 @@ export function workplaceOf(record: { workplaceId: string }, workplaces: Workpla
   if (!workplace) throw new Error(`There is no workplace ${record.workplaceId}`);
   return workplace;
 }
+
+/** The list with `changed` put in: each replaces the record that has its id, or joins at the end. */
+export function withRecords<T extends { id: string }>(records: T[], changed: T[]): T[] {
+  return [...new Map([...records, ...changed].map((record) => [record.id, record])).values()];
+}

@@ -13,7 +13,8 @@ export interface FromTo {
   daysLater: number;
 }
 
-const ANY_DAY = '2000-01-01';
+/** Stands in where only the time of day matters. */
+export const ANY_DAY = '2000-01-01';
 
 export function asFromTo({ startTime, durationMin }: TemplateHours): FromTo {
   const end = turnClock({ day: ANY_DAY, time: startTime }, durationMin);
@@ -24,6 +25,13 @@ export function asTemplateHours({ from, to, daysLater }: FromTo): TemplateHours 
   const start = asUtc({ day: ANY_DAY, time: from });
   const end = asUtc({ day: addDays(ANY_DAY, daysLater), time: to });
   return { startTime: from, durationMin: (end - start) / MINUTE };
+}
+
+/** The end keeps to the first day on which it can fall, unless the user has chosen another. */
+export function withTime(hours: FromTo, edge: 'from' | 'to', time: ClockTime): FromTo {
+  const soonest = ({ from, to }: FromTo) => (to > from ? 0 : 1);
+  const changed = { ...hours, [edge]: time };
+  return hours.daysLater === soonest(hours) ? { ...changed, daysLater: soonest(changed) } : changed;
 }
 
 /** A workplace's templates, earliest first. */

@@ -1,10 +1,17 @@
-import type { Entry } from '../records';
+import type { Entry, Template } from '../records';
 import { accept, refuse, type Result } from '../result';
-import { shiftOn, type TemplateHours } from '../templates';
+import { shiftOn, templatesAt, type TemplateHours } from '../templates';
 import { addDays, daysApart, type Day, type WallClock } from '../time/calendar';
 import type { Instant } from '../time/instant';
-import { instantsShowing, wallClockAt, type Zone } from '../time/zone';
-import type { EntryFields } from './editing';
+import {
+  dayAt,
+  instantsShowing,
+  rosterInstant,
+  wallClockAt,
+  type Moment,
+  type Zone,
+} from '../time/zone';
+import { checkLength, type EntryFields } from './editing';
 import type { EntryEdge, EntryRefusal } from './refusal';
 
 // An entry while it is in an editor, on the phone or on the desktop.
@@ -43,13 +50,23 @@ export function draftOf({ workplaceId, start, end, note }: Entry, zone: Zone): E
   };
 }
 
+/** A new entry has its workplace's first template: on `day`, or else when that last started. */
 export function newDraft(
-  workplaceId: string,
-  day: Day,
-  zone: Zone,
-  hours = OFFICE_HOURS,
+  { workplaceId, day }: { workplaceId: string; day?: Day },
+  templates: Template[],
+  { now, zone }: Moment,
 ): EntryDraft {
-  return { workplaceId, note: '', ...timesOn(day, hours, zone) };
+  const hours = templatesAt(workplaceId, templates)[0] ?? OFFICE_HOURS;
+  const today = dayAt(now, zone);
+  const lastStarted = shiftOn(today, hours, zone).start <= now ? today : addDays(today, -1);
+  return { workplaceId, note: '', ...timesOn(day ?? lastStarted, hours, zone) };
+}
+
+export function followsTemplate(draft: EntryDraft, hours: TemplateHours, zone: Zone): boolean {
+  const { start, end } = withTemplate(draft, hours, zone);
+  return (
+    start.time === draft.start.time && end?.day === draft.end?.day && end?.time === draft.end?.time
+  );
 }
 
 export function withTemplate(draft: EntryDraft, hours: TemplateHours, zone: Zone): EntryDraft {
@@ -82,9 +99,36 @@ export function resolveTime(
 export function resolveDraft(draft: EntryDraft, zone: Zone): Result<EntryFields, EntryRefusal> {
   const start = resolveTime(draft.start, 'start', zone);
   if (!start.ok) return start;
-  const end = draft.end ? resolveTime(draft.end, 'end', zone) : accept(null);
+  if (!draft.end) return accept({ ...draft, start: start.value, end: null });
+
+  const end = resolveTime(draft.end, 'end', zone);
   if (!end.ok) return end;
-  return accept({ ...draft, start: start.value, end: end.value });
+  const span = { start: start.value, end: end.value };
+  const refusal = checkLength(span);
+  return refusal ? refuse(refusal) : accept({ ...draft, ...span });
+}
+
+/** The time that an editor marks for a refusal. */
+export function edgeAtFault(
+  refusal: EntryRefusal,
+  draft: EntryDraft,
+  zone: Zone,
+): EntryEdge | null {
+  switch (refusal.kind) {
+    case 'missingHour':
+    case 'repeatedHour':
+      return refusal.edge;
+    case 'startInFuture':
+      return 'start';
+    case 'endNotAfterStart':
+    case 'tooLong':
+      return draft.end ? 'end' : 'start';
+    case 'overlap':
+      return draft.end && refusal.other.start > rosterInstant(draft.start, zone) ? 'end' : 'start';
+    case 'noteTooLong':
+    case 'alreadyDeleted':
+      return null;
+  }
 }
 
 function timesOn(day: Day, hours: TemplateHours, zone: Zone) {

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { differences, isKept, revise, type Entry, type Stamper } from '../records';
 import { accept, refuse, type Result } from '../result';
-import { floorToMinute, HOUR, type Instant } from '../time/instant';
+import { floorToMinute, HOUR, type Instant, type Span } from '../time/instant';
 import type { EntryRefusal } from './refusal';
 
 // The rules for one entry by itself. `findOverlap` judges it against the others.
@@ -40,11 +40,20 @@ export function editEntry(
   return refusal ? refuse(refusal) : accept(edited);
 }
 
+/** This is allowed, unlike a start in the future, and the entry counts in full. */
+export function endsInFuture({ start, end }: EntryFields, now: Instant): boolean {
+  return start <= now && end !== null && end > now;
+}
+
+export function checkLength({ start, end }: Span): EntryRefusal | null {
+  if (end <= start) return { kind: 'endNotAfterStart' };
+  return end - start > LONGEST_ENTRY ? { kind: 'tooLong' } : null;
+}
+
 function checkTimes({ start, end }: EntryFields, now: Instant): EntryRefusal | null {
   if (start > now) return { kind: 'startInFuture' };
-  if (end !== null && end <= start) return { kind: 'endNotAfterStart' };
-  if ((end ?? floorToMinute(now)) - start > LONGEST_ENTRY) return { kind: 'tooLong' };
-  return null;
+  if (end !== null) return checkLength({ start, end });
+  return floorToMinute(now) - start > LONGEST_ENTRY ? { kind: 'tooLong' } : null;
 }
 
 function checkNote(note: string): EntryRefusal | null {

@@ -1,0 +1,18 @@
+import type { Entry, Template, Workplace } from '../records';
+import type { Settings } from '../settings';
+
+export const BACKUP_FORMAT = 'worklog-backup';
+export const BACKUP_VERSION = 1;
+
+export interface Records {
+  workplaces: Workplace[];
+  templates: Template[];
+  entries: Entry[];
+}
+
+export type BackupSettings = Pick<Settings, 'monthlyLimitH' | 'fullName' | 'licenseNo' | 'theme'>;
+
+/** All that a backup holds, tombstones included. */
+export interface Backup extends Records {
+  settings: BackupSettings;
+}

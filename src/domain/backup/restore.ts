@@ -1,0 +1,122 @@
+import {
+  differences,
+  isKept,
+  isRunning,
+  withRecords,
+  type StoredRecord,
+  type Workplace,
+} from '../records';
+import type { Backup, BackupSettings, Records } from './backup';
+import { fitEntries, type SkippedEntry } from './fitEntries';
+
+export type RestoreMode = 'merge' | 'replace';
+
+export interface Tally {
+  added: number;
+  changed: number;
+  deleted: number;
+  keptAsNewer: number;
+  skipped: number;
+}
+
+/** What a restore does, as the user is told it. */
+export interface RestoreSummary extends Record<keyof Records, Tally> {
+  skipped: SkippedEntry[];
+  /** Deleted in the file, but kept because work runs there. */
+  spared: Workplace[];
+  entriesOnlyOnPhone: number;
+  /** The workplaces after the restore, which name the skipped entries. */
+  allWorkplaces: Workplace[];
+}
+
+export interface RestorePlan {
+  /** The records to save. Replace wipes the phone's first. */
+  writes: Records;
+  settings: Partial<BackupSettings>;
+  summary: RestoreSummary;
+}
+
+const NOTHING: Records = { workplaces: [], templates: [], entries: [] };
+
+export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): RestorePlan {
+  const base = mode === 'merge' ? phone : NOTHING;
+  const { taken, skipped } = fitEntries(base.entries, winners(base.entries, file.entries));
+
+  const running = withRecords(base.entries, taken).find(isRunning);
+  const workplaces = winners(base.workplaces, file.workplaces);
+  const isDeletedByFile = (id: string) =>
+    workplaces.some((each) => each.id === id && !isKept(each));
+  const spared = base.workplaces.filter(
+    (own) => isKept(own) && own.id === running?.workplaceId && isDeletedByFile(own.id),
+  );
+
+  const writes = {
+    workplaces: workplaces.filter(({ id }) => !spared.some((own) => own.id === id)),
+    templates: winners(base.templates, file.templates),
+    entries: taken,
+  };
+  const tallyOf = (list: keyof Records) =>
+    tally(phone[list], withRecords<StoredRecord>(base[list], writes[list]), file[list]);
+  const idsInFile = new Set(file.entries.map(({ id }) => id));
+
+  return {
+    writes,
+    settings: mode === 'merge' ? filledProfile(phone.settings, file.settings) : file.settings,
+    summary: {
+      workplaces: tallyOf('workplaces'),
+      templates: tallyOf('templates'),
+      entries: tallyOf('entries'),
+      skipped,
+      spared,
+      allWorkplaces: withRecords(base.workplaces, writes.workplaces),
+      entriesOnlyOnPhone: phone.entries.filter((own) => isKept(own) && !idsInFile.has(own.id))
+        .length,
+    },
+  };
+}
+
+function byId<T extends StoredRecord>(records: T[]): Map<string, T> {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+/** A tombstone beats any live copy. Otherwise the later stamp wins, and a tie beats nothing. */
+function beats(record: StoredRecord, other: StoredRecord): boolean {
+  return isKept(record) === isKept(other) ? record.updatedAt > other.updatedAt : !isKept(record);
+}
+
+function beatsCopyIn(records: Map<string, StoredRecord>, record: StoredRecord): boolean {
+  const copy = records.get(record.id);
+  return !copy || beats(record, copy);
+}
+
+function winners<T extends StoredRecord>(own: T[], incoming: T[]): T[] {
+  const ownById = byId(own);
+  return incoming.filter((record) => beatsCopyIn(ownById, record));
+}
+
+function filledProfile(own: BackupSettings, file: BackupSettings): Partial<BackupSettings> {
+  return { fullName: own.fullName ?? file.fullName, licenseNo: own.licenseNo ?? file.licenseNo };
+}
+
+/** Compares what the user can see before and after, so tombstones count only where they delete. */
+function tally(before: StoredRecord[], after: StoredRecord[], inFile: StoredRecord[]): Tally {
+  const keptBefore = byId(before.filter(isKept));
+  const keptAfter = after.filter(isKept);
+  const afterById = byId(after);
+  const added = keptAfter.filter(({ id }) => !keptBefore.has(id)).length;
+
+  const isChanged = (record: StoredRecord) => {
+    const old = keptBefore.get(record.id) ?? record;
+    return old !== record && Object.keys(differences(old, record)).length > 0;
+  };
+  const losesToPhone = (record: StoredRecord) =>
+    isKept(record) && beats(afterById.get(record.id) ?? record, record);
+
+  return {
+    added,
+    changed: keptAfter.filter(isChanged).length,
+    deleted: keptBefore.size + added - keptAfter.length,
+    keptAsNewer: inFile.filter(losesToPhone).length,
+    skipped: inFile.filter((record) => beatsCopyIn(afterById, record)).length,
+  };
+}

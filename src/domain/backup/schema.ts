@@ -1,0 +1,78 @@
+import * as v from 'valibot';
+
+import { checkLength } from '../entries/editing';
+import { fields } from '../fields';
+import { ORIGINS } from '../records';
+import { THEME_CHOICES } from '../settings';
+import { floorToMinute } from '../time/instant';
+import { BACKUP_FORMAT, BACKUP_VERSION } from './backup';
+import { readTimestamp } from './timestamp';
+
+export const id = v.pipe(v.string(), v.minLength(1), v.maxLength(64));
+const timestamp = v.pipe(v.string(), v.transform(readTimestamp), v.number());
+const minute = v.pipe(timestamp, v.transform(floorToMinute));
+const stamps = { updatedAt: timestamp, deletedAt: v.nullable(timestamp) };
+const nullIfEmpty = v.transform((text: string) => text || null);
+
+const workplace = v.object({
+  id,
+  name: fields.workplaceName,
+  color: fields.color,
+  hourlyRate: v.nullable(fields.hourlyRate),
+  lat: v.nullable(fields.lat),
+  lon: v.nullable(fields.lon),
+  radiusM: fields.radiusM,
+  createdAt: timestamp,
+  ...stamps,
+});
+
+const template = v.object({
+  id,
+  workplaceId: id,
+  label: fields.templateLabel,
+  startTime: fields.startTime,
+  durationMin: fields.durationMin,
+  ...stamps,
+});
+
+const entry = v.pipe(
+  v.object({
+    id,
+    workplaceId: id,
+    startUtc: minute,
+    endUtc: v.nullable(minute),
+    origin: v.picklist(ORIGINS),
+    note: fields.note,
+    createdAt: timestamp,
+    ...stamps,
+  }),
+  v.forward(
+    // No rule about times applies to a tombstone, or to work that is still running.
+    v.check(
+      ({ startUtc: start, endUtc: end, deletedAt }) =>
+        deletedAt !== null || end === null || checkLength({ start, end }) === null,
+    ),
+    ['endUtc'],
+  ),
+  v.transform(({ startUtc, endUtc, ...rest }) => ({ ...rest, start: startUtc, end: endUtc })),
+);
+
+/** What every version of the file has. */
+export const envelopeSchema = v.object({
+  format: v.literal(BACKUP_FORMAT),
+  version: v.optional(v.unknown()),
+});
+
+export const backupSchema = v.object({
+  version: v.literal(BACKUP_VERSION),
+  exportedAt: timestamp,
+  workplaces: v.array(workplace),
+  templates: v.array(template),
+  entries: v.array(entry),
+  settings: v.object({
+    monthlyLimitH: fields.monthlyLimitH,
+    fullName: v.nullable(v.pipe(fields.fullName, nullIfEmpty)),
+    licenseNo: v.nullable(v.pipe(fields.licenseNo, nullIfEmpty)),
+    theme: v.picklist(THEME_CHOICES),
+  }),
+});

@@ -1,0 +1,132 @@
+import type { Position } from '../recognition';
+import { DEFAULT_RADIUS_M, type Template, type Workplace } from '../records';
+import { accept, refuse, type Result } from '../result';
+import { asFromTo, asTemplateHours, templatesAt, type FromTo } from '../templates';
+import type { TemplateFields, WorkplaceFields } from '../workplaces';
+import {
+  checkField,
+  problemOf,
+  readCoordinates,
+  readNumber,
+  readRequiredText,
+  type FieldProblem,
+  type Typed,
+} from './typed';
+
+export interface TemplateForm {
+  /** Null until the template is saved. */
+  id: string | null;
+  label: string;
+  hours: FromTo;
+}
+
+/** A workplace as typed. */
+export interface WorkplaceForm {
+  name: string;
+  color: string;
+  rate: string;
+  coordinates: string;
+  radius: string;
+  templates: TemplateForm[];
+}
+
+export type WorkplaceProblems = Partial<Record<keyof WorkplaceForm, FieldProblem>>;
+
+export interface WorkplaceDetails {
+  fields: WorkplaceFields;
+  templates: TemplateFields[];
+}
+
+export function emptyWorkplaceForm(color: string): WorkplaceForm {
+  return {
+    name: '',
+    color,
+    rate: '',
+    coordinates: '',
+    radius: String(DEFAULT_RADIUS_M),
+    templates: [],
+  };
+}
+
+export function workplaceFormOf(workplace: Workplace, templates: Template[]): WorkplaceForm {
+  const { name, color, hourlyRate, lat, lon, radiusM } = workplace;
+  return {
+    name,
+    color,
+    rate: hourlyRate?.toFixed(2) ?? '',
+    coordinates: lat === null || lon === null ? '' : writeCoordinates({ lat, lon }),
+    radius: String(radiusM),
+    templates: templatesAt(workplace.id, templates).map((template) => ({
+      id: template.id,
+      label: template.label,
+      hours: asFromTo(template),
+    })),
+  };
+}
+
+/** Six decimal places are about ten centimetres. */
+export function writeCoordinates({ lat, lon }: Position): string {
+  return [lat, lon].map((degrees) => Number(degrees.toFixed(6))).join(', ');
+}
+
+/** `defaultLabel` names the templates that the user has not. */
+export function readWorkplaceForm(
+  form: WorkplaceForm,
+  defaultLabel: (hours: FromTo) => string,
+): Result<WorkplaceDetails, WorkplaceProblems> {
+  const name = readRequiredText('workplaceName', form.name);
+  const rate = isBlank(form.rate) ? accept(null) : readNumber('hourlyRate', form.rate);
+  const position = isBlank(form.coordinates) ? accept(null) : readCoordinates(form.coordinates);
+  const radius = isBlank(form.radius)
+    ? accept(DEFAULT_RADIUS_M)
+    : readNumber('radiusM', form.radius);
+  const templates = readTemplates(form.templates, defaultLabel);
+
+  if (!name.ok || !rate.ok || !position.ok || !radius.ok || !templates.ok) {
+    return refuse({
+      name: problemOf(name),
+      rate: problemOf(rate),
+      coordinates: problemOf(position),
+      radius: problemOf(radius),
+      templates: problemOf(templates),
+    });
+  }
+  const fields = {
+    name: name.value,
+    color: form.color,
+    hourlyRate: rate.value,
+    lat: position.value?.lat ?? null,
+    lon: position.value?.lon ?? null,
+    radiusM: radius.value,
+  };
+  return accept({ fields, templates: templates.value });
+}
+
+export function readTemplateForm({ id, label, hours }: TemplateForm): Typed<TemplateFields> {
+  const { startTime, durationMin } = asTemplateHours(hours);
+  const checkedLabel = checkField('templateLabel', label);
+  const checkedMinutes = checkField('durationMin', durationMin);
+  if (!checkedLabel.ok) return checkedLabel;
+  return checkedMinutes.ok
+    ? accept({ id, label: checkedLabel.value, startTime, durationMin })
+    : checkedMinutes;
+}
+
+function readTemplates(
+  forms: TemplateForm[],
+  defaultLabel: (hours: FromTo) => string,
+): Typed<TemplateFields[]> {
+  const templates = [];
+  for (const form of forms) {
+    const template = readTemplateForm(
+      isBlank(form.label) ? { ...form, label: defaultLabel(form.hours) } : form,
+    );
+    if (!template.ok) return template;
+    templates.push(template.value);
+  }
+  return accept(templates);
+}
+
+function isBlank(text: string): boolean {
+  return text.trim() === '';
+}

@@ -1,0 +1,29 @@
+import { isKept, type Workplace } from './records';
+
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+const EARTH_RADIUS_M = 6_371_000;
+
+/** The nearest of the workplaces whose own radius reaches the position. */
+export function workplaceAt(position: Position, workplaces: Workplace[]): Workplace | undefined {
+  const inReach = workplaces.filter(isKept).flatMap((workplace) => {
+    const { lat, lon, radiusM } = workplace;
+    if (lat === null || lon === null) return [];
+    const metres = metresBetween(position, { lat, lon });
+    return metres <= radiusM ? [{ workplace, metres }] : [];
+  });
+  return inReach.sort((a, b) => a.metres - b.metres)[0]?.workplace;
+}
+
+/** The haversine formula. */
+function metresBetween(a: Position, b: Position): number {
+  const radians = (degrees: number) => (degrees * Math.PI) / 180;
+  const haversine = (degrees: number) => Math.sin(radians(degrees) / 2) ** 2;
+  const chord =
+    haversine(b.lat - a.lat) +
+    Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * haversine(b.lon - a.lon);
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(chord));
+}

@@ -1,0 +1,105 @@
+import { countMonth, workedSpan, type DayCount, type Part, type Share } from './counting';
+import type { Profile } from './forms/profileForm';
+import { isRunning, workplaceOf, type Entry, type Origin, type Workplace } from './records';
+import type { Day, Month } from './time/calendar';
+import type { Instant, Span } from './time/instant';
+import { clockChangeIn, type ClockChange, type Moment, type Zone } from './time/zone';
+
+export interface ReportRequest {
+  month: Month;
+  /** Null for all workplaces. */
+  workplaceId: string | null;
+  profile: Profile;
+}
+
+/** One entry's part of one local day. It has no note: reports get mailed, and notes are private. */
+export interface ReportRow extends Span {
+  day: Day;
+  workplace: Workplace;
+  minutes: number;
+  origin: Origin;
+  endsAtMidnight: boolean;
+  continues: boolean;
+  isRunning: boolean;
+  clockChange: ClockChange | null;
+}
+
+export interface ReportTotal {
+  workplace: Workplace;
+  minutes: number;
+  /** Earnings in hundredths of a złoty, or null without a rate. */
+  grosze: number | null;
+}
+
+export interface Report {
+  month: Month;
+  /** Null for all workplaces. */
+  workplace: Workplace | null;
+  profile: Profile;
+  zone: Zone;
+  madeAt: Instant;
+  rows: ReportRow[];
+  totals: ReportTotal[];
+  minutes: number;
+  grosze: number | null;
+}
+
+export function buildReport(
+  { month, workplaceId, profile }: ReportRequest,
+  { workplaces, entries }: { workplaces: Workplace[]; entries: Entry[] },
+  moment: Moment,
+): Report {
+  const inScope = entries.filter(
+    (entry) => workplaceId === null || entry.workplaceId === workplaceId,
+  );
+  const { days, shares, minutes } = countMonth(inScope, month, moment);
+  const totals = (workplaceId === null ? shares : [{ workplaceId, minutes }]).map((share) =>
+    totalOf(share, workplaces),
+  );
+  const earnings = totals.flatMap((total) => total.grosze ?? []);
+
+  return {
+    month,
+    workplace: workplaceId === null ? null : workplaceOf({ workplaceId }, workplaces),
+    profile,
+    zone: moment.zone,
+    madeAt: moment.now,
+    rows: days.flatMap((day) => day.parts.map((part) => rowOf(part, day, workplaces, moment))),
+    totals,
+    minutes,
+    grosze: earnings.length === 0 ? null : earnings.reduce((sum, grosze) => sum + grosze),
+  };
+}
+
+export function rateInGrosze({ hourlyRate }: Workplace): number | null {
+  return hourlyRate === null ? null : Math.round(hourlyRate * 100);
+}
+
+/** Money is rounded once for each workplace, after its minutes are summed. */
+function totalOf(share: Share, workplaces: Workplace[]): ReportTotal {
+  const workplace = workplaceOf(share, workplaces);
+  const rate = rateInGrosze(workplace);
+  const grosze = rate === null ? null : Math.round((rate * share.minutes) / 60);
+  return { workplace, minutes: share.minutes, grosze };
+}
+
+function rowOf(
+  part: Part,
+  day: DayCount,
+  workplaces: Workplace[],
+  { now, zone }: Moment,
+): ReportRow {
+  const { entry, start, end, minutes } = part;
+  return {
+    day: day.day,
+    workplace: workplaceOf(entry, workplaces),
+    start,
+    end,
+    minutes,
+    origin: entry.origin,
+    endsAtMidnight: end === day.end,
+    continues: workedSpan(entry, now).end > day.end,
+    isRunning: isRunning(entry),
+    clockChange: clockChangeIn(part, zone),
+  };
+}

@@ -1,0 +1,40 @@
+import { LONGEST_ENTRY, newEntry } from '../entries/editing';
+import { revise, tombstone, type Entry, type Stamper } from '../records';
+import { accept, refuse, type Result } from '../result';
+import type { Instant } from '../time/instant';
+
+export interface EndRequest {
+  end: Instant;
+  /** The minute in which the user asked. An end before it is backdated. */
+  askedAt: Instant;
+  /** The user gave this end when asked, so it stands even past 72 hours. */
+  isConfirmed?: boolean;
+}
+
+/** Cases in which only the user knows what happened. */
+export interface EndQuestion {
+  kind: 'clockSetBack' | 'whenFinished';
+  running: Entry;
+}
+
+/** The one rule for Stop, Switch and the notification's action. It returns the entries to save. */
+export function endWork(
+  running: Entry,
+  { end, askedAt, isConfirmed }: EndRequest,
+  stamper: Stamper,
+): Result<Entry[], EndQuestion> {
+  if (end < running.start) return refuse({ kind: 'clockSetBack', running });
+  if (end === running.start) return accept([tombstone(running, stamper.now)]);
+  if (end - running.start > LONGEST_ENTRY && !isConfirmed)
+    return refuse({ kind: 'whenFinished', running });
+
+  const { workplaceId } = running;
+  const origin = end < askedAt ? 'edited' : running.origin;
+  const endAfter = (start: Instant) => Math.min(start + LONGEST_ENTRY, end);
+
+  const entries = [revise(running, { end: endAfter(running.start), origin }, stamper.now)];
+  for (let start = endAfter(running.start); start < end; start = endAfter(start)) {
+    entries.push(newEntry({ workplaceId, start, end: endAfter(start), origin, note: '' }, stamper));
+  }
+  return accept(entries);
+}

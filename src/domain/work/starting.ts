@@ -1,0 +1,18 @@
+import { newEntry } from '../entries/editing';
+import type { Entry, Stamper } from '../records';
+import { accept, refuse, type Result } from '../result';
+import type { Instant } from '../time/instant';
+
+export interface StartRequest {
+  workplaceId: string;
+  start: Instant;
+}
+
+/** A backdated start is still recorded live. */
+export function beginWork(
+  request: StartRequest,
+  stamper: Stamper,
+): Result<Entry, { kind: 'startInFuture' }> {
+  if (request.start > stamper.now) return refuse({ kind: 'startInFuture' });
+  return accept(newEntry({ ...request, end: null, origin: 'live', note: '' }, stamper));
+}
