@@ -1,0 +1,111 @@
+import { isRunning, type Entry } from '@/domain/records';
+import { HOUR, type Instant, type Span } from '@/domain/time/instant';
+
+import { selectValue, type Connection, type SqlValue } from './connection';
+import { listColumns, recordTable } from './table';
+
+const COLUMNS = [
+  'id',
+  'workplaceId',
+  'start',
+  'end',
+  'origin',
+  'note',
+  'createdAt',
+  'updatedAt',
+  'deletedAt',
+] as const;
+const SELECT = `SELECT ${listColumns(COLUMNS)}`;
+const KEPT = 'FROM entries WHERE deletedAt IS NULL';
+const HOURS_PER_WEEK = 168;
+const NO_LIMIT = -1;
+
+/** The newest `limit` entries of those that start before `before`. */
+export interface Page {
+  before: Instant;
+  limit: number;
+}
+
+export const AFTER_EVERYTHING = Number.MAX_SAFE_INTEGER;
+
+/** Apart from `all` and `byId`, these queries leave tombstones out. Each one runs on an index. */
+export function entryTable(connection: Connection) {
+  const table = recordTable<Entry>(connection, 'entries', COLUMNS);
+  const select = (sql: string, values: SqlValue[]) =>
+    connection.getAllAsync<Entry>(`${SELECT} ${sql}`, values);
+
+  return {
+    all: table.all,
+
+    /** The running entry goes last, because the schema allows only one even for a moment. */
+    save: (entries: Entry[]) =>
+      table.save([...entries.filter((entry) => !isRunning(entry)), ...entries.filter(isRunning)]),
+
+    async byId(id: string): Promise<Entry | null> {
+      return (await select('FROM entries WHERE id = ?', [id]))[0] ?? null;
+    },
+
+    /** A running entry blocks everything after its start, so if there is one, this is it. */
+    async latest(): Promise<Entry | null> {
+      return (await select(`${KEPT} ORDER BY start DESC LIMIT 1`, []))[0] ?? null;
+    },
+
+    firstStart: () => selectValue<Instant>(connection, `SELECT MIN(start) ${KEPT}`),
+
+    /** Earliest first. Entries never overlap, so only one that starts before the span can reach in. */
+    during: ({ start, end }: Span, limit = NO_LIMIT) =>
+      select(
+        `${KEPT} AND start >= COALESCE((SELECT MAX(start) ${KEPT} AND start <= ?1), ?1)
+         AND start < ?2 AND ("end" IS NULL OR "end" > ?1) ORDER BY start LIMIT ?3`,
+        [start, end, limit],
+      ),
+
+    page({ before, limit }: Page, workplaceId: string | null): Promise<Entry[]> {
+      const newest = 'AND start < ? ORDER BY start DESC LIMIT ?';
+      return workplaceId === null
+        ? select(`${KEPT} ${newest}`, [before, limit])
+        : select(`${KEPT} AND workplaceId = ? ${newest}`, [workplaceId, before, limit]);
+    },
+
+    /** The latest start at each workplace that has entries. */
+    lastStarts: () =>
+      connection.getAllAsync<{ workplaceId: string; lastStart: Instant }>(
+        `SELECT id AS workplaceId,
+           (SELECT MAX(start) ${KEPT} AND entries.workplaceId = workplaces.id) AS lastStart
+         FROM workplaces WHERE lastStart IS NOT NULL`,
+        [],
+      ),
+
+    /** A workplace's starts that fell, in any week, in the hours of the week that `span` touches. */
+    async weeklyStarts(
+      workplaceId: string,
+      span: Span,
+      { before, limit }: Page,
+    ): Promise<Instant[]> {
+      const first = Math.floor(span.start / HOUR);
+      const length = Math.ceil(span.end / HOUR) - first;
+      const hours = Array.from({ length }, (_, index) => (first + index) % HOURS_PER_WEEK);
+      const rows = await connection.getAllAsync<{ start: Instant }>(
+        `SELECT start FROM entries INDEXED BY entriesByHour
+         WHERE deletedAt IS NULL AND workplaceId = ? AND hourOfWeek IN (${hours.join(', ')})
+         AND start < ? ORDER BY start DESC LIMIT ?`,
+        [workplaceId, before, limit],
+      );
+      return rows.map((row) => row.start);
+    },
+
+    /** The median length of a workplace's finished entries, in milliseconds. */
+    medianLength(workplaceId: string): Promise<number | null> {
+      const finished = `${KEPT} AND "end" IS NOT NULL AND workplaceId = ?1`;
+      return selectValue<number>(
+        connection,
+        `WITH size (n) AS MATERIALIZED (SELECT COUNT(*) ${finished})
+         SELECT AVG(length) FROM (
+           SELECT "end" - start AS length ${finished} ORDER BY length
+           LIMIT (SELECT 2 - n % 2 FROM size) OFFSET (SELECT (n - 1) / 2 FROM size)
+         )`,
+        [workplaceId],
+      );
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import type { Backup, Records } from '@/domain/backup/backup';
+import type { Template, Workplace } from '@/domain/records';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+
+import { selectValue, type Connection } from './connection';
+import { entryTable } from './entryTable';
+import { recordTable } from './table';
+
+const WORKPLACE_COLUMNS = [
+  'id',
+  'name',
+  'color',
+  'hourlyRate',
+  'lat',
+  'lon',
+  'radiusM',
+  'createdAt',
+  'updatedAt',
+  'deletedAt',
+] as const;
+const TEMPLATE_COLUMNS = [
+  'id',
+  'workplaceId',
+  'label',
+  'startTime',
+  'durationMin',
+  'updatedAt',
+  'deletedAt',
+] as const;
+
+export type Repository = ReturnType<typeof createRepository>;
+
+export function createRepository(connection: Connection) {
+  const workplaces = recordTable<Workplace>(connection, 'workplaces', WORKPLACE_COLUMNS);
+  const templates = recordTable<Template>(connection, 'templates', TEMPLATE_COLUMNS);
+  const entries = entryTable(connection);
+  const settings = settingsRow(connection);
+
+  return {
+    workplaces,
+    templates,
+    entries,
+    settings,
+
+    async everything(): Promise<Backup> {
+      return {
+        workplaces: await workplaces.all(),
+        templates: await templates.all(),
+        entries: await entries.all(),
+        settings: await settings.read(),
+      };
+    },
+
+    async saveRecords(records: Records): Promise<void> {
+      await workplaces.save(records.workplaces);
+      await templates.save(records.templates);
+      await entries.save(records.entries);
+    },
+
+    wipeRecords: () =>
+      connection.execAsync('DELETE FROM entries; DELETE FROM templates; DELETE FROM workplaces'),
+  };
+}
+
+/** The row holds JSON that is read over the defaults, so a new setting needs no migration. */
+function settingsRow(connection: Connection) {
+  async function read(): Promise<Settings> {
+    const json = await selectValue<string>(connection, 'SELECT json FROM settings');
+    return { ...DEFAULT_SETTINGS, ...(JSON.parse(json ?? '{}') as Partial<Settings>) };
+  }
+
+  async function change(changes: Partial<Settings>): Promise<void> {
+    const json = JSON.stringify({ ...(await read()), ...changes });
+    await connection.runAsync('UPDATE settings SET json = ?', [json]);
+  }
+
+  return { read, change };
+}
