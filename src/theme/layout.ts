@@ -4,3 +4,5 @@ export const radius = { control: 8, card: 12, sheet: 16, round: 999 } as const;
 
 /** The least height and width of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
+
+export const PRESSED_OPACITY = 0.6;

@@ -4,6 +4,7 @@ import { workplaceOf, type Entry, type Workplace } from '@/domain/records';
 import type { Moment } from '@/domain/time/zone';
 
 import { formatEntryTimes, formatNearDay } from './dates';
+import { describeRule } from './fieldProblems';
 import type { Translate } from './translate';
 
 interface Surroundings extends Moment {
@@ -26,7 +27,7 @@ export function explainEntryRefusal(
     case 'tooLong':
       return t('refusals.tooLong', { hours: LIMITS.entryHours });
     case 'noteTooLong':
-      return t('common.tooManyCharacters', { count: LIMITS.noteLength });
+      return describeRule(t, 'note');
     case 'missingHour':
     case 'repeatedHour':
       return t(`refusals.${refusal.kind}`, {

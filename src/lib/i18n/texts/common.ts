@@ -23,12 +23,13 @@ export const en = {
   keepEditing: 'Keep editing',
   notSaved: 'Could not save. Nothing was changed. Try again.',
   notRead: 'Could not read your entries.',
-  tooManyCharacters: {
-    one: 'Use at most %{count} character.',
-    other: 'Use at most %{count} characters.',
-  },
+  notExported: 'Could not export the file. Check that there is free space, and try again.',
+  fileSaved: 'Saved in the folder you chose',
+  share: 'Share',
+  saveToFolder: 'Save to a folder',
   disclaimer:
     'Doba does not replace your employer’s records or billing documents. It is for personal checking only.',
+  checkFields: 'Not saved yet. Check the marked fields.',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -54,11 +55,12 @@ export const pl: Polish<typeof en> = {
   keepEditing: 'Edytuj dalej',
   notSaved: 'Nie udało się zapisać. Nic nie zmieniono. Spróbuj ponownie.',
   notRead: 'Nie udało się odczytać wpisów.',
-  tooManyCharacters: {
-    one: 'Wpisz najwyżej %{count} znak.',
-    few: 'Wpisz najwyżej %{count} znaki.',
-    many: 'Wpisz najwyżej %{count} znaków.',
-  },
+  notExported:
+    'Nie udało się wyeksportować pliku. Sprawdź, czy jest wolne miejsce, i spróbuj ponownie.',
+  fileSaved: 'Zapisano w wybranym folderze',
+  share: 'Udostępnij',
+  saveToFolder: 'Zapisz w folderze',
   disclaimer:
     'Doba nie zastępuje ewidencji pracodawcy ani dokumentów rozliczeniowych. Służy wyłącznie do własnej kontroli.',
+  checkFields: 'Jeszcze nie zapisano. Sprawdź zaznaczone pola.',
 };

@@ -1,7 +1,46 @@
+import * as backup from './backup';
+import * as backupFile from './backupFile';
+import * as calendar from './calendar';
 import * as common from './common';
 import * as entries from './entries';
+import * as fields from './fields';
+import * as guide from './guide';
+import * as home from './home';
+import * as location from './location';
+import * as notifications from './notifications';
+import * as pin from './pin';
+import * as profile from './profile';
 import * as refusals from './refusals';
+import * as report from './report';
+import * as restore from './restore';
+import * as settings from './settings';
+import * as templates from './templates';
 import * as time from './time';
+import * as trouble from './trouble';
+import * as work from './work';
+import * as workplaces from './workplaces';
 
 /** Each topic's file holds its English and Polish texts side by side. */
-export const topics = { common, entries, refusals, time };
+export const topics = {
+  backup,
+  backupFile,
+  calendar,
+  common,
+  entries,
+  fields,
+  guide,
+  home,
+  location,
+  notifications,
+  pin,
+  profile,
+  refusals,
+  report,
+  restore,
+  settings,
+  templates,
+  time,
+  trouble,
+  work,
+  workplaces,
+};

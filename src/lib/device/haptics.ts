@@ -1,0 +1,9 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+export interface Haptics {
+  tick(): Promise<void>;
+}
+
+export const expoHaptics: Haptics = {
+  tick: () => impactAsync(ImpactFeedbackStyle.Medium),
+};

@@ -1,0 +1,81 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+
+import { asUtc, readUtc, type WallClock } from '@/domain/time/calendar';
+import { palettes, PRESSED_OPACITY, TOUCH_TARGET, type Scheme } from '@/theme';
+
+import type { Language } from '../i18n/translate';
+
+export interface PickerProps {
+  /** Which half of the value it picks. */
+  part: keyof WallClock;
+  value: WallClock;
+  /** Gets the picked day or time. */
+  onPick: (picked: string) => void;
+  label: string;
+  /** The value in words, for a screen reader. */
+  text: string;
+  language: Language;
+  scheme: Scheme;
+  /** The closed field, for a platform whose picker has none of its own. */
+  children: ReactNode;
+}
+
+const MONDAY = 1;
+/** iOS takes its 24-hour clock from the locale. */
+const IOS_LOCALES = { en: 'en_GB', pl: 'pl_PL' };
+
+/**
+ * In the phone's zone, a picker would move a missing 02:30 and guess at a repeated one. In UTC it
+ * hands back the plain reading, and the app's own rules decide what that means.
+ */
+function inUtc({ part, value, onPick }: PickerProps) {
+  return {
+    mode: part === 'day' ? 'date' : 'time',
+    timeZoneName: 'UTC',
+    value: new Date(asUtc(value)),
+    onValueChange: (_: unknown, picked: Date) => onPick(readUtc(picked.getTime())[part]),
+  } as const;
+}
+
+function AndroidPicker(props: PickerProps) {
+  function open() {
+    Keyboard.dismiss();
+    DateTimePickerAndroid.open({ ...inUtc(props), is24Hour: true, firstDayOfWeek: MONDAY });
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={props.label}
+      aria-valuetext={props.text}
+      onPress={open}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      {props.children}
+    </Pressable>
+  );
+}
+
+function IosPicker(props: PickerProps) {
+  return (
+    <View style={styles.compact}>
+      <DateTimePicker
+        {...inUtc(props)}
+        display="compact"
+        accessibilityLabel={props.label}
+        locale={IOS_LOCALES[props.language]}
+        themeVariant={props.scheme}
+        accentColor={palettes[props.scheme].primary}
+      />
+    </View>
+  );
+}
+
+export const NativePicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+
+const styles = StyleSheet.create({
+  pressed: { opacity: PRESSED_OPACITY },
+  compact: { minHeight: TOUCH_TARGET, alignItems: 'flex-start', justifyContent: 'center' },
+});

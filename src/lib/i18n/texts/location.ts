@@ -1,0 +1,47 @@
+import type { Polish } from '../textTypes';
+
+export const en = {
+  title: 'Location',
+  recognition: 'Workplace recognition',
+  recognitionHint:
+    'Start reads your position once to suggest where you are. It is never stored or sent.',
+  recognitionOff:
+    'Turn on workplace recognition in Settings, and Start will suggest this workplace when you are here.',
+  useCurrent: 'Use current position',
+  useCurrentHint: 'It becomes this workplace’s saved location.',
+  address: 'Address',
+  search: 'Search',
+  addressHint: 'Your phone’s maps service looks the typed address up.',
+  coordinates: 'Latitude, longitude',
+  radius: 'Radius in metres',
+  clear: 'Clear location',
+  notFound: 'Address not found',
+  denied: 'Doba may not use your location. You can allow it in system settings.',
+  noFix: 'Your position could not be found.',
+  noMatch: 'None of your saved workplaces is nearby.',
+  locating: 'Locating…',
+  here: 'You are here',
+} as const;
+
+export const pl: Polish<typeof en> = {
+  title: 'Lokalizacja',
+  recognition: 'Rozpoznawanie miejsca pracy',
+  recognitionHint:
+    'Start jednorazowo odczytuje pozycję, aby podpowiedzieć, gdzie jesteś. Nie jest ona zapisywana ani wysyłana.',
+  recognitionOff:
+    'Włącz rozpoznawanie miejsca pracy w Ustawieniach, a Start podpowie to miejsce, gdy tu będziesz.',
+  useCurrent: 'Użyj bieżącej pozycji',
+  useCurrentHint: 'Zostanie zapisana jako lokalizacja tego miejsca pracy.',
+  address: 'Adres',
+  search: 'Szukaj',
+  addressHint: 'Wpisany adres wyszukuje usługa map w Twoim telefonie.',
+  coordinates: 'Szerokość, długość geograficzna',
+  radius: 'Promień w metrach',
+  clear: 'Wyczyść lokalizację',
+  notFound: 'Nie znaleziono adresu',
+  denied: 'Doba nie ma dostępu do lokalizacji. Możesz go włączyć w ustawieniach systemowych.',
+  noFix: 'Nie udało się ustalić Twojej pozycji.',
+  noMatch: 'Żadne z zapisanych miejsc pracy nie jest w pobliżu.',
+  locating: 'Ustalam pozycję…',
+  here: 'Jesteś tutaj',
+};

@@ -1,0 +1,62 @@
+import type { Polish } from '../textTypes';
+
+export const en = {
+  title: 'Restore a backup',
+  hint: 'From an old phone, or corrected in the desktop editor. You see what will change before anything does.',
+  madeOn: 'Backup of %{date}',
+  mode: 'How to restore',
+  merge: 'Merge',
+  replace: 'Replace',
+  mergeHint:
+    'Adds the backup to what is on this phone. The newer version of an entry wins, and deleted entries do not come back.',
+  replaceHint: 'Wipes this phone’s data and loads the backup with its settings. Your PIN stays.',
+  confirmMerge: 'Merge with this phone',
+  confirmReplace: 'Replace this phone’s data',
+  onlyOnPhone: {
+    one: '%{count} entry exists only on this phone and will be lost.',
+    other: '%{count} entries exist only on this phone and will be lost.',
+  },
+  entries: 'Entries',
+  workplaces: 'Workplaces',
+  templates: 'Templates',
+  added: 'Added',
+  changed: 'Changed',
+  deleted: 'Deleted',
+  keptAsNewer: 'Kept as newer on the phone',
+  skipped: 'Skipped',
+  showMore: 'Show more',
+  spared: 'Not deleted, because work is running there.',
+  done: 'The backup has been restored.',
+  finish: 'Done',
+} as const;
+
+export const pl: Polish<typeof en> = {
+  title: 'Przywróć kopię',
+  hint: 'Ze starego telefonu albo poprawioną w edytorze na komputerze. Najpierw zobaczysz, co się zmieni.',
+  madeOn: 'Kopia z %{date}',
+  mode: 'Sposób przywracania',
+  merge: 'Scal',
+  replace: 'Zastąp',
+  mergeHint:
+    'Dołącza kopię do danych w telefonie. Wygrywa nowsza wersja wpisu, a usunięte wpisy nie wracają.',
+  replaceHint: 'Usuwa dane z telefonu i wczytuje kopię wraz z ustawieniami. PIN zostaje.',
+  confirmMerge: 'Scal z danymi w telefonie',
+  confirmReplace: 'Zastąp dane w telefonie',
+  onlyOnPhone: {
+    one: '%{count} wpis jest tylko w tym telefonie i zostanie utracony.',
+    few: '%{count} wpisy są tylko w tym telefonie i zostaną utracone.',
+    many: '%{count} wpisów jest tylko w tym telefonie i zostanie utraconych.',
+  },
+  entries: 'Wpisy',
+  workplaces: 'Miejsca pracy',
+  templates: 'Szablony',
+  added: 'Dodane',
+  changed: 'Zmienione',
+  deleted: 'Usunięte',
+  keptAsNewer: 'Zachowane jako nowsze w telefonie',
+  skipped: 'Pominięte',
+  showMore: 'Pokaż więcej',
+  spared: 'Nie usunięto, bo trwa tam praca.',
+  done: 'Kopia została przywrócona.',
+  finish: 'Gotowe',
+};

@@ -1,0 +1,43 @@
+import type { Polish } from '../textTypes';
+
+export const en = {
+  title: 'Workplaces',
+  edit: 'Edit workplace',
+  name: 'Name',
+  namePlaceholder: 'Hospital, ward or clinic',
+  color: 'Colour',
+  blue: 'Blue',
+  green: 'Green',
+  orange: 'Orange',
+  pink: 'Pink',
+  purple: 'Purple',
+  grey: 'Grey',
+  rate: 'Hourly rate in PLN',
+  perHour: '%{amount} an hour',
+  templateCount: { one: '%{count} template', other: '%{count} templates' },
+  delete: 'Delete workplace',
+  deleteTitle: 'Delete this workplace?',
+  deleteMessage: 'Its entries stay in your log and reports. This cannot be undone.',
+  workRuns: 'Work is running here. Stop it before you delete this workplace.',
+} as const;
+
+export const pl: Polish<typeof en> = {
+  title: 'Miejsca pracy',
+  edit: 'Edytuj miejsce pracy',
+  name: 'Nazwa',
+  namePlaceholder: 'Szpital, oddział lub poradnia',
+  color: 'Kolor',
+  blue: 'Niebieski',
+  green: 'Zielony',
+  orange: 'Pomarańczowy',
+  pink: 'Różowy',
+  purple: 'Fioletowy',
+  grey: 'Szary',
+  rate: 'Stawka godzinowa w PLN',
+  perHour: '%{amount} za godzinę',
+  templateCount: { one: '%{count} szablon', few: '%{count} szablony', many: '%{count} szablonów' },
+  delete: 'Usuń miejsce pracy',
+  deleteTitle: 'Usunąć to miejsce pracy?',
+  deleteMessage: 'Jego wpisy zostaną w dzienniku i raportach. Tego nie można cofnąć.',
+  workRuns: 'Tutaj trwa praca. Zakończ ją, zanim usuniesz to miejsce pracy.',
+};

@@ -1,0 +1,40 @@
+import type { Report, ReportRow } from '@/domain/report';
+import { timeAt, type Zone } from '@/domain/time/zone';
+
+import { labelClockChange } from '../i18n/durations';
+import type { Translate } from '../i18n/translate';
+
+// What the PDF and the CSV say alike.
+
+/** Each format writes the month and the time of export in its own way. */
+export function headerDetails(
+  t: Translate,
+  report: Report,
+  dates: { month: string; madeOn: string },
+): [string, string][] {
+  return [
+    [t('profile.fullName'), report.profile.fullName],
+    [t('profile.licenseNo'), report.profile.licenseNo],
+    [t('report.month'), dates.month],
+    [t('entries.workplace'), report.workplace?.name ?? t('common.allWorkplaces')],
+    [t('report.zone'), report.zone],
+    [t('report.madeAt'), `${dates.madeOn} ${timeAt(report.madeAt, report.zone)}`],
+  ];
+}
+
+export function endTimeOf(row: ReportRow, zone: Zone): string {
+  return row.endsAtMidnight ? '24:00' : timeAt(row.end, zone);
+}
+
+export function remarksOn(t: Translate, row: ReportRow): string {
+  const remarks = [
+    row.continues && t('report.continues'),
+    row.isRunning && t('time.running'),
+    row.clockChange && labelClockChange(t, row.clockChange),
+  ];
+  return remarks.filter(Boolean).join(', ');
+}
+
+export function footnotes(t: Translate, report: Report): string[] {
+  return [...(report.grosze === null ? [] : [t('report.estimate')]), t('common.disclaimer')];
+}
