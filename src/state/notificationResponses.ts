@@ -1,0 +1,23 @@
+import type { NotificationResponse } from '@/lib/device/notifier';
+
+import { waitUntil, type App } from './app';
+import { goTo } from './feedback';
+import { ongoingKey, syncNotifications } from './notifications';
+import { endRunningWork, thisMinute } from './work';
+
+/** Runs whether or not the app is locked, so a Stop is saved before any PIN prompt. */
+export async function handleNotificationResponse(
+  app: App,
+  response: NotificationResponse,
+): Promise<void> {
+  const askedAt = thisMinute(app);
+  await waitUntil(app, ({ status }) => status === 'ready');
+  goTo(app, { screen: 'Home' });
+
+  const { running } = app.store.getState();
+  if (response.kind === 'stop' && running && response.key === ongoingKey(running)) {
+    await endRunningWork(app, { entryId: running.id, end: askedAt, askedAt });
+  }
+  // iOS removes a notification that is tapped.
+  await syncNotifications(app);
+}

@@ -1,0 +1,49 @@
+import type { WorkplaceDetails } from '@/domain/forms/workplaceForm';
+import { tombstone, workplaceOf } from '@/domain/records';
+import { accept } from '@/domain/result';
+import { templatesAt } from '@/domain/templates';
+import { addWorkplace, reviseIfChanged, reviseTemplates } from '@/domain/workplaces';
+
+import type { App } from './app';
+import { confirmDeletion, showError } from './feedback';
+import { write } from './write';
+import { withdrawUndo } from './writeEntries';
+
+/** Adds a workplace when `workplaceId` is null. Its templates become exactly those given. */
+export function saveWorkplace(
+  app: App,
+  workplaceId: string | null,
+  { fields, templates }: WorkplaceDetails,
+) {
+  return write(app, async (repository, stamper) => {
+    const stored = (await repository.workplaces.all()).find(({ id }) => id === workplaceId);
+    const workplace = stored
+      ? reviseIfChanged(stored, fields, stamper.now)
+      : addWorkplace(fields, stamper);
+    const storedTemplates = templatesAt(workplace.id, await repository.templates.all());
+
+    await repository.workplaces.save([workplace]);
+    await repository.templates.save(
+      reviseTemplates(workplace.id, storedTemplates, templates, stamper),
+    );
+    return accept(workplace);
+  });
+}
+
+/** Asks first. The workplace's entries stay, and go on counting under its name. */
+export async function deleteWorkplace(app: App, workplaceId: string): Promise<boolean> {
+  const { t, running } = app.store.getState();
+  if (running?.workplaceId === workplaceId) {
+    showError(app, t('workplaces.workRuns'));
+    return false;
+  }
+  if (!(await confirmDeletion(app, 'workplaces'))) return false;
+
+  // Undoing a Stop would set work running at the deleted workplace.
+  withdrawUndo(app);
+  const result = await write(app, async (repository, { now }) => {
+    const workplace = workplaceOf({ workplaceId }, await repository.workplaces.all());
+    return accept(await repository.workplaces.save([tombstone(workplace, now)]));
+  });
+  return result.ok;
+}
