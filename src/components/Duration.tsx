@@ -1,0 +1,15 @@
+import type { ComponentProps } from 'react';
+
+import { formatDuration, speakDuration } from '@/lib/i18n/durations';
+import { useTranslate } from '@/state/context';
+
+import { Text } from './ui';
+
+export function Duration({ minutes, ...text }: { minutes: number } & ComponentProps<typeof Text>) {
+  const t = useTranslate();
+  return (
+    <Text variant="strong" tabular aria-label={speakDuration(t, minutes)} {...text}>
+      {formatDuration(minutes)}
+    </Text>
+  );
+}

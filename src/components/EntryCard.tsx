@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { workedSpan } from '@/domain/counting';
+import type { Entry } from '@/domain/records';
+import { minutesIn } from '@/domain/time/instant';
+import { clockChangeIn } from '@/domain/time/zone';
+import { formatEntryTimes } from '@/lib/i18n/dates';
+import { formatDuration, labelClockChange } from '@/lib/i18n/durations';
+import { useAppState, useMoment } from '@/state/context';
+import { radius, spacing } from '@/theme';
+
+import { Duration } from './Duration';
+import { Card, makeStyles, Row, SplitRow, Tappable, Text } from './ui';
+
+interface Props {
+  entry: Entry;
+  /** The entry's minutes on the day in view. */
+  share?: number;
+}
+
+export const EntryCard = memo(function EntryCard({ entry, share }: Props) {
+  const { t, workplaces } = useAppState('t', 'workplaces');
+  const moment = useMoment();
+  const navigation = useNavigation();
+  const styles = useStyles();
+
+  // After a restore, a list holds its old entries until it is shown and reads again.
+  const workplace = workplaces.find(({ id }) => id === entry.workplaceId);
+  if (!workplace) return null;
+
+  const span = workedSpan(entry, moment.now);
+  const minutes = minutesIn(span);
+  const clockChange = clockChangeIn(span, moment.zone);
+
+  return (
+    <Tappable onPress={() => navigation.navigate('Entry', { entry })}>
+      <Card edge={workplace.color} style={styles.card}>
+        <SplitRow>
+          <Text variant="strong" fill style={styles.name}>
+            {workplace.name}
+          </Text>
+          <Row gap="xs" wrap>
+            <Duration minutes={share ?? minutes} />
+            {share !== undefined && share < minutes && (
+              <Text variant="small" color="muted">
+                {t('calendar.shareOf', { duration: formatDuration(minutes) })}
+              </Text>
+            )}
+          </Row>
+        </SplitRow>
+        <Row>
+          <Text variant="small" color="muted" fill>
+            {formatEntryTimes(t, entry, moment)}
+          </Text>
+          <View style={styles.marker}>
+            <Text variant="caption" color="muted">
+              {t(`entries.${entry.origin}`)}
+            </Text>
+          </View>
+        </Row>
+        {clockChange && (
+          <Text variant="small" color="primary">
+            {labelClockChange(t, clockChange)}
+          </Text>
+        )}
+        {entry.note !== '' && (
+          <Text variant="small" numberOfLines={1}>
+            {entry.note}
+          </Text>
+        )}
+      </Card>
+    </Tappable>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  name: { minWidth: 104 },
+  marker: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.round,
+  },
+}));

@@ -1,0 +1,28 @@
+import type { WallClock } from '@/domain/time/calendar';
+import { formatNearDay } from '@/lib/i18n/dates';
+import { useApp, useMoment, useTranslate } from '@/state/context';
+
+import { useScheme, ValueBox } from './ui';
+
+interface Props {
+  label: string;
+  part: keyof WallClock;
+  value: WallClock;
+  onPick: (picked: string) => void;
+  isInvalid?: boolean;
+}
+
+/** A date or a time that opens the phone's own picker. */
+export function PickerField({ isInvalid, ...picker }: Props) {
+  const { Picker } = useApp().services;
+  const t = useTranslate();
+  const moment = useMoment();
+  const scheme = useScheme();
+  const text =
+    picker.part === 'day' ? formatNearDay(t, picker.value.day, moment) : picker.value.time;
+  return (
+    <Picker {...picker} text={text} language={t.language} scheme={scheme}>
+      <ValueBox text={text} isInvalid={isInvalid} />
+    </Picker>
+  );
+}

@@ -1,0 +1,101 @@
+import { useEffect } from 'react';
+
+import type { Toast } from '@/state/appState';
+import { useApp, useAppState, useTranslate } from '@/state/context';
+import { goTo, hideToast } from '@/state/feedback';
+import { undoWork } from '@/state/work';
+import { radius, spacing } from '@/theme';
+
+import { useAnnouncement } from './hooks/useAnnouncement';
+import { makeStyles, Row, Tappable, Text, useIsCovered } from './ui';
+
+const SHOWN_MS = 5000;
+const ERROR_SHOWN_MS = 8000;
+
+/** A toast can name a workplace, so it waits behind the lock. */
+function useVisibleToast(): Toast | null {
+  const { toast, isLocked } = useAppState('toast', 'isLocked');
+  return isLocked ? null : toast;
+}
+
+/** Mounted once, at the root, so that a toast's time runs on from screen to screen. */
+export function ToastTimer() {
+  const app = useApp();
+  const toast = useVisibleToast();
+  useAnnouncement(toast?.text);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => hideToast(app), toast.isError ? ERROR_SHOWN_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [app, toast]);
+
+  return null;
+}
+
+/** The screen or sheet on top draws the toast, just above its own buttons so that it hides none. */
+export function ToastView() {
+  const styles = useStyles();
+  const toast = useVisibleToast();
+  const isCovered = useIsCovered();
+  if (!toast || isCovered) return null;
+
+  return (
+    <Row style={[styles.toast, toast.isError && styles.error]}>
+      <Text
+        role="alert"
+        variant="small"
+        color={toast.isError ? 'onDanger' : 'onToast'}
+        fill
+        style={styles.text}
+      >
+        {toast.text}
+      </Text>
+      <ToastAction toast={toast} />
+    </Row>
+  );
+}
+
+function ToastAction({ toast: { undo, entry, isError } }: { toast: Toast }) {
+  const app = useApp();
+  const t = useTranslate();
+  const styles = useStyles();
+  const { tapHolds } = useAppState('tapHolds');
+  if (!undo && !entry) return null;
+
+  function act() {
+    if (undo) void undoWork(app, undo);
+    if (entry) goTo(app, { screen: 'Entry', entry });
+    hideToast(app);
+  }
+
+  return (
+    <Tappable disabled={tapHolds > 0} onPress={act} style={styles.action}>
+      <Text variant="strong" color={isError ? 'onDanger' : 'toastAction'}>
+        {t(undo ? 'work.undo' : 'work.open')}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: spacing.sm,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.toast,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+  error: { backgroundColor: colors.danger },
+  text: { paddingVertical: spacing.md },
+  action: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    marginRight: -spacing.lg,
+  },
+}));

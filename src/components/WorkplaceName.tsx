@@ -1,0 +1,25 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Workplace } from '@/domain/records';
+
+import { Dot, Row, Text } from './ui';
+
+/** A dot and a name, for use in a row. It takes the width that the rest of the row leaves. */
+export function WorkplaceName({
+  workplace,
+  ...text
+}: { workplace: Workplace } & ComponentProps<typeof Text>) {
+  return (
+    <Row fill style={styles.name}>
+      <Dot color={workplace.color} />
+      <Text variant="strong" fill {...text}>
+        {workplace.name}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { minWidth: 104 },
+});

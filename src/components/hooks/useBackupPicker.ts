@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import type { BackupFile, BackupRefusal } from '@/domain/backup/read';
+import { explainBackupRefusal } from '@/lib/i18n/backupRefusals';
+import { useApp, useTranslate } from '@/state/context';
+import { pickBackup } from '@/state/restore';
+
+import { useTask } from './useTask';
+
+/** Picks a backup file. A good one goes to `onPicked`, and a refused one becomes `error`. */
+export function useBackupPicker(onPicked: (backup: BackupFile) => Promise<void> | void) {
+  const app = useApp();
+  const t = useTranslate();
+  const { run, isBusy } = useTask();
+  const [refusal, setRefusal] = useState<BackupRefusal>();
+
+  const pick = () =>
+    run(async () => {
+      setRefusal(undefined);
+      const picked = await pickBackup(app);
+      if (picked?.ok) await onPicked(picked.value);
+      else setRefusal(picked?.refusal);
+    });
+
+  return { pick, isBusy, error: refusal && explainBackupRefusal(t, refusal) };
+}

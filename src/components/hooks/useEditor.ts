@@ -1,0 +1,40 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import { useApp, useTranslate } from '@/state/context';
+import { confirm } from '@/state/feedback';
+
+import { useTask } from './useTask';
+
+/** The draft of a screen with a Save button. Leaving with unsaved changes asks first. */
+export function useEditor<Draft>(firstDraft: () => Draft) {
+  const app = useApp();
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const task = useTask();
+  const [initial] = useState(firstDraft);
+  const [draft, setDraft] = useState(initial);
+  const isFinished = useRef(false);
+
+  usePreventRemove(JSON.stringify(draft) !== JSON.stringify(initial), async ({ data }) => {
+    const question = {
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      yes: t('common.discard'),
+      no: t('common.keepEditing'),
+      isDestructive: true,
+    };
+    if (isFinished.current || (await confirm(app, question))) navigation.dispatch(data.action);
+  });
+
+  /** Saves or deletes, once, and closes the screen if that worked. */
+  function finish(work: () => Promise<boolean>): Promise<void> {
+    return task.run(async () => {
+      if (isFinished.current || !(await work())) return;
+      isFinished.current = true;
+      if (navigation.isFocused()) navigation.goBack();
+    });
+  }
+
+  return { draft, setDraft, finish };
+}

@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+
+import type { Repository } from '@/lib/storage/repository';
+import { attempt } from '@/state/app';
+import { useApp, useAppState } from '@/state/context';
+
+import { useIsCovered } from '../ui';
+
+type Read<Data> = (repository: Repository) => Promise<Data>;
+
+export interface Query<Data> {
+  /** Undefined until this very `read` has answered, so one month never shows another's figures. */
+  data: Data | undefined;
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+/** Runs a memoised read, and again after each write. A covered screen waits until it is shown. */
+export function useQuery<Data extends object>(read: Read<Data>): Query<Data> {
+  const app = useApp();
+  const { revision } = useAppState('revision');
+  const isCovered = useIsCovered();
+  const [answer, setAnswer] = useState<{ read: Read<Data>; revision: number; data?: Data }>();
+  const current = answer?.read === read ? answer : undefined;
+  const isDue = !isCovered && current?.revision !== revision;
+
+  useEffect(() => {
+    if (!isDue) return;
+    let isWanted = true;
+    void attempt(app, () => app.database.read(read)).then((data) => {
+      if (isWanted) setAnswer({ read, revision, data });
+    });
+    return () => {
+      isWanted = false;
+    };
+  }, [app, isDue, read, revision]);
+
+  return {
+    data: current?.data,
+    hasFailed: current !== undefined && current.data === undefined,
+    retry: () => setAnswer(undefined),
+  };
+}

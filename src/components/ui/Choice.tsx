@@ -1,0 +1,75 @@
+import { radius, spacing, TOUCH_TARGET } from '@/theme';
+
+import { Dot } from './Dot';
+import { Row } from './layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  color?: string;
+}
+
+interface Props<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** Chips of which one is chosen. A thicker edge marks it, so that colour is not the only signal. */
+export function Choice<Value extends string | number | null>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Tappable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, isChosen && styles.chosen]}
+          >
+            {option.color !== undefined && <Dot color={option.color} />}
+            <Text variant="label" color={isChosen ? 'primary' : 'text'}>
+              {option.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  chosen: {
+    paddingHorizontal: spacing.md - 1,
+    paddingVertical: spacing.xs - 1,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.tint,
+  },
+}));

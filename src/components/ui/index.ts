@@ -1,0 +1,15 @@
+export { Button, IconButton } from './Button';
+export { Card } from './Card';
+export { Choice, type Option } from './Choice';
+export { Dot } from './Dot';
+export { EmptyState } from './EmptyState';
+export { Field, TextField, ValueBox } from './Field';
+export { Emblem, Icon, type Glyph } from './Icon';
+export { Layer, useIsCovered } from './Layer';
+export { Column, Row, SplitRow } from './layout';
+export { ErrorNotice, Notice } from './Notice';
+export { LinkRow, SwitchRow } from './rows';
+export { RowGroup, Section } from './Section';
+export { Tappable } from './Tappable';
+export { Text } from './Text';
+export { makeStyles, SchemeContext, useColors, useScheme } from './theme';

@@ -1,0 +1,63 @@
+import Clock from 'lucide-react-native/icons/clock';
+
+import { checkField } from '@/domain/forms/typed';
+import { ANY_DAY, asTemplateHours, withTime, type FromTo } from '@/domain/templates';
+import { formatDuration } from '@/lib/i18n/durations';
+import { explainProblem } from '@/lib/i18n/fieldProblems';
+import { useTranslate } from '@/state/context';
+
+import { PickerField } from '../PickerField';
+import { Choice, Column, ErrorNotice, Field, Notice, Row } from '../ui';
+import { PRESET_NAMES, presetMatching, PRESETS } from './presets';
+
+const END_DAYS = ['sameDay', 'nextDay', 'dayAfterNext'] as const;
+
+export function HoursFields({
+  hours,
+  onChange,
+}: {
+  hours: FromTo;
+  onChange: (hours: FromTo) => void;
+}) {
+  const t = useTranslate();
+  const minutes = checkField('durationMin', asTemplateHours(hours).durationMin);
+  return (
+    <>
+      <Field label={t('templates.usualHours')}>
+        <Choice
+          label={t('templates.usualHours')}
+          options={PRESET_NAMES.map((name) => ({ value: name, label: t(`templates.${name}`) }))}
+          value={presetMatching(hours)}
+          onChange={(name) => onChange(PRESETS[name])}
+        />
+      </Field>
+      <Row>
+        {(['from', 'to'] as const).map((edge) => (
+          <Column key={edge} fill>
+            <Field label={t(`templates.${edge}`)}>
+              <PickerField
+                label={t(`templates.${edge}`)}
+                part="time"
+                value={{ day: ANY_DAY, time: hours[edge] }}
+                onPick={(time) => onChange(withTime(hours, edge, time))}
+              />
+            </Field>
+          </Column>
+        ))}
+      </Row>
+      <Field label={t('templates.ends')}>
+        <Choice
+          label={t('templates.ends')}
+          options={END_DAYS.map((name, value) => ({ value, label: t(`templates.${name}`) }))}
+          value={hours.daysLater}
+          onChange={(daysLater) => onChange({ ...hours, daysLater })}
+        />
+      </Field>
+      {minutes.ok ? (
+        <Notice glyph={Clock} text={formatDuration(minutes.value)} />
+      ) : (
+        <ErrorNotice text={explainProblem(t, minutes.refusal)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import {
+  readWorkplaceForm,
+  type WorkplaceForm,
+  type WorkplaceProblems,
+} from '@/domain/forms/workplaceForm';
+import { useApp, useTranslate } from '@/state/context';
+import { hideToast, showError } from '@/state/feedback';
+import { saveWorkplace } from '@/state/workplaces';
+
+import { defaultLabel } from './presets';
+
+/** Problems show from the first try to save, and then follow what is typed. */
+export function useWorkplaceSaving(workplaceId: string | null, form: WorkplaceForm) {
+  const app = useApp();
+  const t = useTranslate();
+  const [hasTried, setHasTried] = useState(false);
+  const details = readWorkplaceForm(form, (hours) => defaultLabel(t, hours));
+  const problems: WorkplaceProblems = hasTried && !details.ok ? details.refusal : {};
+
+  async function save(): Promise<boolean> {
+    setHasTried(true);
+    if (!details.ok) {
+      // The field at fault may be scrolled out of sight.
+      showError(app, t('common.checkFields'));
+      return false;
+    }
+    hideToast(app);
+    return (await saveWorkplace(app, workplaceId, details.value)).ok;
+  }
+
+  return { problems, save };
+}

@@ -1,0 +1,75 @@
+import { useCallback, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { BackHeader } from '@/components/Header';
+import { useQuery } from '@/components/hooks/useQuery';
+import { useTask } from '@/components/hooks/useTask';
+import { ReadFailure } from '@/components/ReadFailure';
+import { Screen } from '@/components/Screen';
+import { Button, Choice, Field, Notice, Text, useColors } from '@/components/ui';
+import type { BackupFile } from '@/domain/backup/read';
+import { planRestore, type RestoreMode } from '@/domain/backup/restore';
+import { dayAt } from '@/domain/time/zone';
+import { formatDay } from '@/lib/i18n/dates';
+import type { Repository } from '@/lib/storage/repository';
+import { useApp, useAppState } from '@/state/context';
+import { holdRestore, restoreBackup } from '@/state/restore';
+
+import { SummaryCards } from './SummaryCards';
+
+const MODES: RestoreMode[] = ['merge', 'replace'];
+
+export function RestorePreview({ backup }: { backup: BackupFile }) {
+  const app = useApp();
+  const { t, zone } = useAppState('t', 'zone');
+  const colors = useColors();
+  const [mode, setMode] = useState<RestoreMode>('merge');
+  const { run, isBusy } = useTask();
+  const plan = useCallback(
+    async (repository: Repository) =>
+      planRestore(await repository.everything(), backup, mode).summary,
+    [backup, mode],
+  );
+  const { data: summary, ...query } = useQuery(plan);
+  const isMerge = mode === 'merge';
+
+  const restore = () =>
+    run(async () => {
+      const restored = await restoreBackup(app, backup, mode);
+      if (restored.ok) holdRestore(app, { outcome: restored.value });
+    });
+
+  const confirmButton = (
+    <Button
+      variant={isMerge ? 'primary' : 'danger'}
+      label={t(isMerge ? 'restore.confirmMerge' : 'restore.confirmReplace')}
+      isBusy={isBusy}
+      onPress={restore}
+    />
+  );
+
+  return (
+    <Screen header={<BackHeader title={t('restore.title')} />} footer={summary && confirmButton}>
+      <Text variant="subheading">
+        {t('restore.madeOn', { date: formatDay(t, dayAt(backup.exportedAt, zone), 'date') })}
+      </Text>
+      <Field label={t('restore.mode')} hint={t(`restore.${mode}Hint`)}>
+        <Choice
+          label={t('restore.mode')}
+          options={MODES.map((value) => ({ value, label: t(`restore.${value}`) }))}
+          value={mode}
+          onChange={setMode}
+        />
+      </Field>
+      <ReadFailure query={query} />
+      {!summary && !query.hasFailed && <ActivityIndicator size="large" color={colors.primary} />}
+      {summary && !isMerge && summary.entriesOnlyOnPhone > 0 && (
+        <Notice
+          variant="danger"
+          text={t('restore.onlyOnPhone', { count: summary.entriesOnlyOnPhone })}
+        />
+      )}
+      {summary && <SummaryCards summary={summary} />}
+    </Screen>
+  );
+}

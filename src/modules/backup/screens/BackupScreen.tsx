@@ -1,0 +1,51 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+
+import { ExportButtons } from '@/components/ExportButtons';
+import { BackHeader } from '@/components/Header';
+import { useBackupPicker } from '@/components/hooks/useBackupPicker';
+import { Screen } from '@/components/Screen';
+import { Button, Card, ErrorNotice, Text } from '@/components/ui';
+import { describeLastBackup } from '@/lib/i18n/names';
+import type { ScreenProps } from '@/navigation/routes';
+import { exportBackup } from '@/state/backup';
+import { useApp, useAppState } from '@/state/context';
+import { holdRestore } from '@/state/restore';
+
+export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
+  const app = useApp();
+  const { t, settings, zone } = useAppState('t', 'settings', 'zone');
+  const picker = useBackupPicker((backup) => {
+    holdRestore(app, { backup });
+    navigation.navigate('Restore');
+  });
+
+  return (
+    <Screen
+      header={<BackHeader title={t('backup.title')} />}
+      footer={<ExportButtons onExport={(delivery) => exportBackup(app, delivery)} />}
+    >
+      <Card>
+        <Text variant="strong">{describeLastBackup(t, settings, zone)}</Text>
+        <Text variant="small" color="muted">
+          {t('backup.why')}
+        </Text>
+        <Text variant="small" color="muted">
+          {t('backup.contents')}
+        </Text>
+      </Card>
+      <Card>
+        <ErrorNotice text={picker.error} />
+        <Button
+          variant="tinted"
+          glyph={ArchiveRestore}
+          label={t('restore.title')}
+          isBusy={picker.isBusy}
+          onPress={picker.pick}
+        />
+        <Text variant="small" color="muted">
+          {t('restore.hint')}
+        </Text>
+      </Card>
+    </Screen>
+  );
+}

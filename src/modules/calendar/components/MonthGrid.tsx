@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Card, Dot, makeStyles, Tappable, Text } from '@/components/ui';
+import { sharesOf, type DayCount } from '@/domain/counting';
+import { workplaceOf } from '@/domain/records';
+import { dayOfMonth, weeksOf, type Day, type Month } from '@/domain/time/calendar';
+import { dayAt } from '@/domain/time/zone';
+import { formatDay, weekdayNames } from '@/lib/i18n/dates';
+import { formatShortDuration, speakDuration } from '@/lib/i18n/durations';
+import { useAppState } from '@/state/context';
+import { radius, spacing } from '@/theme';
+
+/** Seven columns leave no room to grow, so large text shrinks to fit and Sunday stays on screen. */
+const ONE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.3,
+  centered: true,
+};
+
+export function MonthGrid({ month, days }: { month: Month; days: DayCount[] }) {
+  const { t, now, zone } = useAppState('t', 'now', 'zone');
+  const styles = useStyles();
+  const today = dayAt(now, zone);
+
+  return (
+    <View style={styles.wide}>
+      <Card style={styles.grid}>
+        <View aria-hidden style={[styles.week, styles.names]}>
+          {weekdayNames(t).map((name) => (
+            <Text key={name} variant="caption" color="muted" fill {...ONE_LINE}>
+              {name}
+            </Text>
+          ))}
+        </View>
+        {weeksOf(month).map((week, row) => (
+          <View key={row} style={styles.week}>
+            {week.map((day, column) => (
+              <View key={column} style={styles.slot}>
+                {day !== null && (
+                  <GridDay day={day} count={days[dayOfMonth(day) - 1]} isToday={day === today} />
+                )}
+              </View>
+            ))}
+          </View>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+function GridDay({
+  day,
+  count,
+  isToday,
+}: {
+  day: Day;
+  count: DayCount | undefined;
+  isToday: boolean;
+}) {
+  const { t, workplaces } = useAppState('t', 'workplaces');
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const spoken = [
+    formatDay(t, day, 'long'),
+    isToday && t('calendar.today'),
+    count && speakDuration(t, count.minutes),
+  ];
+
+  return (
+    <Tappable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Day', { day })}
+      style={[styles.day, isToday && styles.today]}
+    >
+      <Text
+        variant={isToday ? 'label' : 'small'}
+        color={isToday ? 'primary' : 'muted'}
+        {...ONE_LINE}
+      >
+        {dayOfMonth(day)}
+      </Text>
+      {count !== undefined && count.minutes > 0 && (
+        <>
+          <Text testID={`hours-${day}`} variant="figure" {...ONE_LINE}>
+            {formatShortDuration(count.minutes)}
+          </Text>
+          <View testID={`dots-${day}`} style={styles.dots}>
+            {sharesOf(count.parts).map((share) => (
+              <Dot key={share.workplaceId} color={workplaceOf(share, workplaces).color} size={6} />
+            ))}
+          </View>
+        </>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  // Reaching into the gutter makes a day 44 px wide on a 320 px phone.
+  wide: { marginHorizontal: -spacing.lg },
+  grid: { gap: 0, padding: 2 },
+  names: { paddingVertical: spacing.md },
+  week: { flexDirection: 'row' },
+  slot: { flex: 1 },
+  day: {
+    flexGrow: 1,
+    gap: 2,
+    minHeight: 64,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+  },
+  today: { backgroundColor: colors.tint },
+  dots: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
+}));

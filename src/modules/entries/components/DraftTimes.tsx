@@ -1,0 +1,99 @@
+import { EdgeField } from '@/components/EdgeField';
+import { Button, Choice, Field, SplitRow, Text } from '@/components/ui';
+import {
+  edgeAtFault,
+  followsTemplate,
+  pickedAt,
+  withStartMoved,
+  withTemplate,
+  type EntryDraft,
+} from '@/domain/entries/draft';
+import type { EntryRefusal } from '@/domain/entries/refusal';
+import type { Entry } from '@/domain/records';
+import { templatesAt } from '@/domain/templates';
+import { floorToMinute } from '@/domain/time/instant';
+import type { Zone } from '@/domain/time/zone';
+import { nameTemplate } from '@/lib/i18n/names';
+import { useAppState } from '@/state/context';
+
+interface DraftProps {
+  draft: EntryDraft;
+  zone: Zone;
+  onChange: (draft: EntryDraft) => void;
+}
+
+interface Props extends DraftProps {
+  /** The stored entry, unless this is a new one. */
+  entry: Entry | undefined;
+  refusal: EntryRefusal | undefined;
+}
+
+export function DraftTimes({ draft, entry, zone, refusal, onChange }: Props) {
+  const { t, now } = useAppState('t', 'now');
+  const atFault = refusal && edgeAtFault(refusal, draft, zone);
+  const setEnd = (end: EntryDraft['end']) => onChange({ ...draft, end });
+
+  return (
+    <>
+      <TemplateChips draft={draft} zone={zone} onChange={onChange} />
+      <EdgeField
+        edge="start"
+        value={draft.start}
+        zone={zone}
+        isInvalid={atFault === 'start'}
+        onChange={(start) => onChange(entry ? { ...draft, start } : withStartMoved(draft, start))}
+      />
+      {draft.end ? (
+        <EdgeField
+          edge="end"
+          value={draft.end}
+          zone={zone}
+          isInvalid={atFault === 'end'}
+          onChange={setEnd}
+        />
+      ) : (
+        <Field label={t('entries.end')}>
+          <SplitRow>
+            <Text color="muted">{t('entries.stillRunning')}</Text>
+            <Button
+              variant="tinted"
+              size="small"
+              label={t('entries.setEnd')}
+              onPress={() => setEnd(pickedAt(floorToMinute(now), zone))}
+            />
+          </SplitRow>
+        </Field>
+      )}
+      {draft.end && entry?.end === null && (
+        <Button
+          variant="plain"
+          size="small"
+          label={t('entries.keepRunning')}
+          onPress={() => setEnd(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function TemplateChips({ draft, zone, onChange }: DraftProps) {
+  const { t, templates } = useAppState('t', 'templates');
+  const own = templatesAt(draft.workplaceId, templates);
+  if (own.length === 0) return null;
+
+  function fillFrom(templateId: string) {
+    const template = own.find(({ id }) => id === templateId);
+    if (template) onChange(withTemplate(draft, template, zone));
+  }
+
+  return (
+    <Field label={t('entries.templates')}>
+      <Choice
+        label={t('entries.templates')}
+        options={own.map((template) => ({ value: template.id, label: nameTemplate(template) }))}
+        value={own.find((template) => followsTemplate(draft, template, zone))?.id}
+        onChange={fillFrom}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,57 @@
+import List from 'lucide-react-native/icons/list';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+
+import { EntryCard } from '@/components/EntryCard';
+import { ReadFailure } from '@/components/ReadFailure';
+import { EmptyState, Text } from '@/components/ui';
+import type { Entry } from '@/domain/records';
+import { monthAt } from '@/domain/time/zone';
+import { formatMonth } from '@/lib/i18n/dates';
+import { useAppState } from '@/state/context';
+import { spacing } from '@/theme';
+
+import { useLogPages } from '../services/useLogPages';
+
+export function LogList({ workplaceId }: { workplaceId: string | null }) {
+  const { t, zone } = useAppState('t', 'zone');
+  const { entries, readMore, ...query } = useLogPages(workplaceId);
+  const emptyText = t(workplaceId === null ? 'common.noEntries' : 'entries.noneAtWorkplace');
+
+  function renderEntry({ item, index }: ListRenderItemInfo<Entry>) {
+    const month = monthAt(item.start, zone);
+    const above = entries?.[index - 1];
+    return (
+      <>
+        {(!above || monthAt(above.start, zone) !== month) && (
+          <Text role="heading" variant="overline" color="muted" style={styles.month}>
+            {formatMonth(t, month)}
+          </Text>
+        )}
+        <EntryCard entry={item} />
+      </>
+    );
+  }
+
+  return (
+    <FlatList
+      testID="log"
+      data={entries}
+      renderItem={renderEntry}
+      onEndReached={readMore}
+      windowSize={7}
+      contentContainerStyle={styles.list}
+      ListEmptyComponent={entries && <EmptyState glyph={List} text={emptyText} />}
+      ListFooterComponent={<ReadFailure query={query} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.lg,
+  },
+  month: { paddingVertical: spacing.sm },
+});

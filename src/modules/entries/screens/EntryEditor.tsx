@@ -1,0 +1,107 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { BackHeader } from '@/components/Header';
+import { useEditor } from '@/components/hooks/useEditor';
+import { Screen } from '@/components/Screen';
+import { Button, Choice, Field, TextField } from '@/components/ui';
+import { workplaceOption } from '@/components/WorkplaceFilter';
+import { draftOf, newDraft, resolveDraft, type EntryDraft } from '@/domain/entries/draft';
+import type { EntryRefusal } from '@/domain/entries/refusal';
+import { isKept } from '@/domain/records';
+import { describeRule } from '@/lib/i18n/fieldProblems';
+import type { ScreenProps } from '@/navigation/routes';
+import { useApp, useAppState, useMoment } from '@/state/context';
+import { deleteEntry, saveEntry } from '@/state/entries';
+import { confirmDeletion } from '@/state/feedback';
+
+import { DraftOutcome } from '../components/DraftOutcome';
+import { DraftTimes } from '../components/DraftTimes';
+
+export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
+  const { entry } = params;
+  const app = useApp();
+  const { t, workplaces, templates } = useAppState('t', 'workplaces', 'templates');
+  const moment = useMoment();
+  // The draft holds readings of this zone's clocks, so it keeps the zone if the phone's changes.
+  const [zone] = useState(moment.zone);
+  const { draft, setDraft, finish } = useEditor(() =>
+    params.entry ? draftOf(params.entry, zone) : newDraft(params, templates, moment),
+  );
+  const [refusal, setRefusal] = useState<EntryRefusal>();
+  const scrollRef = useRef<ScrollView>(null);
+  const fields = resolveDraft(draft, zone);
+
+  useEffect(() => {
+    if (refusal) scrollRef.current?.scrollToEnd();
+  }, [refusal]);
+
+  function change(next: EntryDraft) {
+    setDraft(next);
+    setRefusal(undefined);
+  }
+
+  async function save() {
+    const result = fields.ok ? await saveEntry(app, fields.value, entry) : fields;
+    if (!result.ok && result.refusal.kind !== 'notSaved') setRefusal(result.refusal);
+    return result.ok;
+  }
+
+  async function remove(id: string) {
+    return (await confirmDeletion(app, 'entries')) && (await deleteEntry(app, id)).ok;
+  }
+
+  const isNoteRefused = refusal?.kind === 'noteTooLong';
+  const savedRefusal = isNoteRefused ? undefined : refusal;
+  const timesRefusal = fields.ok ? savedRefusal : fields.refusal;
+  const choices = workplaces.filter(
+    (workplace) => isKept(workplace) || workplace.id === entry?.workplaceId,
+  );
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={<BackHeader title={t(entry ? 'entries.edit' : 'entries.add')} />}
+      footer={<Button testID="save" label={t('common.save')} onPress={() => finish(save)} />}
+    >
+      <Field label={t('entries.workplace')}>
+        <Choice
+          label={t('entries.workplace')}
+          options={choices.map((workplace) => workplaceOption(t, workplace))}
+          value={draft.workplaceId}
+          onChange={(workplaceId) => change({ ...draft, workplaceId })}
+        />
+      </Field>
+      <DraftTimes
+        draft={draft}
+        entry={entry}
+        zone={zone}
+        refusal={timesRefusal}
+        onChange={change}
+      />
+      <DraftOutcome
+        fields={fields.ok ? fields.value : undefined}
+        zone={zone}
+        refusal={timesRefusal}
+      />
+      <TextField
+        label={t('entries.note')}
+        placeholder={t('common.optional')}
+        value={draft.note}
+        error={isNoteRefused ? describeRule(t, 'note') : undefined}
+        onChangeText={(note) => change({ ...draft, note })}
+        autoCorrect
+        multiline
+      />
+      {entry && (
+        <Button
+          variant="plainDanger"
+          glyph={Trash}
+          label={t('entries.delete')}
+          onPress={() => finish(() => remove(entry.id))}
+        />
+      )}
+    </Screen>
+  );
+}

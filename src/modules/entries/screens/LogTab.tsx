@@ -1,0 +1,43 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { TabHeader } from '@/components/Header';
+import { useAddEntry } from '@/components/hooks/useAddEntry';
+import { ScreenFrame } from '@/components/Screen';
+import { IconButton } from '@/components/ui';
+import { useWorkplaceFilter, WorkplaceFilter } from '@/components/WorkplaceFilter';
+import { useTranslate } from '@/state/context';
+import { spacing } from '@/theme';
+
+import { LogList } from '../components/LogList';
+
+export function LogTab() {
+  const t = useTranslate();
+  const [workplace, setWorkplaceId] = useWorkplaceFilter();
+  const add = useAddEntry({ workplaceId: workplace?.id });
+
+  const header = (
+    <TabHeader overline={workplace?.name ?? t('common.allWorkplaces')} title={t('entries.log')}>
+      <IconButton testID="add-entry" glyph={Plus} {...add} />
+    </TabHeader>
+  );
+
+  return (
+    <ScreenFrame header={header}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.filter}
+        contentContainerStyle={styles.chips}
+      >
+        <WorkplaceFilter value={workplace} onChange={setWorkplaceId} />
+      </ScrollView>
+      <LogList key={workplace?.id} workplaceId={workplace?.id ?? null} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { flexGrow: 0, flexShrink: 0 },
+  chips: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,86 @@
+import Clock8 from 'lucide-react-native/icons/clock-8';
+import type { ReactNode } from 'react';
+
+import { useTask } from '@/components/hooks/useTask';
+import { Screen } from '@/components/Screen';
+import { Button, Card, Icon, Row, RowGroup, Section, SwitchRow, Text } from '@/components/ui';
+import type { WorkplaceForm } from '@/domain/forms/workplaceForm';
+import { wallClockAt } from '@/domain/time/zone';
+import { formatDay } from '@/lib/i18n/dates';
+import { useApp, useAppState } from '@/state/context';
+import { requestNotificationAccess } from '@/state/notifications';
+import { changeSettings, finishGuide } from '@/state/settings';
+
+const REMINDERS = ['remindStart', 'remindStop'] as const;
+
+export function NotificationStep({ header, form }: { header: ReactNode; form: WorkplaceForm }) {
+  const app = useApp();
+  const { t, settings } = useAppState('t', 'settings');
+  const { run, isBusy } = useTask();
+
+  const allow = () =>
+    run(async () => {
+      await requestNotificationAccess(app);
+      await finishGuide(app);
+    });
+
+  const footer = (
+    <>
+      <Button
+        testID="guide-next"
+        label={t('notifications.allow')}
+        isBusy={isBusy}
+        onPress={allow}
+      />
+      <Button variant="plain" label={t('guide.notNow')} onPress={() => finishGuide(app)} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <Text role="heading" variant="title">
+        {t('guide.notificationTitle')}
+      </Text>
+      <Text color="muted">{t('guide.notificationText')}</Text>
+      <ExampleNotification form={form} />
+      <Section title={t('notifications.remindersChannel')}>
+        <RowGroup>
+          {REMINDERS.map((name) => (
+            <SwitchRow
+              key={name}
+              label={t(`notifications.${name}`)}
+              detail={t(`notifications.${name}Hint`)}
+              isOn={settings[name]}
+              onChange={(isOn) => changeSettings(app, { [name]: isOn })}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}
+
+function ExampleNotification({ form }: { form: WorkplaceForm }) {
+  const { t, now, zone } = useAppState('t', 'now', 'zone');
+  const clock = wallClockAt(now, zone);
+  const time = `${formatDay(t, clock.day, 'weekday')} ${form.templates[0]?.hours.from ?? clock.time}`;
+  return (
+    <Section title={t('guide.example')}>
+      <Card accessible>
+        <Row gap="md">
+          <Icon glyph={Clock8} color="primary" size={28} />
+          <Text fill>
+            <Text variant="strong">{form.name}</Text>
+            {'\n'}
+            <Text variant="small" color="muted">
+              {t('work.since', { time })}
+            </Text>
+          </Text>
+          <Text variant="label" color="muted">
+            {t('work.stop')}
+          </Text>
+        </Row>
+      </Card>
+    </Section>
+  );
+}

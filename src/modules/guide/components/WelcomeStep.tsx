@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock8 from 'lucide-react-native/icons/clock-8';
+import Moon from 'lucide-react-native/icons/moon';
+import Play from 'lucide-react-native/icons/play';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBackupPicker } from '@/components/hooks/useBackupPicker';
+import { Screen } from '@/components/Screen';
+import { Button, Emblem, ErrorNotice, Icon, Row, Text } from '@/components/ui';
+import type { Restore } from '@/state/appState';
+import { useApp, useAppState } from '@/state/context';
+import { holdRestore, restoreBackup } from '@/state/restore';
+
+const PROMISES = [
+  { name: 'private', glyph: Smartphone },
+  { name: 'quick', glyph: Play },
+  { name: 'exact', glyph: Moon },
+] as const;
+
+interface Props {
+  header: ReactNode;
+  onNext: () => void;
+  onRestored: () => void;
+}
+
+export function WelcomeStep({ header, onNext, onRestored }: Props) {
+  const app = useApp();
+  const { t, workplaces } = useAppState('t', 'workplaces');
+  const navigation = useNavigation();
+
+  function show(restore: Restore) {
+    holdRestore(app, restore);
+    navigation.navigate('Restore');
+  }
+
+  const picker = useBackupPicker(async (backup) => {
+    // Only a phone with something to lose gets the preview.
+    if (workplaces.length > 0) return show({ backup });
+
+    const restored = await restoreBackup(app, backup, 'replace');
+    if (!restored.ok) return;
+    onRestored();
+    if (restored.value.skipped.length > 0) show({ outcome: restored.value });
+  });
+
+  const footer = (
+    <>
+      <ErrorNotice text={picker.error} />
+      <Button
+        testID="guide-next"
+        label={t('guide.getStarted')}
+        disabled={picker.isBusy}
+        onPress={onNext}
+      />
+      <Button
+        testID="guide-restore"
+        variant="plain"
+        label={t('restore.title')}
+        isBusy={picker.isBusy}
+        onPress={picker.pick}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <Emblem glyph={Clock8} />
+      <Text role="heading" variant="display">
+        {t('guide.welcome')}
+      </Text>
+      {PROMISES.map(({ name, glyph }) => (
+        <Row key={name} gap="md" style={styles.promise}>
+          <Icon glyph={glyph} color="primary" size={24} />
+          <View style={styles.words}>
+            <Text variant="strong">{t(`guide.${name}`)}</Text>
+            <Text variant="small" color="muted">
+              {t(`guide.${name}Hint`)}
+            </Text>
+          </View>
+        </Row>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  promise: { alignItems: 'flex-start' },
+  words: { flex: 1 },
+});

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+
+import { EdgeField } from '@/components/EdgeField';
+import { Sheet } from '@/components/Sheet';
+import { ErrorNotice, Field, Text } from '@/components/ui';
+import { pickedAt } from '@/domain/entries/draft';
+import { LIMITS } from '@/domain/limits';
+import { workplaceOf, type Entry } from '@/domain/records';
+import { DAY, minutesIn, type Instant } from '@/domain/time/instant';
+import { possibleEnds, resolveFinish } from '@/domain/work/forgottenStop';
+import { formatDayAndTime } from '@/lib/i18n/dates';
+import { formatDuration } from '@/lib/i18n/durations';
+import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
+import type { Ending } from '@/state/appState';
+import { useApp, useAppState } from '@/state/context';
+import { answerFinish, closeSheet } from '@/state/work';
+
+import { WorkButton } from './WorkButton';
+
+/** What Stop and Switch ask when work has run for more than 72 hours. */
+export function FinishSheet({ running, ending }: { running: Entry; ending: Ending }) {
+  const app = useApp();
+  const state = useAppState('t', 'now', 'zone', 'workplaces', 'templates');
+  const { t, zone } = state;
+  const usualEnds = possibleEnds(running, state.templates, zone);
+  const [picked, setPicked] = useState(() => pickedAt(usualEnds[0] ?? running.start + DAY, zone));
+  const pickedEnd = resolveFinish(picked, { start: running.start, end: ending.end }, zone);
+
+  const finishAt = (end: Instant) => answerFinish(app, { ...ending, end, isConfirmed: true });
+  const lengthUntil = (end: Instant) => formatDuration(minutesIn({ start: running.start, end }));
+
+  return (
+    <Sheet title={t('work.whenFinished')} onClose={() => closeSheet(app)}>
+      <Text color="muted">
+        {t('work.ranTooLong', {
+          workplace: workplaceOf(running, state.workplaces).name,
+          duration: lengthUntil(ending.end),
+          time: formatDayAndTime(t, running.start, state),
+        })}
+      </Text>
+      {usualEnds.length > 0 && (
+        <Field label={t('work.usualEnds')}>
+          {usualEnds.map((end) => (
+            <WorkButton
+              key={end}
+              variant="tinted"
+              label={`${formatDayAndTime(t, end, state)} (${lengthUntil(end)})`}
+              onPress={() => finishAt(end)}
+            />
+          ))}
+        </Field>
+      )}
+      <EdgeField
+        edge="end"
+        label={t('work.otherEnd')}
+        value={picked}
+        zone={zone}
+        isInvalid={!pickedEnd.ok}
+        onChange={setPicked}
+      />
+      {pickedEnd.ok ? (
+        <WorkButton
+          variant="tinted"
+          label={`${t('work.finishThen')} (${lengthUntil(pickedEnd.value)})`}
+          onPress={() => finishAt(pickedEnd.value)}
+        />
+      ) : (
+        <ErrorNotice
+          text={
+            pickedEnd.refusal.kind === 'tooLate'
+              ? t('work.pickedTooLate', { time: formatDayAndTime(t, ending.end, state) })
+              : explainEntryRefusal(t, pickedEnd.refusal, state)
+          }
+        />
+      )}
+      <WorkButton
+        variant="outline"
+        label={t('work.workedAll')}
+        onPress={() => finishAt(ending.end)}
+      />
+      <Text variant="small" color="muted" centered>
+        {t('work.workedAllHint', { hours: LIMITS.entryHours })}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, makeStyles, SplitRow, Text } from '@/components/ui';
+import type { MonthCount } from '@/domain/counting';
+import { standingAgainstLimit } from '@/domain/monthlyLimit';
+import { workplaceOf } from '@/domain/records';
+import { formatMonthName } from '@/lib/i18n/dates';
+import { formatDuration, speakDuration } from '@/lib/i18n/durations';
+import { useAppState } from '@/state/context';
+import { radius, spacing } from '@/theme';
+
+export function MonthCard({ count, children }: { count: MonthCount; children: ReactNode }) {
+  const { t, settings, workplaces } = useAppState('t', 'settings', 'workplaces');
+  const styles = useStyles();
+  const limit = settings.monthlyLimitH * 60;
+  const { percent } = standingAgainstLimit(count.minutes, settings.monthlyLimitH);
+
+  return (
+    <Card>
+      <SplitRow>
+        <Text variant="strong">{formatMonthName(t, count.month)}</Text>
+        <Text variant="small" color="muted">
+          {t('home.percentOfLimit', { percent })}
+        </Text>
+      </SplitRow>
+      <Text
+        testID="month-total"
+        variant="title"
+        tabular
+        aria-label={`${speakDuration(t, count.minutes)} / ${speakDuration(t, limit)}`}
+      >
+        {formatDuration(count.minutes)}
+        <Text color="muted" style={styles.inline}>{` / ${formatDuration(limit)}`}</Text>
+      </Text>
+      <View style={styles.track}>
+        {count.shares.map((share) => (
+          <View
+            key={share.workplaceId}
+            style={{ flex: share.minutes, backgroundColor: workplaceOf(share, workplaces).color }}
+          />
+        ))}
+        <View style={{ flex: Math.max(0, limit - count.minutes) }} />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  // On a phone, a smaller line height inside the total would clip its figures.
+  inline: { lineHeight: 30 },
+  track: {
+    flexDirection: 'row',
+    height: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radius.round,
+    backgroundColor: colors.line,
+  },
+}));

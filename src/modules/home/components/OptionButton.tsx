@@ -1,0 +1,45 @@
+import type { Glyph } from '@/components/ui';
+import type { Workplace } from '@/domain/records';
+import type { Instant } from '@/domain/time/instant';
+import { dayAt, type Moment } from '@/domain/time/zone';
+import { formatTime } from '@/lib/i18n/dates';
+import type { Translate } from '@/lib/i18n/translate';
+import { useApp, useMoment, useTranslate } from '@/state/context';
+import { startWork, switchWork } from '@/state/work';
+
+import { WorkButton } from './WorkButton';
+
+const ACTIONS = { start: startWork, switch: switchWork };
+
+export type StartAction = keyof typeof ACTIONS;
+
+interface Props {
+  action: StartAction;
+  workplace: Workplace;
+  /** Left out for "now". */
+  from?: Instant;
+  glyph?: Glyph;
+  testID?: string;
+}
+
+export function OptionButton({ action, workplace, from, ...button }: Props) {
+  const app = useApp();
+  const t = useTranslate();
+  const option = describeOption(t, from, useMoment());
+  return (
+    <WorkButton
+      {...button}
+      variant="tinted"
+      size="small"
+      label={option}
+      aria-label={t(`work.${action}Option`, { workplace: workplace.name, option })}
+      onPress={() => ACTIONS[action](app, workplace.id, from)}
+    />
+  );
+}
+
+function describeOption(t: Translate, from: Instant | undefined, { now, zone }: Moment): string {
+  if (from === undefined) return t('work.now');
+  const isToday = dayAt(from, zone) === dayAt(now, zone);
+  return t(isToday ? 'work.from' : 'work.fromYesterday', { time: formatTime(t, from, zone) });
+}

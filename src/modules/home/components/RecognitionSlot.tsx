@@ -1,0 +1,53 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useEffect, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon, makeStyles, Row, Text } from '@/components/ui';
+import type { StartOptions } from '@/domain/work/startOptions';
+import { useApp, useTranslate } from '@/state/context';
+import { recogniseWorkplace, type Recognition } from '@/state/recognition';
+import { radius, spacing } from '@/theme';
+
+import { SuggestedCard } from './OptionsCard';
+
+const HEIGHT = 100;
+
+/** Its height is fixed, so no row moves under a finger when the position arrives. */
+export function RecognitionSlot({ allOptions }: { allOptions: StartOptions[] }) {
+  const app = useApp();
+  const t = useTranslate();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const [recognition, setRecognition] = useState<Recognition>();
+
+  useEffect(() => {
+    void recogniseWorkplace(app).then(setRecognition);
+  }, [app]);
+
+  const suggested =
+    recognition?.ok && allOptions.find(({ workplace }) => workplace.id === recognition.value.id);
+  const hint = recognition && !recognition.ok ? recognition.refusal : 'locating';
+
+  return (
+    <View aria-live="polite" style={{ height: HEIGHT * Math.max(1, fontScale) }}>
+      {suggested ? (
+        <SuggestedCard options={suggested} />
+      ) : (
+        <Row gap="md" fill style={styles.hint}>
+          <Icon glyph={MapPin} />
+          <Text variant="small" color="muted" fill maxFontSizeMultiplier={1.5}>
+            {t(`location.${hint}`)}
+          </Text>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  hint: {
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.background,
+  },
+}));

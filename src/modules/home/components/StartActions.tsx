@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button, Card, Row, Section, SplitRow, Text } from '@/components/ui';
+import { WorkplaceName } from '@/components/WorkplaceName';
+import type { StartOptions } from '@/domain/work/startOptions';
+import { useApp, useTranslate } from '@/state/context';
+import { openSheet } from '@/state/work';
+import { spacing } from '@/theme';
+
+import { OptionButton } from './OptionButton';
+import { useStartOptions } from './useStartOptions';
+import { WorkButton } from './WorkButton';
+
+const ONE_TAP_WORKPLACES = 3;
+
+export function StartActions() {
+  const app = useApp();
+  const t = useTranslate();
+  const likeliest = useStartOptions().slice(0, ONE_TAP_WORKPLACES);
+  if (likeliest.length === 0) return <NoWorkplace />;
+
+  return (
+    <>
+      <ScrollView
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+        alwaysBounceVertical={false}
+      >
+        <Section title={t('home.oneTap')}>
+          {likeliest.map((options) => (
+            <OneTapRow key={options.workplace.id} {...options} />
+          ))}
+        </Section>
+      </ScrollView>
+      <WorkButton
+        testID="start"
+        size="huge"
+        glyph={Play}
+        label={t('work.start')}
+        onPress={() => openSheet(app, 'start')}
+      />
+    </>
+  );
+}
+
+function OneTapRow({ workplace, oneTapFrom }: StartOptions) {
+  return (
+    <Card style={styles.row}>
+      <SplitRow>
+        <WorkplaceName workplace={workplace} numberOfLines={2} />
+        <Row wrap style={styles.options}>
+          {oneTapFrom !== undefined && (
+            <OptionButton action="start" workplace={workplace} from={oneTapFrom} glyph={Play} />
+          )}
+          <OptionButton testID="start-now" action="start" workplace={workplace} glyph={Play} />
+        </Row>
+      </SplitRow>
+    </Card>
+  );
+}
+
+function NoWorkplace() {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Text color="muted" centered>
+        {t('home.noWorkplace')}
+      </Text>
+      <Button
+        glyph={Plus}
+        label={t('common.addWorkplace')}
+        onPress={() => navigation.navigate('Workplace', { workplaceId: null })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list reaches into the gutter, so that it does not cut off the cards' shadows.
+  list: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  listContent: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  row: { padding: spacing.sm, paddingLeft: spacing.lg },
+  options: { flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
+});

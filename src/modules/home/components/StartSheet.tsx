@@ -1,0 +1,27 @@
+import { Sheet } from '@/components/Sheet';
+import { useApp, useAppState } from '@/state/context';
+import { closeSheet } from '@/state/work';
+
+import type { StartAction } from './OptionButton';
+import { OptionsCard } from './OptionsCard';
+import { RecognitionSlot } from './RecognitionSlot';
+import { useStartOptions } from './useStartOptions';
+
+export function StartSheet({ action }: { action: StartAction }) {
+  const app = useApp();
+  const { t, settings } = useAppState('t', 'settings');
+  const allOptions = useStartOptions();
+  return (
+    <Sheet
+      title={t(action === 'start' ? 'work.startWork' : 'work.switchTo')}
+      onClose={() => closeSheet(app)}
+    >
+      {action === 'start' && settings.locationEnabled && (
+        <RecognitionSlot allOptions={allOptions} />
+      )}
+      {allOptions.map((options) => (
+        <OptionsCard key={options.workplace.id} action={action} options={options} />
+      ))}
+    </Sheet>
+  );
+}

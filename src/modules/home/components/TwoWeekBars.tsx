@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+
+import { makeStyles, Text } from '@/components/ui';
+import { countDays, sharesOf, totalMinutes } from '@/domain/counting';
+import { workplaceOf } from '@/domain/records';
+import { dayOfMonth } from '@/domain/time/calendar';
+import { dayAt } from '@/domain/time/zone';
+import { speakDuration } from '@/lib/i18n/durations';
+import { useAppState, useMoment } from '@/state/context';
+import { lastTwoWeeks } from '@/state/overview';
+import { spacing } from '@/theme';
+
+const TALLEST_BAR = 56;
+/** Keeps a first short shift from filling the whole height. */
+const LEAST_FULL_MINUTES = 12 * 60;
+
+export function TwoWeekBars() {
+  const { t, recent, workplaces } = useAppState('t', 'recent', 'workplaces');
+  const moment = useMoment();
+  const styles = useStyles();
+  const today = dayAt(moment.now, moment.zone);
+  const days = countDays(recent, lastTwoWeeks(today), moment);
+  const fullMinutes = Math.max(LEAST_FULL_MINUTES, ...days.map(({ minutes }) => minutes));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('home.lastTwoWeeks', { duration: speakDuration(t, totalMinutes(days)) })}
+      style={styles.chart}
+    >
+      {days.map(({ day, parts }) => (
+        <View key={day} style={styles.day}>
+          <View style={styles.bar}>
+            {parts.length === 0 && <View style={styles.block} />}
+            {sharesOf(parts).map((share) => (
+              <View
+                key={share.workplaceId}
+                style={[
+                  styles.block,
+                  {
+                    height: (share.minutes / fullMinutes) * TALLEST_BAR,
+                    backgroundColor: workplaceOf(share, workplaces).color,
+                  },
+                ]}
+              />
+            ))}
+          </View>
+          <Text
+            variant={day === today ? 'figure' : 'caption'}
+            color={day === today ? 'text' : 'muted'}
+            maxFontSizeMultiplier={1}
+            style={styles.number}
+          >
+            {dayOfMonth(day)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  chart: { flexDirection: 'row', marginTop: spacing.sm, marginHorizontal: -spacing.xs },
+  day: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  bar: { flexDirection: 'column-reverse', gap: 1, width: '60%', height: TALLEST_BAR },
+  block: { minHeight: 2, borderRadius: 3, backgroundColor: colors.line },
+  number: { letterSpacing: -0.5 },
+}));

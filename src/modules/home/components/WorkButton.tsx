@@ -1,0 +1,10 @@
+import type { ComponentProps } from 'react';
+
+import { Button } from '@/components/ui';
+import { useAppState } from '@/state/context';
+
+/** A button that starts or ends work. It does not light up for a tap that would be ignored. */
+export function WorkButton(props: ComponentProps<typeof Button>) {
+  const { tapHolds } = useAppState('tapHolds');
+  return <Button {...props} disabled={tapHolds > 0} />;
+}

@@ -1,0 +1,12 @@
+import { useAppState } from '@/state/context';
+
+import { FinishSheet } from '../components/FinishSheet';
+import { StartSheet } from '../components/StartSheet';
+
+/** Home's sheets. They are drawn beside the tabs, so that they cover the tab bar too. */
+export function WorkSheets() {
+  const { sheet } = useAppState('sheet');
+  if (!sheet) return null;
+  if (sheet.kind === 'finish') return <FinishSheet running={sheet.running} ending={sheet.ending} />;
+  return <StartSheet action={sheet.kind} />;
+}

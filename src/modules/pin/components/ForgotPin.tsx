@@ -1,0 +1,51 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useState } from 'react';
+
+import { useTask } from '@/components/hooks/useTask';
+import { Screen } from '@/components/Screen';
+import { Button, EmptyState, ErrorNotice, Notice } from '@/components/ui';
+import type { App } from '@/state/app';
+import { useApp, useAppState } from '@/state/context';
+import { removePinWithDevice, requestPinReset } from '@/state/pin';
+
+import { PendingReset } from './PendingReset';
+
+export function ForgotPin({ onBack }: { onBack: () => void }) {
+  const app = useApp();
+  const { t, settings } = useAppState('t', 'settings');
+  const [hasDeviceLock, setHasDeviceLock] = useState<boolean>();
+  const [hasFailed, setHasFailed] = useState(false);
+  const { run } = useTask();
+
+  useEffect(() => {
+    void app.services.deviceAuth.isAvailable().then(setHasDeviceLock);
+  }, [app]);
+
+  const tryTo = (action: (app: App) => Promise<boolean>) =>
+    run(async () => setHasFailed(!(await action(app))));
+
+  const footer = (
+    <>
+      {hasDeviceLock && (
+        <Button label={t('pin.useDevice')} onPress={() => tryTo(removePinWithDevice)} />
+      )}
+      {settings.pinResetRequestedAt === null && (
+        <Button
+          variant="outline"
+          label={t('pin.requestReset')}
+          onPress={() => tryTo(requestPinReset)}
+        />
+      )}
+      <Button variant="plain" label={t('common.back')} onPress={onBack} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <EmptyState glyph={Lock} title={t('pin.forgot')} text={t('pin.forgotText')} />
+      {hasDeviceLock === false && <Notice text={t('pin.noDeviceLock')} />}
+      <PendingReset />
+      <ErrorNotice text={hasFailed ? t('pin.stillSet') : undefined} />
+    </Screen>
+  );
+}

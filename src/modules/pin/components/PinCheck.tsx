@@ -1,0 +1,57 @@
+import { useCallback, useState, useSyncExternalStore } from 'react';
+
+import { Button } from '@/components/ui';
+import { secondsUntilNextTry } from '@/domain/pin';
+import { SECOND } from '@/domain/time/instant';
+import { useApp, useAppState, useTranslate } from '@/state/context';
+import { checkPin, passWithDevice, type PinVerdict } from '@/state/pin';
+
+import { PinPad } from './PinPad';
+
+/** Asks for the current PIN, or for the phone's own lock when the PIN cannot be checked. */
+export function PinCheck({ prompt, onPassed }: { prompt: string; onPassed: () => void }) {
+  const app = useApp();
+  const t = useTranslate();
+  const [verdict, setVerdict] = useState<PinVerdict>();
+  const seconds = useSecondsToWait();
+
+  async function check(pin: string) {
+    const answer = await checkPin(app, pin);
+    setVerdict(answer);
+    if (answer === 'right') onPassed();
+  }
+
+  async function askDevice() {
+    if (await passWithDevice(app)) onPassed();
+  }
+
+  const refusal = verdict === 'wrong' || verdict === 'unreadable' ? t(`pin.${verdict}`) : undefined;
+  return (
+    <PinPad
+      prompt={prompt}
+      error={refusal}
+      waitText={seconds > 0 ? t('pin.wait', { seconds }) : undefined}
+      onSubmit={check}
+    >
+      {verdict === 'unreadable' && <Button label={t('pin.useDevice')} onPress={askDevice} />}
+    </PinPad>
+  );
+}
+
+/** Counts down each second, but only while there is a wait and the app is in front. */
+function useSecondsToWait(): number {
+  const { clock } = useApp().services;
+  const { settings, isInFront } = useAppState('settings', 'isInFront');
+
+  const subscribe = useCallback(
+    (onSecond: () => void) => {
+      const timer = setInterval(() => {
+        onSecond();
+        if (!isInFront || secondsUntilNextTry(settings, clock.now()) === 0) clearInterval(timer);
+      }, SECOND);
+      return () => clearInterval(timer);
+    },
+    [clock, isInFront, settings],
+  );
+  return useSyncExternalStore(subscribe, () => secondsUntilNextTry(settings, clock.now()));
+}

@@ -1,0 +1,116 @@
+import Delete from 'lucide-react-native/icons/delete';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
+import { useTask } from '@/components/hooks/useTask';
+import { Button, Column, IconButton, makeStyles, Row, Tappable, Text } from '@/components/ui';
+import { PIN_LENGTH } from '@/domain/pin';
+import { useTranslate } from '@/state/context';
+import { radius, spacing } from '@/theme';
+
+const DIGIT_ROWS = ['123', '456', '789'];
+
+interface Props {
+  prompt: string;
+  /** Shown until the user starts to type again. */
+  error?: string;
+  /** While this shows, the keys are off. */
+  waitText?: string;
+  onSubmit: (pin: string) => Promise<void> | void;
+  children?: ReactNode;
+}
+
+export function PinPad({ prompt, error, waitText, onSubmit, children }: Props) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const [pin, setPin] = useState('');
+  const { run, isBusy } = useTask();
+  const isWaiting = waitText !== undefined;
+  const isLongEnough = pin.length >= PIN_LENGTH.min;
+  const shownError = pin === '' ? error : undefined;
+  useAnnouncement(shownError);
+
+  const submit = () =>
+    run(async () => {
+      await onSubmit(pin);
+      setPin('');
+    });
+
+  const digitKey = (digit: string) => (
+    <Tappable
+      key={digit}
+      disabled={isWaiting || isBusy}
+      onPress={() => setPin((typed) => (typed + digit).slice(0, PIN_LENGTH.max))}
+      style={[styles.key, styles.digit, isWaiting && styles.off]}
+    >
+      <Text variant="title">{digit}</Text>
+    </Tappable>
+  );
+
+  return (
+    <>
+      <Column gap="lg" style={styles.top}>
+        <Text role="heading" variant="heading" centered>
+          {prompt}
+        </Text>
+        <Row
+          gap="lg"
+          accessible
+          role="img"
+          aria-label={t('pin.digitsEntered', { count: pin.length })}
+        >
+          {Array.from({ length: Math.max(PIN_LENGTH.min, pin.length) }, (_, index) => (
+            <View key={index} style={[styles.dot, index < pin.length && styles.filled]} />
+          ))}
+        </Row>
+        <Text variant="small" color="danger" centered style={styles.message}>
+          {waitText ?? shownError}
+        </Text>
+        {children}
+      </Column>
+      <Column>
+        {DIGIT_ROWS.map((digits) => (
+          <Row key={digits}>{[...digits].map(digitKey)}</Row>
+        ))}
+        <Row>
+          <IconButton
+            glyph={Delete}
+            label={t('pin.erase')}
+            onPress={() => setPin(pin.slice(0, -1))}
+            style={styles.key}
+          />
+          {digitKey('0')}
+          <Button
+            label={t('pin.ok')}
+            disabled={!isLongEnough}
+            onPress={submit}
+            style={[styles.key, !isLongEnough && styles.off]}
+          />
+        </Row>
+      </Column>
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  top: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  dot: {
+    width: spacing.lg,
+    height: spacing.lg,
+    borderWidth: 2,
+    borderColor: colors.outline,
+    borderRadius: radius.round,
+  },
+  filled: { borderColor: colors.primary, backgroundColor: colors.primary },
+  message: { minHeight: 20 },
+  key: { flex: 1, minHeight: 60, paddingHorizontal: 0 },
+  digit: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: `0 1px 3px ${colors.shadow}`,
+  },
+  off: { opacity: 0.4 },
+}));

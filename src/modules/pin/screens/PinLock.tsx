@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useBackButton } from '@/components/hooks/useBackButton';
+import { Screen } from '@/components/Screen';
+import { Button } from '@/components/ui';
+import { useApp, useTranslate } from '@/state/context';
+import { unlock } from '@/state/pin';
+
+import { ForgotPin } from '../components/ForgotPin';
+import { PendingReset } from '../components/PendingReset';
+import { PinCheck } from '../components/PinCheck';
+
+export function PinLock() {
+  const app = useApp();
+  const t = useTranslate();
+  const [hasForgotten, setHasForgotten] = useState(false);
+
+  // The screens beneath must get neither the back button nor the keyboard.
+  useBackButton(() => (hasForgotten ? setHasForgotten(false) : app.services.backButton.leaveApp()));
+  useEffect(() => Keyboard.dismiss(), []);
+
+  if (hasForgotten) return <ForgotPin onBack={() => setHasForgotten(false)} />;
+  return (
+    <Screen
+      footer={
+        <Button
+          variant="plain"
+          size="small"
+          label={t('pin.forgot')}
+          onPress={() => setHasForgotten(true)}
+        />
+      }
+    >
+      <PendingReset />
+      <PinCheck prompt={t('pin.enter')} onPassed={() => unlock(app)} />
+    </Screen>
+  );
+}

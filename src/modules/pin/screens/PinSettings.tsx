@@ -1,0 +1,50 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+
+import { BackHeader } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { Button, EmptyState } from '@/components/ui';
+import type { ScreenProps } from '@/navigation/routes';
+import { useApp, useAppState } from '@/state/context';
+import { removePin, setPin } from '@/state/pin';
+
+import { NewPin } from '../components/NewPin';
+import { PinCheck } from '../components/PinCheck';
+
+type Step = 'menu' | 'checkToChange' | 'checkToRemove' | 'choose';
+
+export function PinSettings({ navigation }: ScreenProps<'Pin'>) {
+  const app = useApp();
+  const { t, settings } = useAppState('t', 'settings');
+  const [step, setStep] = useState<Step>('menu');
+
+  async function leaveAfter(change: Promise<boolean>) {
+    if ((await change) && navigation.isFocused()) navigation.goBack();
+  }
+
+  const menu = settings.pinSet ? (
+    <>
+      <Button label={t('pin.change')} onPress={() => setStep('checkToChange')} />
+      <Button
+        variant="plainDanger"
+        label={t('pin.remove')}
+        onPress={() => setStep('checkToRemove')}
+      />
+    </>
+  ) : (
+    <Button label={t('pin.set')} onPress={() => setStep('choose')} />
+  );
+
+  return (
+    <Screen header={<BackHeader title={t('pin.title')} />} footer={step === 'menu' && menu}>
+      {step === 'menu' && <EmptyState glyph={Lock} text={t('pin.about')} />}
+      {step === 'checkToChange' && (
+        <PinCheck prompt={t('pin.enterCurrent')} onPassed={() => setStep('choose')} />
+      )}
+      {step === 'checkToRemove' && (
+        <PinCheck prompt={t('pin.enterCurrent')} onPassed={() => leaveAfter(removePin(app))} />
+      )}
+      {step === 'choose' && <NewPin onChosen={(pin) => leaveAfter(setPin(app, pin))} />}
+    </Screen>
+  );
+}

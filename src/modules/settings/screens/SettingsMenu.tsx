@@ -1,0 +1,86 @@
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Hospital from 'lucide-react-native/icons/hospital';
+import Lock from 'lucide-react-native/icons/lock';
+import User from 'lucide-react-native/icons/user';
+
+import { BackHeader } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { Choice, Icon, LinkRow, RowGroup, Section, SwitchRow, Text } from '@/components/ui';
+import { THEME_CHOICES } from '@/domain/settings';
+import { formatDuration } from '@/lib/i18n/durations';
+import { describeLastBackup } from '@/lib/i18n/names';
+import type { ScreenProps } from '@/navigation/routes';
+import { useApp, useAppState } from '@/state/context';
+import { changeSettings } from '@/state/settings';
+
+import { NotificationSwitches } from '../components/NotificationSwitches';
+
+export function SettingsMenu({ navigation }: ScreenProps<'Settings'>) {
+  const app = useApp();
+  const { t, settings, zone } = useAppState('t', 'settings', 'zone');
+
+  return (
+    <Screen header={<BackHeader title={t('settings.title')} />}>
+      <Section title={t('settings.work')}>
+        <RowGroup>
+          <LinkRow
+            leading={<Icon glyph={Hospital} />}
+            label={t('workplaces.title')}
+            onPress={() => navigation.navigate('Workplaces')}
+          />
+          <LinkRow
+            leading={<Icon glyph={Gauge} />}
+            label={t('settings.limit')}
+            detail={formatDuration(settings.monthlyLimitH * 60)}
+            onPress={() => navigation.navigate('Limit')}
+          />
+          <LinkRow
+            leading={<Icon glyph={User} />}
+            label={t('profile.title')}
+            detail={settings.fullName ?? t('profile.notSet')}
+            onPress={() => navigation.navigate('Profile', {})}
+          />
+        </RowGroup>
+      </Section>
+
+      <Section title={t('settings.privacy')}>
+        <RowGroup>
+          <LinkRow
+            leading={<Icon glyph={DatabaseBackup} />}
+            label={t('backup.title')}
+            detail={describeLastBackup(t, settings, zone)}
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <LinkRow
+            leading={<Icon glyph={Lock} />}
+            label={t('pin.title')}
+            detail={t(settings.pinSet ? 'pin.on' : 'pin.off')}
+            onPress={() => navigation.navigate('Pin')}
+          />
+          <SwitchRow
+            label={t('location.recognition')}
+            detail={t('location.recognitionHint')}
+            isOn={settings.locationEnabled}
+            onChange={(locationEnabled) => changeSettings(app, { locationEnabled })}
+          />
+        </RowGroup>
+      </Section>
+
+      <NotificationSwitches />
+
+      <Section title={t('settings.theme')}>
+        <Choice
+          label={t('settings.theme')}
+          options={THEME_CHOICES.map((value) => ({ value, label: t(`settings.${value}`) }))}
+          value={settings.theme}
+          onChange={(theme) => changeSettings(app, { theme })}
+        />
+      </Section>
+
+      <Text variant="small" color="muted">
+        {t('common.disclaimer')}
+      </Text>
+    </Screen>
+  );
+}

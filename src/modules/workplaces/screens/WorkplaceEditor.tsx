@@ -1,0 +1,80 @@
+import Trash from 'lucide-react-native/icons/trash';
+
+import { BackHeader } from '@/components/Header';
+import { useEditor } from '@/components/hooks/useEditor';
+import { Screen } from '@/components/Screen';
+import { Button, TextField } from '@/components/ui';
+import { NameAndColorFields } from '@/components/workplaceForm/NameAndColorFields';
+import { useWorkplaceSaving } from '@/components/workplaceForm/useWorkplaceSaving';
+import {
+  emptyWorkplaceForm,
+  workplaceFormOf,
+  type WorkplaceForm,
+} from '@/domain/forms/workplaceForm';
+import { isKept, workplaceOf, type Workplace } from '@/domain/records';
+import { explainProblem } from '@/lib/i18n/fieldProblems';
+import type { ScreenProps } from '@/navigation/routes';
+import { useApp, useAppState } from '@/state/context';
+import { deleteWorkplace } from '@/state/workplaces';
+import { workplaceColors } from '@/theme';
+
+import { LocationFields } from '../components/LocationFields';
+import { TemplateList } from '../components/TemplateList';
+
+export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
+  const { workplaceId } = route.params;
+  const app = useApp();
+  const { t, workplaces, templates } = useAppState('t', 'workplaces', 'templates');
+  const {
+    draft: form,
+    setDraft,
+    finish,
+  } = useEditor(() =>
+    workplaceId === null
+      ? emptyWorkplaceForm(leastUsedColor(workplaces))
+      : workplaceFormOf(workplaceOf({ workplaceId }, workplaces), templates),
+  );
+  const { problems, save } = useWorkplaceSaving(workplaceId, form);
+  const onChange = (changes: Partial<WorkplaceForm>) =>
+    setDraft((current) => ({ ...current, ...changes }));
+
+  return (
+    <Screen
+      header={
+        <BackHeader title={t(workplaceId === null ? 'common.addWorkplace' : 'workplaces.edit')} />
+      }
+      footer={<Button testID="save" label={t('common.save')} onPress={() => finish(save)} />}
+    >
+      <NameAndColorFields form={form} problems={problems} onChange={onChange} />
+      <TextField
+        label={t('workplaces.rate')}
+        placeholder={t('common.optional')}
+        value={form.rate}
+        error={explainProblem(t, problems.rate)}
+        onChangeText={(rate) => onChange({ rate })}
+        inputMode="decimal"
+      />
+      <TemplateList
+        templates={form.templates}
+        onChange={(changed) => onChange({ templates: changed })}
+      />
+      <LocationFields form={form} problems={problems} onChange={onChange} />
+      {workplaceId !== null && (
+        <Button
+          variant="plainDanger"
+          glyph={Trash}
+          label={t('workplaces.delete')}
+          onPress={() => finish(() => deleteWorkplace(app, workplaceId))}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function leastUsedColor(workplaces: Workplace[]): string {
+  const uses = (color: string) =>
+    workplaces.filter((each) => isKept(each) && each.color === color).length;
+  return Object.values(workplaceColors).reduce((best, color) =>
+    uses(color) < uses(best) ? color : best,
+  );
+}

@@ -1,0 +1,51 @@
+import Hospital from 'lucide-react-native/icons/hospital';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { BackHeader } from '@/components/Header';
+import { Screen } from '@/components/Screen';
+import { Button, Dot, EmptyState, LinkRow, RowGroup } from '@/components/ui';
+import { isKept, type Workplace } from '@/domain/records';
+import { rateInGrosze } from '@/domain/report';
+import { templatesAt } from '@/domain/templates';
+import { formatMoney } from '@/lib/i18n/money';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAppState } from '@/state/context';
+
+export function WorkplaceList({ navigation }: ScreenProps<'Workplaces'>) {
+  const { t, workplaces, templates } = useAppState('t', 'workplaces', 'templates');
+  const kept = workplaces.filter(isKept);
+  const open = (workplaceId: string | null) => navigation.navigate('Workplace', { workplaceId });
+
+  function describe(workplace: Workplace): string {
+    const rate = rateInGrosze(workplace);
+    const hours = t('workplaces.templateCount', {
+      count: templatesAt(workplace.id, templates).length,
+    });
+    return rate === null
+      ? hours
+      : `${hours}, ${t('workplaces.perHour', { amount: formatMoney(t, rate) })}`;
+  }
+
+  return (
+    <Screen
+      header={<BackHeader title={t('workplaces.title')} />}
+      footer={<Button glyph={Plus} label={t('common.addWorkplace')} onPress={() => open(null)} />}
+    >
+      {kept.length === 0 ? (
+        <EmptyState glyph={Hospital} text={t('home.noWorkplace')} />
+      ) : (
+        <RowGroup>
+          {kept.map((workplace) => (
+            <LinkRow
+              key={workplace.id}
+              leading={<Dot color={workplace.color} size={14} />}
+              label={workplace.name}
+              detail={describe(workplace)}
+              onPress={() => open(workplace.id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Screen>
+  );
+}

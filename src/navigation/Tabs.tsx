@@ -1,0 +1,89 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileText from 'lucide-react-native/icons/file-text';
+import House from 'lucide-react-native/icons/house';
+import List from 'lucide-react-native/icons/list';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, Layer, useColors, type Glyph } from '@/components/ui';
+import { CalendarTab } from '@/modules/calendar/screens/CalendarTab';
+import { LogTab } from '@/modules/entries/screens/LogTab';
+import { HomeTab } from '@/modules/home/screens/HomeTab';
+import { WorkSheets } from '@/modules/home/screens/WorkSheets';
+import { ReportsTab } from '@/modules/reports/screens/ReportsTab';
+import { useAppState } from '@/state/context';
+import { fontFamily, fontSize } from '@/theme';
+
+import type { TabRoutes } from './routes';
+import { screenLayout } from './screenLayout';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const BAR_HEIGHT = 58;
+
+function tab(title: string, glyph: Glyph, testID: string): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarButtonTestID: testID,
+    tabBarIcon: ({ focused }) => (
+      <Icon glyph={glyph} color={focused ? 'primary' : 'muted'} size={24} />
+    ),
+  };
+}
+
+export function Tabs() {
+  const { t, sheet } = useAppState('t', 'sheet');
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const options: BottomTabNavigationOptions = {
+    headerShown: false,
+    tabBarInactiveTintColor: colors.muted,
+    tabBarAllowFontScaling: false,
+    tabBarLabelStyle: styles.label,
+    tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+  };
+
+  return (
+    <>
+      <Layer isCovered={sheet !== null}>
+        <Tab.Navigator screenOptions={options} screenLayout={screenLayout}>
+          <Tab.Screen
+            name="Home"
+            component={HomeTab}
+            options={tab(t('home.tab'), House, 'tab-home')}
+          />
+          <Tab.Screen
+            name="Calendar"
+            component={CalendarTab}
+            options={tab(t('calendar.tab'), CalendarDays, 'tab-calendar')}
+          />
+          <Tab.Screen
+            name="Log"
+            component={LogTab}
+            options={tab(t('entries.log'), List, 'tab-log')}
+          />
+          <Tab.Screen
+            name="Reports"
+            component={ReportsTab}
+            options={tab(t('report.tab'), FileText, 'tab-reports')}
+          />
+        </Tab.Navigator>
+      </Layer>
+      <WorkSheets />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With both a border and elevation, Android draws a grey band.
+  bar: { elevation: 0 },
+  label: {
+    fontFamily: fontFamily.semibold,
+    fontWeight: 'normal',
+    fontSize: fontSize.xs,
+    lineHeight: 16,
+  },
+});

@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Entry } from '@/domain/records';
+import type { Day } from '@/domain/time/calendar';
+import type { ReportOrder } from '@/state/reports';
+
+export type TabRoutes = {
+  Home: undefined;
+  Calendar: undefined;
+  Log: undefined;
+  Reports: undefined;
+};
+
+export type StackRoutes = {
+  Guide: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Day: { day: Day };
+  /** An entry to edit, or where and when to add one. */
+  Entry: { entry: Entry } | { entry?: undefined; workplaceId: string; day?: Day };
+  Settings: undefined;
+  Workplaces: undefined;
+  /** Null adds a workplace. */
+  Workplace: { workplaceId: string | null };
+  Limit: undefined;
+  Profile: { thenExport?: ReportOrder };
+  Backup: undefined;
+  Restore: undefined;
+  Pin: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type --
+   This is how React Navigation types `useNavigation`. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
