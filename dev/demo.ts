@@ -1,0 +1,27 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { Services } from '@/lib/device/services';
+import { createDatabase } from '@/lib/storage/database';
+import { readMoment } from '@/state/app';
+
+import { demoRecords } from './demoRecords';
+
+/** The demo has a database of its own, filled on its first use, and skips the guide. */
+export function withDemoData(services: Services): Services {
+  async function openDatabase() {
+    const connection = await openDatabaseAsync('demo.db');
+    await createDatabase(() => Promise.resolve(connection)).transaction(async (repository) => {
+      if ((await repository.workplaces.all()).length > 0) return;
+      await repository.saveRecords(
+        demoRecords({ ...readMoment(services), newId: services.crypto.newId }),
+      );
+    });
+    return connection;
+  }
+
+  return {
+    ...services,
+    openDatabase,
+    flags: { ...services.flags, isSet: () => Promise.resolve(true) },
+  };
+}
