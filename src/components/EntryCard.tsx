@@ -38,9 +38,7 @@ export const EntryCard = memo(function EntryCard({ entry, share }: Props) {
     <Tappable onPress={() => navigation.navigate('Entry', { entry })}>
       <Card edge={workplace.color} style={styles.card}>
         <SplitRow>
-          <Text variant="strong" fill style={styles.name}>
-            {workplace.name}
-          </Text>
+          <Text variant="strong">{workplace.name}</Text>
           <Row gap="xs" wrap>
             <Duration minutes={share ?? minutes} />
             {share !== undefined && share < minutes && (
@@ -77,7 +75,6 @@ export const EntryCard = memo(function EntryCard({ entry, share }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   card: { gap: spacing.xs, paddingVertical: spacing.md },
-  name: { minWidth: 104 },
   marker: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,

@@ -65,6 +65,7 @@ export function MonthHeader({ overline, month, onChange }: MonthHeaderProps) {
 export function BackHeader({ title }: { title: string }) {
   const t = useTranslate();
   const navigation = useNavigation();
+  const styles = useStyles();
   return (
     <Bar>
       <IconButton
@@ -72,7 +73,7 @@ export function BackHeader({ title }: { title: string }) {
         label={t('common.back')}
         onPress={() => navigation.goBack()}
       />
-      <Text role="heading" variant="heading" fill>
+      <Text role="heading" variant="heading" fill style={styles.title}>
         {title}
       </Text>
     </Bar>
@@ -95,5 +96,6 @@ const useStyles = makeStyles((colors) => ({
     borderBottomColor: colors.line,
     backgroundColor: colors.card,
   },
+  title: { paddingRight: spacing.lg },
   titles: { flex: 1, paddingLeft: spacing.lg, paddingVertical: spacing.xs },
 }));

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,10 +43,17 @@ export function ScreenFrame({ header, footer, children }: Props) {
 
 export function Screen({ children, scrollRef, ...frame }: Props & { scrollRef?: Ref<ScrollView> }) {
   const styles = useStyles();
+  const [viewHeight, setViewHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const runsUnderFooter = Boolean(frame.footer) && contentHeight > viewHeight + spacing.lg;
+
   return (
     <ScreenFrame {...frame}>
       <ScrollView
         ref={scrollRef}
+        style={runsUnderFooter && styles.divided}
+        onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
@@ -59,6 +66,7 @@ export function Screen({ children, scrollRef, ...frame }: Props & { scrollRef?: 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  divided: { borderBottomWidth: 1, borderBottomColor: colors.line },
   content: {
     flexGrow: 1,
     gap: spacing.lg,

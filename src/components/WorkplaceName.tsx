@@ -5,15 +5,15 @@ import type { Workplace } from '@/domain/records';
 
 import { Dot, Row, Text } from './ui';
 
-/** A dot and a name, for use in a row. It takes the width that the rest of the row leaves. */
+/** A dot and a name, for use in a row. It takes the row's free width. */
 export function WorkplaceName({
   workplace,
   ...text
 }: { workplace: Workplace } & ComponentProps<typeof Text>) {
   return (
-    <Row fill style={styles.name}>
+    <Row style={styles.name}>
       <Dot color={workplace.color} />
-      <Text variant="strong" fill {...text}>
+      <Text variant="strong" {...text}>
         {workplace.name}
       </Text>
     </Row>
@@ -21,5 +21,5 @@ export function WorkplaceName({
 }
 
 const styles = StyleSheet.create({
-  name: { minWidth: 104 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

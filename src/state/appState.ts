@@ -44,7 +44,7 @@ export interface Toast {
   entry?: Entry;
 }
 
-export type WorkSheet =
+type WorkSheet =
   { kind: 'start' } | { kind: 'switch' } | { kind: 'finish'; running: Entry; ending: Ending };
 
 export type Destination = { screen: 'Home' } | { screen: 'Entry'; entry: Entry };

@@ -102,7 +102,8 @@ function hashPin(app: App, salt: string, pin: string): Promise<string> {
 }
 
 function authenticate(app: App): Promise<boolean> {
-  return app.services.deviceAuth.authenticate(app.store.getState().t('pin.devicePrompt'));
+  const { t } = app.store.getState();
+  return app.services.deviceAuth.authenticate(t('pin.devicePrompt'), t('common.cancel'));
 }
 
 async function wipeSlate(app: App): Promise<void> {

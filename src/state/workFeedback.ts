@@ -1,5 +1,4 @@
 import type { EntryRefusal } from '@/domain/entries/refusal';
-import { workplaceOf } from '@/domain/records';
 import type { Result } from '@/domain/result';
 import { minutesIn } from '@/domain/time/instant';
 import type { EndQuestion } from '@/domain/work/ending';
@@ -24,9 +23,8 @@ export function announceStart(
 ): void {
   if (!result.ok) return announceRefusal(app, result.refusal);
 
-  const { t, workplaces, zone } = app.store.getState();
+  const { t, zone } = app.store.getState();
   const text = t(result.value.wasRunning ? 'work.switched' : 'work.started', {
-    workplace: workplaceOf(request, workplaces).name,
     time: formatTime(t, request.start, zone),
   });
   announceDone(app, { text, undo: result.value });

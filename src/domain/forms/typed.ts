@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { fields } from '../fields';
 import type { Position } from '../recognition';
 import { accept, refuse, type Result } from '../result';
+import type { ClockTime } from '../time/calendar';
 
 // Values as people type or paste them.
 
@@ -55,6 +56,13 @@ export function readNumber<Name extends FieldName>(
   const [, whole, fraction = ''] = WAYS_TO_WRITE.map((way) => way.exec(text)).find(Boolean) ?? [];
   if (whole === undefined) return refuse({ kind: 'breaksRule', field });
   return checkField(field, Number(`${whole.replace(/\D/g, '')}.${fraction}`));
+}
+
+/** Reads `07:30`, `7.30`, `730` or `7`. */
+export function readClockTime(typed: string): ClockTime | null {
+  const [, hours = '', minutes = '00'] = /^(\d{1,2})(?:[:.,]?(\d\d))?$/.exec(typed.trim()) ?? [];
+  const time = `${hours.padStart(2, '0')}:${minutes}`;
+  return hours !== '' && v.is(fields.startTime, time) ? time : null;
 }
 
 const DEGREES = /([-−+]?)(\d+(?:[.,]\d+)?)\s*°?\s*([NSEW]?)/g;

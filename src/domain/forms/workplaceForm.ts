@@ -48,12 +48,16 @@ export function emptyWorkplaceForm(color: string): WorkplaceForm {
   };
 }
 
-export function workplaceFormOf(workplace: Workplace, templates: Template[]): WorkplaceForm {
+export function workplaceFormOf(
+  workplace: Workplace,
+  templates: Template[],
+  decimalMark: string,
+): WorkplaceForm {
   const { name, color, hourlyRate, lat, lon, radiusM } = workplace;
   return {
     name,
     color,
-    rate: hourlyRate?.toFixed(2) ?? '',
+    rate: hourlyRate?.toFixed(2).replace('.', decimalMark) ?? '',
     coordinates: lat === null || lon === null ? '' : writeCoordinates({ lat, lon }),
     radius: String(radiusM),
     templates: templatesAt(workplace.id, templates).map((template) => ({

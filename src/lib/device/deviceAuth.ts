@@ -3,7 +3,7 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 /** The phone's own lock: biometrics or the device passcode. Neither method throws. */
 export interface DeviceAuth {
   isAvailable(): Promise<boolean>;
-  authenticate(prompt: string): Promise<boolean>;
+  authenticate(prompt: string, cancelLabel: string): Promise<boolean>;
 }
 
 export const expoDeviceAuth: DeviceAuth = {
@@ -16,9 +16,9 @@ export const expoDeviceAuth: DeviceAuth = {
     }
   },
 
-  async authenticate(prompt) {
+  async authenticate(prompt, cancelLabel) {
     try {
-      return (await authenticateAsync({ promptMessage: prompt })).success;
+      return (await authenticateAsync({ promptMessage: prompt, cancelLabel })).success;
     } catch {
       return false;
     }

@@ -13,6 +13,11 @@ export function formatDuration(total: number): string {
   return hours === 0 ? `${minutes} min` : `${hours} h ${minutes} min`;
 }
 
+/** The same inside a sentence, where a line must not break within it. */
+export function formatUnbrokenDuration(total: number): string {
+  return formatDuration(total).replaceAll(' ', '\u00A0');
+}
+
 /** "7 h 35", for a calendar cell. */
 export function formatShortDuration(total: number): string {
   const { hours, minutes } = split(total);

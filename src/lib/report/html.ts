@@ -8,17 +8,18 @@ import { formatMoney } from '../i18n/money';
 import type { Translate } from '../i18n/translate';
 import { reportFileName } from './fileName';
 import { markup, type Markup } from './markup';
-import { REPORT_STYLE } from './style';
+import { reportStyle } from './style';
 import { endTimeOf, footnotes, headerDetails, remarksOn } from './wording';
 
 export function reportAsHtml(t: Translate, report: Report): string {
+  const footer = `${report.profile.fullName}, ${formatMonth(t, report.month)}`;
   // A browser names the printed file after the title.
   return markup`<!doctype html>
 <html lang="${t.language}">
 <head>
   <meta charset="utf-8">
   <title>${reportFileName(report)}</title>
-  <style>${{ source: REPORT_STYLE }}</style>
+  <style>${{ source: reportStyle(footer) }}</style>
 </head>
 <body>
   <h1>${t('report.title')}</h1>

@@ -29,18 +29,21 @@ it('is not available when the phone cannot say', async () => {
 it('lets in a user whom the phone recognises', async () => {
   jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
 
-  expect(await expoDeviceAuth.authenticate('Unlock Doba')).toBe(true);
-  expect(authenticateAsync).toHaveBeenLastCalledWith({ promptMessage: 'Unlock Doba' });
+  expect(await expoDeviceAuth.authenticate('Unlock Doba', 'Cancel')).toBe(true);
+  expect(authenticateAsync).toHaveBeenLastCalledWith({
+    promptMessage: 'Unlock Doba',
+    cancelLabel: 'Cancel',
+  });
 });
 
 it('keeps out a user who cancels', async () => {
   jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error: 'user_cancel' });
 
-  expect(await expoDeviceAuth.authenticate('Unlock Doba')).toBe(false);
+  expect(await expoDeviceAuth.authenticate('Unlock Doba', 'Cancel')).toBe(false);
 });
 
 it('keeps the user out when the prompt fails', async () => {
   jest.mocked(authenticateAsync).mockRejectedValue(new Error('No activity'));
 
-  expect(await expoDeviceAuth.authenticate('Unlock Doba')).toBe(false);
+  expect(await expoDeviceAuth.authenticate('Unlock Doba', 'Cancel')).toBe(false);
 });

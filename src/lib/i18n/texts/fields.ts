@@ -13,6 +13,7 @@ export const en = {
   duration: 'The work must last from 1 min to %{hours} h.',
   color: 'It must be a colour written as #RRGGBB.',
   startTime: 'It must be a time like 07:30.',
+  decimalMark: '.',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -28,4 +29,5 @@ export const pl: Polish<typeof en> = {
   duration: 'Praca musi trwać od 1 min do %{hours} h.',
   color: 'Musi to być kolor zapisany jako #RRGGBB.',
   startTime: 'Musi to być godzina, na przykład 07:30.',
+  decimalMark: ',',
 };

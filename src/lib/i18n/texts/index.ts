@@ -2,6 +2,7 @@ import * as backup from './backup';
 import * as backupFile from './backupFile';
 import * as calendar from './calendar';
 import * as common from './common';
+import * as editor from './editor';
 import * as entries from './entries';
 import * as fields from './fields';
 import * as guide from './guide';
@@ -26,6 +27,7 @@ export const topics = {
   backupFile,
   calendar,
   common,
+  editor,
   entries,
   fields,
   guide,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Dot, makeStyles, Tappable, Text } from '@/components/ui';
 import { sharesOf, type DayCount } from '@/domain/counting';
@@ -22,10 +22,11 @@ const ONE_LINE = {
 export function MonthGrid({ month, days }: { month: Month; days: DayCount[] }) {
   const { t, now, zone } = useAppState('t', 'now', 'zone');
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < 360;
   const today = dayAt(now, zone);
 
   return (
-    <View style={styles.wide}>
+    <View style={isNarrow ? styles.widest : styles.wide}>
       <Card style={styles.grid}>
         <View aria-hidden style={[styles.week, styles.names]}>
           {weekdayNames(t).map((name) => (
@@ -99,7 +100,8 @@ function GridDay({
 
 const useStyles = makeStyles((colors) => ({
   // Reaching into the gutter makes a day 44 px wide on a 320 px phone.
-  wide: { marginHorizontal: -spacing.lg },
+  widest: { marginHorizontal: -spacing.lg },
+  wide: { marginHorizontal: -spacing.sm },
   grid: { gap: 0, padding: 2 },
   names: { paddingVertical: spacing.md },
   week: { flexDirection: 'row' },

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Duration } from '@/components/Duration';
 import { MonthHeader } from '@/components/Header';
 import { useEntriesDuring } from '@/components/hooks/useEntriesDuring';
@@ -47,9 +49,13 @@ function WorkplaceTotals({ shares }: { shares: Share[] }) {
       {shares.map((share) => (
         <SplitRow key={share.workplaceId} accessible>
           <WorkplaceName workplace={workplaceOf(share, workplaces)} variant="body" />
-          <Duration minutes={share.minutes} />
+          <Duration minutes={share.minutes} style={styles.total} />
         </SplitRow>
       ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { marginLeft: 'auto' },
+});

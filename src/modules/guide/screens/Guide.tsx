@@ -24,14 +24,16 @@ const FIRST_FORM: WorkplaceForm = {
 
 export function Guide() {
   const app = useApp();
-  const { workplaces, templates } = useAppState('workplaces', 'templates');
+  const { t, workplaces, templates } = useAppState('t', 'workplaces', 'templates');
   const workplace = workplaces.find(isKept);
   const [reached, setReached] = useState(workplace ? 3 : 1);
   // Kept here, so that what was typed is still there after a step back.
   const [typed, setTyped] = useState<WorkplaceForm | null>(null);
 
   const step = workplace ? reached : Math.min(reached, 2);
-  const form = typed ?? (workplace ? workplaceFormOf(workplace, templates) : FIRST_FORM);
+  const form =
+    typed ??
+    (workplace ? workplaceFormOf(workplace, templates, t('fields.decimalMark')) : FIRST_FORM);
   const goBack = step > 1 ? () => setReached(step - 1) : null;
   useBackButton(goBack);
 

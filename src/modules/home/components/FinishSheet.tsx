@@ -9,7 +9,7 @@ import { workplaceOf, type Entry } from '@/domain/records';
 import { DAY, minutesIn, type Instant } from '@/domain/time/instant';
 import { possibleEnds, resolveFinish } from '@/domain/work/forgottenStop';
 import { formatDayAndTime } from '@/lib/i18n/dates';
-import { formatDuration } from '@/lib/i18n/durations';
+import { formatUnbrokenDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 import type { Ending } from '@/state/appState';
 import { useApp, useAppState } from '@/state/context';
@@ -27,7 +27,8 @@ export function FinishSheet({ running, ending }: { running: Entry; ending: Endin
   const pickedEnd = resolveFinish(picked, { start: running.start, end: ending.end }, zone);
 
   const finishAt = (end: Instant) => answerFinish(app, { ...ending, end, isConfirmed: true });
-  const lengthUntil = (end: Instant) => formatDuration(minutesIn({ start: running.start, end }));
+  const lengthUntil = (end: Instant) =>
+    formatUnbrokenDuration(minutesIn({ start: running.start, end }));
 
   return (
     <Sheet title={t('work.whenFinished')} onClose={() => closeSheet(app)}>

@@ -50,7 +50,9 @@ function OneTapRow({ workplace, oneTapFrom }: StartOptions) {
   return (
     <Card style={styles.row}>
       <SplitRow>
-        <WorkplaceName workplace={workplace} numberOfLines={2} />
+        <Row fill style={styles.name}>
+          <WorkplaceName workplace={workplace} numberOfLines={2} />
+        </Row>
         <Row wrap style={styles.options}>
           {oneTapFrom !== undefined && (
             <OptionButton action="start" workplace={workplace} from={oneTapFrom} glyph={Play} />
@@ -84,5 +86,6 @@ const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   listContent: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
   row: { padding: spacing.sm, paddingLeft: spacing.lg },
+  name: { minWidth: 112 },
   options: { flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
 });

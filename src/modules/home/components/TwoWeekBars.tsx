@@ -15,9 +15,11 @@ const TALLEST_BAR = 56;
 const LEAST_FULL_MINUTES = 12 * 60;
 
 export function TwoWeekBars() {
-  const { t, recent, workplaces } = useAppState('t', 'recent', 'workplaces');
+  const { t, recent, latest, workplaces } = useAppState('t', 'recent', 'latest', 'workplaces');
   const moment = useMoment();
   const styles = useStyles();
+  if (!latest) return <Text color="muted">{t('common.noEntries')}</Text>;
+
   const today = dayAt(moment.now, moment.zone);
   const days = countDays(recent, lastTwoWeeks(today), moment);
   const fullMinutes = Math.max(LEAST_FULL_MINUTES, ...days.map(({ minutes }) => minutes));

@@ -44,6 +44,6 @@ export function ReportTotals({ report }: { report: Report }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  figures: { alignItems: 'flex-end' },
+  figures: { alignItems: 'flex-end', marginLeft: 'auto' },
   sum: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.line },
 }));

@@ -32,7 +32,11 @@ export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
   } = useEditor(() =>
     workplaceId === null
       ? emptyWorkplaceForm(leastUsedColor(workplaces))
-      : workplaceFormOf(workplaceOf({ workplaceId }, workplaces), templates),
+      : workplaceFormOf(
+          workplaceOf({ workplaceId }, workplaces),
+          templates,
+          t('fields.decimalMark'),
+        ),
   );
   const { problems, save } = useWorkplaceSaving(workplaceId, form);
   const onChange = (changes: Partial<WorkplaceForm>) =>
