@@ -72,6 +72,10 @@ export function differences<T extends object>(record: NoInfer<T>, wanted: T): Pa
   return Object.fromEntries(changed) as Partial<T>;
 }
 
+export function differs<T extends object>(record: NoInfer<T>, wanted: T): boolean {
+  return (Object.keys(wanted) as (keyof T)[]).some((key) => record[key] !== wanted[key]);
+}
+
 /** Workplaces are never purged, so every entry and template finds its own. */
 export function workplaceOf(record: { workplaceId: string }, workplaces: Workplace[]): Workplace {
   const workplace = workplaces.find(({ id }) => id === record.workplaceId);
@@ -81,5 +85,11 @@ export function workplaceOf(record: { workplaceId: string }, workplaces: Workpla
 
 /** The list with `changed` put in: each replaces the record that has its id, or joins at the end. */
 export function withRecords<T extends { id: string }>(records: T[], changed: T[]): T[] {
-  return [...new Map([...records, ...changed].map((record) => [record.id, record])).values()];
+  return [...byId([...records, ...changed]).values()];
+}
+
+export function byId<T extends { id: string }>(records: T[]): Map<string, T> {
+  const map = new Map<string, T>();
+  records.forEach((record) => map.set(record.id, record));
+  return map;
 }

@@ -24,7 +24,7 @@ export interface ReportRow extends Span {
   clockChange: ClockChange | null;
 }
 
-export interface ReportTotal {
+interface ReportTotal {
   workplace: Workplace;
   minutes: number;
   /** Earnings in hundredths of a złoty, or null without a rate. */

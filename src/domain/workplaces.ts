@@ -1,5 +1,5 @@
 import {
-  differences,
+  differs,
   revise,
   tombstone,
   type Stamper,
@@ -26,8 +26,7 @@ export function reviseIfChanged<T extends StoredRecord>(
   wanted: Partial<T>,
   now: Instant,
 ): T {
-  const changes = differences<Partial<T>>(record, wanted);
-  return Object.keys(changes).length === 0 ? record : revise<T>(record, changes, now);
+  return differs<Partial<T>>(record, wanted) ? revise<T>(record, wanted, now) : record;
 }
 
 /** The records that turn a workplace's `stored` templates into the `wanted` ones. */

@@ -1,5 +1,6 @@
 import {
-  differences,
+  byId,
+  differs,
   isKept,
   isRunning,
   withRecords,
@@ -75,10 +76,6 @@ export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): Res
   };
 }
 
-function byId<T extends StoredRecord>(records: T[]): Map<string, T> {
-  return new Map(records.map((record) => [record.id, record]));
-}
-
 /** A tombstone beats any live copy. Otherwise the later stamp wins, and a tie beats nothing. */
 function beats(record: StoredRecord, other: StoredRecord): boolean {
   return isKept(record) === isKept(other) ? record.updatedAt > other.updatedAt : !isKept(record);
@@ -107,7 +104,7 @@ function tally(before: StoredRecord[], after: StoredRecord[], inFile: StoredReco
 
   const isChanged = (record: StoredRecord) => {
     const old = keptBefore.get(record.id) ?? record;
-    return old !== record && Object.keys(differences(old, record)).length > 0;
+    return old !== record && differs(old, record);
   };
   const losesToPhone = (record: StoredRecord) =>
     isKept(record) && beats(afterById.get(record.id) ?? record, record);

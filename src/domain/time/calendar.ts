@@ -14,7 +14,7 @@ export interface WallClock {
   time: ClockTime;
 }
 
-export const MINUTES_PER_DAY = DAY / MINUTE;
+const MINUTES_PER_DAY = DAY / MINUTE;
 
 /** The instant at which a clock in UTC shows this reading. UTC has no clock changes to trip on. */
 export function asUtc({ day, time }: WallClock): number {
@@ -69,8 +69,13 @@ export function addMonths(month: Month, count: number): Month {
   return monthOf(readUtc(first.setUTCMonth(first.getUTCMonth() + count)).day);
 }
 
+export function lengthOf(month: Month): number {
+  return daysApart(firstDayOf(month), firstDayOf(addMonths(month, 1)));
+}
+
 export function daysOf(month: Month): Day[] {
-  return daysFromTo(firstDayOf(month), addDays(firstDayOf(addMonths(month, 1)), -1));
+  const length = lengthOf(month);
+  return Array.from({ length }, (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`);
 }
 
 /** The month as rows of seven from Monday, with null in the cells of other months. */

@@ -34,8 +34,16 @@ export function entryTable(connection: Connection) {
   const select = (sql: string, values: SqlValue[]) =>
     connection.getAllAsync<Entry>(`${SELECT} ${sql}`, values);
 
+  function page({ before, limit }: Page, workplaceId: string | null): Promise<Entry[]> {
+    const newest = 'AND start < ? ORDER BY start DESC LIMIT ?';
+    return workplaceId === null
+      ? select(`${KEPT} ${newest}`, [before, limit])
+      : select(`${KEPT} AND workplaceId = ? ${newest}`, [workplaceId, before, limit]);
+  }
+
   return {
     all: table.all,
+    page,
 
     /** The running entry goes last, because the schema allows only one even for a moment. */
     save: (entries: Entry[]) =>
@@ -47,7 +55,7 @@ export function entryTable(connection: Connection) {
 
     /** A running entry blocks everything after its start, so if there is one, this is it. */
     async latest(): Promise<Entry | null> {
-      return (await select(`${KEPT} ORDER BY start DESC LIMIT 1`, []))[0] ?? null;
+      return (await page({ before: AFTER_EVERYTHING, limit: 1 }, null))[0] ?? null;
     },
 
     firstStart: () => selectValue<Instant>(connection, `SELECT MIN(start) ${KEPT}`),
@@ -59,13 +67,6 @@ export function entryTable(connection: Connection) {
          AND start < ?2 AND ("end" IS NULL OR "end" > ?1) ORDER BY start LIMIT ?3`,
         [start, end, limit],
       ),
-
-    page({ before, limit }: Page, workplaceId: string | null): Promise<Entry[]> {
-      const newest = 'AND start < ? ORDER BY start DESC LIMIT ?';
-      return workplaceId === null
-        ? select(`${KEPT} ${newest}`, [before, limit])
-        : select(`${KEPT} AND workplaceId = ? ${newest}`, [workplaceId, before, limit]);
-    },
 
     /** The latest start at each workplace that has entries. */
     lastStarts: () =>

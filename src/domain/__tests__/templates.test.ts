@@ -1,0 +1,38 @@
+import { FULL_DUTY, WARSAW } from '@test/builders';
+
+import { asFromTo, asTemplateHours, shiftOn, withTime } from '../templates';
+import { minutesIn } from '../time/instant';
+
+it.each([
+  ['2026-10-24', 25],
+  ['2026-03-28', 23],
+  ['2026-07-04', 24],
+])('makes a 24 h duty from %s last %i hours', (day, hours) => {
+  expect(minutesIn(shiftOn(day, FULL_DUTY, WARSAW))).toBe(hours * 60);
+});
+
+it('keeps the length of a short shift that starts in the missing hour', () => {
+  expect(minutesIn(shiftOn('2026-03-29', { startTime: '02:30', durationMin: 45 }, WARSAW))).toBe(
+    45,
+  );
+});
+
+it('reads 08:00 to 08:00 two days later as 2880 minutes', () => {
+  expect(asTemplateHours({ from: '08:00', to: '08:00', daysLater: 2 }).durationMin).toBe(2880);
+});
+
+it('shows a night duty as ending on the next day', () => {
+  expect(asFromTo({ startTime: '15:05', durationMin: 985 })).toEqual({
+    from: '15:05',
+    to: '07:30',
+    daysLater: 1,
+  });
+});
+
+it('moves the end to the next day when it comes before the start', () => {
+  expect(withTime({ from: '07:30', to: '15:05', daysLater: 0 }, 'from', '20:00').daysLater).toBe(1);
+});
+
+it('keeps an end day that the user chose', () => {
+  expect(withTime({ from: '08:00', to: '08:00', daysLater: 2 }, 'to', '07:00').daysLater).toBe(2);
+});
