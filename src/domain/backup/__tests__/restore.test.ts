@@ -1,0 +1,112 @@
+import { aBackup } from '@test/backups';
+import { anEntry, at, CLINIC, WARD } from '@test/builders';
+
+import { revise, tombstone } from '../../records';
+import { planRestore } from '../restore';
+
+const LATER = at('2026-10-20T12:00');
+const day = anEntry({ start: '2026-10-07T07:30', end: '2026-10-07T15:05' });
+const night = anEntry({ start: '2026-10-07T15:05', end: '2026-10-08T07:30' });
+
+const merge = (phone, file) => planRestore(aBackup(phone), aBackup(file), 'merge');
+const replace = (phone, file) => planRestore(aBackup(phone), aBackup(file), 'replace');
+const mergeEntries = (phone, file) => merge({ entries: phone }, { entries: file });
+
+describe('a merge', () => {
+  it('takes the newer copy from the file', () => {
+    const newer = revise(day, { note: 'Busy' }, LATER);
+
+    expect(mergeEntries([day], [newer]).writes.entries).toEqual([newer]);
+  });
+
+  it('keeps the phone’s copy on a tie', () => {
+    expect(mergeEntries([day], [{ ...day, note: 'Busy' }]).writes.entries).toEqual([]);
+  });
+
+  it('lets an older tombstone beat a newer live copy', () => {
+    const deleted = tombstone(day, LATER - 1);
+
+    expect(mergeEntries([revise(day, { note: 'Busy' }, LATER)], [deleted]).writes.entries).toEqual([
+      deleted,
+    ]);
+  });
+
+  it('lands both sides of a moved boundary', () => {
+    const boundary = at('2026-10-07T15:30');
+    const moved = [
+      revise(day, { end: boundary }, LATER),
+      revise(night, { start: boundary }, LATER),
+    ];
+
+    expect(mergeEntries([day, night], moved).writes.entries).toEqual(moved);
+  });
+
+  it('lists a skipped entry with what blocked it', () => {
+    const entry = anEntry({ start: '2026-10-07T15:00', end: '2026-10-07T20:00' });
+
+    expect(mergeEntries([day], [entry]).summary.skipped).toEqual([{ entry, blockedBy: day }]);
+  });
+
+  it('skips one side of a moved boundary when the other cannot move', () => {
+    const morning = anEntry({ start: '2026-10-08T07:30', end: '2026-10-08T12:00' });
+    const longerDay = revise(day, { end: at('2026-10-07T15:30') }, LATER);
+    const laterNight = revise(night, { start: longerDay.end, end: at('2026-10-08T08:00') }, LATER);
+
+    expect(mergeEntries([day, night, morning], [longerDay, laterNight]).summary.skipped).toEqual([
+      { entry: longerDay, blockedBy: night },
+      { entry: laterNight, blockedBy: morning },
+    ]);
+  });
+
+  it('spares a workplace where work runs', () => {
+    const plan = merge(
+      { entries: [anEntry({ start: '2026-10-20T08:00' })] },
+      { workplaces: [tombstone(WARD, LATER), CLINIC] },
+    );
+
+    expect(plan).toMatchObject({ writes: { workplaces: [] }, summary: { spared: [WARD] } });
+  });
+
+  it('fills only the empty half of the profile, and no other setting', () => {
+    const plan = merge(
+      { settings: { fullName: 'On phone' } },
+      { settings: { fullName: 'In file', licenseNo: '123', monthlyLimitH: 10 } },
+    );
+
+    expect(plan.settings).toEqual({ fullName: 'On phone', licenseNo: '123' });
+  });
+
+  it('tells what it adds, changes, deletes, keeps and skips', () => {
+    const [added, deleted] = ['01', '02'].map((date) =>
+      anEntry({ start: `2026-10-${date}T08:00`, end: `2026-10-${date}T09:00` }),
+    );
+    const phone = [day, revise(night, { note: 'Newer' }, LATER), deleted];
+    const file = [
+      added,
+      revise(day, { note: 'Changed' }, LATER),
+      tombstone(deleted, LATER),
+      night,
+      { ...night, id: 'twin' },
+    ];
+
+    expect(mergeEntries(phone, file).summary.entries).toEqual({
+      added: 1,
+      changed: 1,
+      deleted: 1,
+      keptAsNewer: 1,
+      skipped: 1,
+    });
+  });
+});
+
+describe('a replace', () => {
+  it('counts the entries that exist only on the phone', () => {
+    expect(replace({ entries: [day, night] }, { entries: [day] }).summary.entriesOnlyOnPhone).toBe(
+      1,
+    );
+  });
+
+  it('takes the file’s settings', () => {
+    expect(replace({}, { settings: { monthlyLimitH: 10 } }).settings.monthlyLimitH).toBe(10);
+  });
+});

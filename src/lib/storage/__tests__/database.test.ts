@@ -1,0 +1,86 @@
+import { readFileSync } from 'node:fs';
+
+import { HOUR } from '@/domain/time/instant';
+import { OCTOBER } from '@test/backups';
+import { anEntry, at, WARD } from '@test/builders';
+import { aPhone, FakePhone } from '@test/fakes/phone';
+import { openMemorySqlite } from '@test/fakes/sqlite';
+
+const save = (phone, ...entries) =>
+  phone.database.transaction((repository) => repository.entries.save(entries));
+
+it('opens a version 1 database whole', async () => {
+  const file = readFileSync('test/fixtures/database-v1.sqlite');
+
+  expect(await new FakePhone(await openMemorySqlite(file)).stored()).toMatchObject(OCTOBER);
+});
+
+it('leaves nothing of a migration that fails at its last step', async () => {
+  const phone = new FakePhone(await openMemorySqlite());
+  phone.sqlite.onStatement = (sql) => {
+    if (sql === 'COMMIT') throw new Error('disk full');
+  };
+
+  await expect(phone.stored()).rejects.toThrow('disk full');
+
+  expect(phone.sqlite.engine.exec('SELECT name FROM sqlite_master')).toEqual([]);
+});
+
+it('refuses a second running entry', async () => {
+  const phone = await aPhone({ entries: [anEntry({ start: '2026-10-05T07:30' })] });
+
+  await expect(save(phone, anEntry({ start: '2026-10-06T07:30' }))).rejects.toThrow('UNIQUE');
+});
+
+it('refuses an entry at an unknown workplace', async () => {
+  await expect(
+    save(await aPhone(), anEntry({ start: '2026-10-06T07:30', workplaceId: 'none' })),
+  ).rejects.toThrow('FOREIGN KEY');
+});
+
+it('keeps a read out of a transaction that later fails', async () => {
+  const { database } = await aPhone();
+
+  const failing = database.transaction(async ({ entries }) => {
+    await entries.save([anEntry({ start: '2026-10-05T07:30' })]);
+    await new Promise((resolve) => setImmediate(resolve));
+    throw new Error('Late failure');
+  });
+  const [, read] = await Promise.allSettled([
+    failing,
+    database.read(({ entries }) => entries.all()),
+  ]);
+
+  expect(read.value).toEqual([]);
+});
+
+it('stores SQL in a note as text', async () => {
+  const entry = anEntry({ start: '2026-10-05T07:30', note: "'); DROP TABLE entries; --" });
+
+  expect(await (await aPhone({ entries: [entry] })).entries()).toEqual([entry]);
+});
+
+it('finds running work that began weeks before a span', async () => {
+  const running = anEntry({ start: '2026-08-05T07:30' });
+  const { database } = await aPhone({ entries: [running] });
+
+  expect(
+    await database.read(({ entries }) =>
+      entries.during({ start: at('2026-10-01T00:00'), end: at('2026-11-01T00:00') }),
+    ),
+  ).toEqual([running]);
+});
+
+it.each([
+  [[], null],
+  [[8, 2, 24], 8 * HOUR],
+  [[8, 2, 24, 7], 7.5 * HOUR],
+  [[8, 8, 8, 2, 24, 24], 8 * HOUR],
+])('takes the median of shifts of %j hours', async (lengths, median) => {
+  const shifts = lengths.map((hours, index) =>
+    anEntry({ start: index * 48 * HOUR, end: (index * 48 + hours) * HOUR }),
+  );
+  const { database } = await aPhone({ entries: shifts });
+
+  expect(await database.read(({ entries }) => entries.medianLength(WARD.id))).toBe(median);
+});

@@ -1,0 +1,32 @@
+import { AFTER_EVERYTHING } from '@/lib/storage/entryTable';
+import { anEntry, WARD } from '@test/builders';
+import { aPhone } from '@test/fakes/phone';
+import { launchOn, setClock, wait } from '@test/story';
+
+import { startWork, stopWork } from '../work';
+
+it('never scans the entries to launch, start, stop or page through the Log', async () => {
+  const entries = [anEntry({ start: '2026-09-28T07:30', end: '2026-09-28T15:05' })];
+  const phone = await aPhone({ entries, settings: { remindStart: true, remindStop: true } });
+  const statements = phone.sqlite.recordStatements();
+
+  const { app } = await launchOn(phone, '2026-10-05T07:30');
+  await startWork(app, WARD.id);
+  await setClock('2026-10-05T15:05');
+  await stopWork(app);
+  for (const workplaceId of [null, WARD.id]) {
+    await app.database.read(({ entries }) =>
+      entries.page({ before: AFTER_EVERYTHING, limit: 30 }, workplaceId),
+    );
+  }
+  await wait();
+
+  const plans = statements
+    .filter(({ sql }) => sql.includes('FROM entries'))
+    .flatMap(
+      ({ sql, values }) => phone.sqlite.engine.exec(`EXPLAIN QUERY PLAN ${sql}`, values)[0].values,
+    )
+    .join('\n');
+  expect(plans).toContain('SEARCH entries');
+  expect(plans).not.toContain('SCAN entries');
+});

@@ -1,0 +1,59 @@
+import * as fc from 'fast-check';
+
+import { findOverlap } from '@/domain/entries/overlap';
+import { isRunning } from '@/domain/records';
+import { floorToMinute, HOUR, SECOND } from '@/domain/time/instant';
+import { CLINIC, WARD } from '@test/builders';
+import { launchAt, wait } from '@test/story';
+
+import { deleteEntry, saveEntry } from '../entries';
+import { ongoingKey } from '../notifications';
+import { answerFinish, startWork, stopWork, switchWork, undoWork } from '../work';
+
+const ago = (hours) => floorToMinute(Date.now()) - hours * HOUR;
+
+const STEPS = {
+  start: ({ app }, n) => startWork(app, WARD.id, ago(n)),
+  stop: ({ app }) => stopWork(app),
+  endedAt: ({ app }, n) => stopWork(app, ago(n)),
+  switch: ({ app }, n) => switchWork(app, CLINIC.id, ago(n)),
+  undo: ({ app, state }) => state().toast?.undo && undoWork(app, state().toast.undo),
+  workedAll: ({ app, state }) =>
+    state().sheet && answerFinish(app, { ...state().sheet.ending, isConfirmed: true }),
+  stopAction: ({ phone }) =>
+    phone.notifier.respond({ kind: 'stop', key: phone.notifier.ongoing?.key }),
+  add: ({ app }, n) =>
+    saveEntry(app, { workplaceId: WARD.id, start: ago(n), end: ago(n - 2), note: '' }),
+  edit: ({ app, state }, n) =>
+    state().latest && saveEntry(app, { ...state().latest, start: ago(n) }, state().latest),
+  delete: ({ app, state }) => state().latest && deleteEntry(app, state().latest.id),
+  hoursPass: (_, n) => jest.setSystemTime(Date.now() + n * HOUR + 20 * SECOND),
+  daysPass: (_, n) => jest.setSystemTime(Date.now() + n * 30 * HOUR),
+  clockSetBack: (_, n) => jest.setSystemTime(ago(n)),
+};
+
+const anyRun = fc.array(fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.nat(5)), {
+  minLength: 15,
+  maxLength: 30,
+});
+
+it('keeps entries apart and the notification true through any run of actions and clock jumps', () =>
+  fc.assert(
+    fc.asyncProperty(anyRun, async (run) => {
+      const story = await launchAt('2026-10-23T07:30');
+      const logFailure = jest.spyOn(story.phone.services, 'logFailure');
+
+      for (const [step, n] of run) {
+        await STEPS[step](story, n);
+        await wait(700);
+
+        const entries = await story.phone.entries();
+        const { ongoing } = story.phone.notifier;
+        expect(entries.filter((entry) => findOverlap(entry, entries))).toEqual([]);
+        expect(entries.filter(isRunning).map(ongoingKey)).toEqual(ongoing ? [ongoing.key] : []);
+      }
+      expect(logFailure).not.toHaveBeenCalled();
+      story.kill();
+    }),
+    { numRuns: 60 },
+  ));

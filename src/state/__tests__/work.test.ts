@@ -1,0 +1,140 @@
+import { minutesWorked } from '@/domain/counting';
+import { anEntry, at, CLINIC, WARD } from '@test/builders';
+import { launchAt, setClock, wait } from '@test/story';
+
+import { saveEntry } from '../entries';
+import { answerFinish, startWork, stopWork, switchWork, undoWork } from '../work';
+
+const wardDay = anEntry({ start: '2026-10-05T07:30' });
+const onWardAt = (time) => launchAt(time, { entries: [wardDay] });
+
+async function undo({ app, state }) {
+  await wait(1000);
+  await undoWork(app, state().toast.undo);
+}
+
+describe('Start', () => {
+  it('is floored to the minute', async () => {
+    const { app, phone } = await launchAt('2026-10-05T07:30:59');
+
+    await startWork(app, WARD.id);
+
+    expect(await phone.entries()).toMatchObject([{ start: at('2026-10-05T07:30') }]);
+  });
+
+  it('stays in the second 02:30 of the autumn night', async () => {
+    const { app, phone } = await launchAt('2026-10-25T02:30:20+01:00');
+
+    await startWork(app, WARD.id);
+
+    expect(await phone.entries()).toMatchObject([{ start: at('2026-10-25T02:30+01:00') }]);
+  });
+
+  it('leaves a tombstone when it is undone', async () => {
+    const story = await launchAt('2026-10-05T07:30');
+    await startWork(story.app, WARD.id);
+
+    await undo(story);
+
+    expect((await story.phone.stored()).entries).toMatchObject([{ deletedAt: expect.any(Number) }]);
+  });
+
+  it('gives a haptic tick', async () => {
+    const { app, phone } = await launchAt('2026-10-05T07:30');
+
+    await startWork(app, WARD.id);
+
+    expect(phone.hapticTicks).toBe(1);
+  });
+});
+
+describe('Stop', () => {
+  it('keeps the entry live', async () => {
+    const { app, phone } = await onWardAt('2026-10-05T15:05:20');
+
+    await stopWork(app);
+
+    expect(await phone.entries()).toMatchObject([{ end: at('2026-10-05T15:05'), origin: 'live' }]);
+  });
+
+  it('at an earlier time is undone back to the entry’s own origin', async () => {
+    const story = await onWardAt('2026-10-05T18:00');
+    await stopWork(story.app, at('2026-10-05T15:05'));
+
+    await undo(story);
+
+    expect(await story.phone.entries()).toMatchObject([
+      { id: wardDay.id, end: null, origin: 'live' },
+    ]);
+  });
+
+  it('loses its Undo to a later write', async () => {
+    const { app, state } = await onWardAt('2026-10-05T15:05');
+    await stopWork(app);
+
+    await saveEntry(app, { ...wardDay, note: 'Busy' }, wardDay);
+
+    expect(state().toast.undo).toBeUndefined();
+  });
+
+  it('is not undone by a tap that was queued behind a later write', async () => {
+    const { app, phone, state } = await onWardAt('2026-10-05T15:05');
+    await stopWork(app);
+    await wait(1000);
+
+    await Promise.all([
+      saveEntry(app, { ...wardDay, note: 'Busy' }, wardDay),
+      undoWork(app, state().toast.undo),
+    ]);
+
+    expect(await phone.entries()).toMatchObject([{ note: 'Busy', end: at('2026-10-05T15:05') }]);
+  });
+
+  it('asks nothing at exactly 72 hours', async () => {
+    const { app, state } = await onWardAt('2026-10-08T07:30:59');
+
+    await stopWork(app);
+
+    expect(state()).toMatchObject({ running: null, sheet: null });
+  });
+});
+
+describe('Switch', () => {
+  it('now leaves the ended entry live', async () => {
+    const { app, phone } = await onWardAt('2026-10-05T15:20');
+
+    await switchWork(app, CLINIC.id);
+
+    expect(await phone.entries()).toMatchObject([
+      { end: at('2026-10-05T15:20'), origin: 'live' },
+      { start: at('2026-10-05T15:20'), end: null, workplaceId: CLINIC.id },
+    ]);
+  });
+
+  it('within the starting minute keeps only the new work', async () => {
+    const { app, phone } = await onWardAt('2026-10-05T07:30:40');
+
+    await switchWork(app, CLINIC.id);
+
+    expect(await phone.entries()).toMatchObject([{ start: wardDay.start, workplaceId: CLINIC.id }]);
+  });
+
+  it('writes nothing while the clock is behind the start', async () => {
+    const { app, phone } = await onWardAt('2026-10-05T06:00');
+
+    await switchWork(app, CLINIC.id);
+
+    expect(await phone.entries()).toEqual([wardDay]);
+  });
+
+  it('after 96 hours keeps them all and starts the next when it was tapped', async () => {
+    const { app, phone, state } = await onWardAt('2026-10-09T07:30');
+    await switchWork(app, CLINIC.id);
+
+    await setClock('2026-10-09T07:35');
+    await answerFinish(app, { ...state().sheet.ending, isConfirmed: true });
+
+    const minutes = (await phone.entries()).map((entry) => minutesWorked(entry, Date.now()));
+    expect(minutes).toEqual([72 * 60, 24 * 60, 5]);
+  });
+});

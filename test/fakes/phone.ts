@@ -1,0 +1,139 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import type { Records } from '@/domain/backup/backup';
+import { isKept } from '@/domain/records';
+import { refuse } from '@/domain/result';
+import type { Settings, ThemeChoice } from '@/domain/settings';
+import type { Question } from '@/lib/device/dialogs';
+import type { Locator } from '@/lib/device/locator';
+import type { PinSecret } from '@/lib/device/pinVault';
+import type { Services } from '@/lib/device/services';
+import { createDatabase } from '@/lib/storage/database';
+
+import { CLINIC, newId, NIGHT_DUTY, WARD, WARD_DAY, WARSAW } from '../builders';
+import { FakeFiles } from './files';
+import { FakeNotifier } from './notifier';
+import { openMemorySqlite, type MemorySqlite } from './sqlite';
+
+/** A phone outlives the app on it. Tests set its fields, and read what the app did to it. */
+export class FakePhone {
+  zone = WARSAW;
+  language = 'en-GB';
+  theme: ThemeChoice = 'system';
+  notifier = new FakeNotifier();
+  files = new FakeFiles();
+  flags = new Set<string>();
+  hapticTicks = 0;
+  /** The dialogs shown, and what the user answers to each. */
+  questions: Question[] = [];
+  saysYes = true;
+  position: Awaited<ReturnType<Locator['currentPosition']>> = refuse('denied');
+  address: Awaited<ReturnType<Locator['findAddress']>> = refuse('notFound');
+  positionReads = 0;
+  pinSecret: PinSecret | null = null;
+  deviceLock: 'none' | 'passes' | 'fails' = 'none';
+  isPreviewHidden = false;
+  hasLeftApp = false;
+  private presenceListeners = new Set<(isInFront: boolean) => void>();
+
+  constructor(public sqlite: MemorySqlite) {}
+
+  services: Services = {
+    openDatabase: async () => this.sqlite.connection,
+    languageTags: () => [this.language],
+    logFailure: () => {},
+    appSwitcher: { setPreviewHidden: async (isHidden) => void (this.isPreviewHidden = isHidden) },
+    backButton: { intercept: () => () => {}, leaveApp: () => void (this.hasLeftApp = true) },
+    clock: { now: () => Date.now(), zone: () => this.zone },
+    crypto: {
+      newId,
+      newSalt: async () => randomUUID(),
+      sha256: async (text) => createHash('sha256').update(text).digest('hex'),
+    },
+    deviceAuth: {
+      isAvailable: async () => this.deviceLock !== 'none',
+      authenticate: async () => this.deviceLock === 'passes',
+    },
+    dialogs: {
+      confirm: async (question) => {
+        this.questions.push(question);
+        return this.saysYes;
+      },
+    },
+    display: { setTheme: (theme) => void (this.theme = theme), hideSplash: () => {} },
+    files: this.files,
+    flags: {
+      isSet: async (flag) => this.flags.has(flag),
+      set: async (flag) => void this.flags.add(flag),
+    },
+    haptics: { tick: async () => void (this.hapticTicks += 1) },
+    locator: {
+      currentPosition: async () => {
+        this.positionReads += 1;
+        return this.position;
+      },
+      findAddress: async () => this.address,
+    },
+    notifier: this.notifier,
+    pinVault: {
+      read: async () => this.pinSecret,
+      write: async (secret) => void (this.pinSecret = secret),
+      clear: async () => void (this.pinSecret = null),
+    },
+    presence: {
+      subscribe: (listener) => {
+        this.presenceListeners.add(listener);
+        return () => this.presenceListeners.delete(listener);
+      },
+    },
+    Picker: () => null,
+  };
+
+  setAppInFront(isInFront: boolean) {
+    this.presenceListeners.forEach((listener) => listener(isInFront));
+  }
+
+  /** The database, reached past the app. */
+  get database() {
+    return createDatabase(async () => this.sqlite.connection);
+  }
+
+  stored() {
+    return this.database.read((repository) => repository.everything());
+  }
+
+  /** The entries that are not deleted, earliest first. */
+  async entries() {
+    return (await this.stored()).entries.filter(isKept).sort((a, b) => a.start - b.start);
+  }
+}
+
+export interface PhoneContents extends Partial<Records> {
+  settings?: Partial<Settings>;
+}
+
+/** Doba has just been installed on it. */
+export async function aNewPhone(): Promise<FakePhone> {
+  const phone = new FakePhone(await openMemorySqlite());
+  phone.notifier.permission = 'askable';
+  return phone;
+}
+
+/** Past the guide. Unless told otherwise it has Ward A, with a day and a night template, and Clinic. */
+export async function aPhone({
+  settings = {},
+  ...records
+}: PhoneContents = {}): Promise<FakePhone> {
+  const phone = new FakePhone(await openMemorySqlite());
+  phone.flags.add('onboardingDone');
+  await phone.database.transaction(async (repository) => {
+    await repository.saveRecords({
+      workplaces: [WARD, CLINIC],
+      templates: [WARD_DAY, NIGHT_DUTY],
+      entries: [],
+      ...records,
+    });
+    await repository.settings.change(settings);
+  });
+  return phone;
+}
