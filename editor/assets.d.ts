@@ -1,0 +1,8 @@
+// What Vite makes of these imports.
+
+declare module '*.css';
+
+declare module '*.svg' {
+  const url: string;
+  export default url;
+}

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+
+import { minutesWorked, workedSpan, type DayCount, type Part } from '@/domain/counting';
+import type { BackupFile } from '@/domain/backup/read';
+import { draftOf, newDraft, type EntryDraft } from '@/domain/entries/draft';
+import { isKept, isRunning, workplaceOf, type Entry } from '@/domain/records';
+import { clockChangeIn } from '@/domain/time/zone';
+import { capitalize, formatDay, formatEntryTimes } from '@/lib/i18n/dates';
+import { formatDuration, labelClockChange } from '@/lib/i18n/durations';
+
+import { present, t, zone } from '../browser/locale';
+import { deleteEntry, type CopyProps } from '../workingCopy';
+import { EntryDialog } from './EntryDialog';
+
+export function DayPanel({
+  count: { day, minutes, parts },
+  copy,
+  onChange,
+}: CopyProps & { count: DayCount }) {
+  const { backup } = copy;
+  const [editing, setEditing] = useState<{ entry: Entry | null; initial: EntryDraft }>();
+  const firstWorkplace = backup.workplaces.find(isKept);
+
+  function add(workplaceId: string) {
+    setEditing({
+      entry: null,
+      initial: newDraft({ workplaceId, day }, backup.templates, present()),
+    });
+  }
+
+  function remove(entry: Entry) {
+    const isSure = confirm(`${t('entries.deleteTitle')}\n\n${t('entries.deleteMessage')}`);
+    if (isSure) onChange(deleteEntry(copy, entry, present().now));
+  }
+
+  return (
+    <section className="card">
+      <div className="row">
+        <h3 className="fill">{capitalize(formatDay(t, day, 'long'))}</h3>
+        <strong>{formatDuration(minutes)}</strong>
+      </div>
+      {parts.length === 0 && <p className="muted">{t('calendar.noWorkOnDay')}</p>}
+      {parts.map((part) => (
+        <EntryItem
+          key={part.entry.id}
+          part={part}
+          backup={backup}
+          onEdit={() => setEditing({ entry: part.entry, initial: draftOf(part.entry, zone) })}
+          onDelete={() => remove(part.entry)}
+        />
+      ))}
+      {firstWorkplace ? (
+        <button className="tinted" onClick={() => add(firstWorkplace.id)}>
+          {t('entries.add')}
+        </button>
+      ) : (
+        <p className="muted">{t('home.noWorkplace')}</p>
+      )}
+      {editing && (
+        <EntryDialog
+          {...editing}
+          copy={copy}
+          onChange={onChange}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </section>
+  );
+}
+
+interface ItemProps {
+  part: Part;
+  backup: BackupFile;
+  onEdit: () => void;
+  onDelete: () => void;
+}
+
+function EntryItem({
+  part: { entry, minutes },
+  backup: { workplaces, exportedAt },
+  onEdit,
+  onDelete,
+}: ItemProps) {
+  const { name, color } = workplaceOf(entry, workplaces);
+  const whole = minutesWorked(entry, exportedAt);
+  const clockChange = clockChangeIn(workedSpan(entry, exportedAt), zone);
+  const times = formatEntryTimes(t, entry, { now: exportedAt, zone });
+
+  return (
+    <article className="entry" aria-label={`${name}, ${times}`} style={{ borderColor: color }}>
+      <div className="row">
+        <strong className="fill">{name}</strong>
+        <strong>{formatDuration(minutes)}</strong>
+        {minutes < whole && (
+          <span className="muted">
+            {t('calendar.shareOf', { duration: formatDuration(whole) })}
+          </span>
+        )}
+      </div>
+      <p className="muted">
+        {clockChange ? `${times}, ${labelClockChange(t, clockChange)}` : times}
+      </p>
+      {entry.note !== '' && <p className="note">{entry.note}</p>}
+      {isRunning(entry) ? (
+        <p className="muted">{t('editor.runningLocked')}</p>
+      ) : (
+        <div className="row">
+          <span className="marker">{t(`entries.${entry.origin}`)}</span>
+          <button className="plain" onClick={onEdit}>
+            {t('editor.edit')}
+          </button>
+          <button className="plain destructive" onClick={onDelete}>
+            {t('common.delete')}
+          </button>
+        </div>
+      )}
+    </article>
+  );
+}

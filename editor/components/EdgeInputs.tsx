@@ -1,0 +1,44 @@
+import { repick, type PickedTime } from '@/domain/entries/draft';
+import type { EntryEdge } from '@/domain/entries/refusal';
+import { instantsShowing } from '@/domain/time/zone';
+import { formatTime } from '@/lib/i18n/dates';
+
+import { t, zone } from '../browser/locale';
+import { DayInput, TimeInput } from './TypedInput';
+
+interface Props {
+  edge: EntryEdge;
+  value: PickedTime;
+  onChange: (value: PickedTime) => void;
+}
+
+export function EdgeInputs({ edge, value, onChange }: Props) {
+  const instants = instantsShowing(value, zone);
+  return (
+    <fieldset>
+      <legend>{t(`entries.${edge}`)}</legend>
+      <DayInput
+        label={t(`entries.${edge}Date`)}
+        value={value.day}
+        onChange={(day) => onChange(repick(value, { day }))}
+      />
+      <TimeInput
+        label={t(`entries.${edge}Time`)}
+        value={value.time}
+        onChange={(time) => onChange(repick(value, { time }))}
+      />
+      {instants.length > 1 &&
+        instants.map((instant) => (
+          <label key={instant} className="row">
+            <input
+              type="radio"
+              name={edge}
+              checked={value.instant === instant}
+              onChange={() => onChange({ ...value, instant })}
+            />
+            {formatTime(t, instant, zone)}
+          </label>
+        ))}
+    </fieldset>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import type { MonthCount } from '@/domain/counting';
+import { workplaceOf } from '@/domain/records';
+import { formatMonthName } from '@/lib/i18n/dates';
+import { formatDuration } from '@/lib/i18n/durations';
+
+import { t } from '../browser/locale';
+import type { CopyProps } from '../workingCopy';
+import { Dot } from './controls';
+import { ReportDialog } from './ReportDialog';
+
+interface Props extends CopyProps {
+  count: MonthCount;
+  /** False while the month's entries overlap, because the report would count hours twice. */
+  canReport: boolean;
+}
+
+export function MonthTotals({ count, canReport, copy, onChange }: Props) {
+  const [isReporting, setIsReporting] = useState(false);
+  return (
+    <section className="card">
+      <div className="row">
+        <h3 className="fill">{formatMonthName(t, count.month)}</h3>
+        <strong data-testid="month-total">{formatDuration(count.minutes)}</strong>
+      </div>
+      {count.shares.map((share) => {
+        const { id, name, color } = workplaceOf(share, copy.backup.workplaces);
+        return (
+          <p key={id} className="row">
+            <Dot color={color} />
+            <span className="fill">{name}</span>
+            {formatDuration(share.minutes)}
+          </p>
+        );
+      })}
+      <button className="tinted" disabled={!canReport} onClick={() => setIsReporting(true)}>
+        {t('editor.report')}
+      </button>
+      {isReporting && (
+        <ReportDialog
+          month={count.month}
+          copy={copy}
+          onChange={onChange}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
+    </section>
+  );
+}

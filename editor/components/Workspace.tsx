@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react';
+
+import type { BackupFile } from '@/domain/backup/read';
+import { fitEntries } from '@/domain/backup/fitEntries';
+import { countMonth } from '@/domain/counting';
+import { blockedSpan } from '@/domain/entries/overlap';
+import { isKept, type Entry } from '@/domain/records';
+import { dayOfMonth, monthOf, type Day, type Month } from '@/domain/time/calendar';
+import { overlaps } from '@/domain/time/instant';
+import { dayAt, spanOfMonth } from '@/domain/time/zone';
+import { explainEntryRefusal, nameEntry } from '@/lib/i18n/entryRefusals';
+import { limitWarning } from '@/lib/i18n/limit';
+
+import { t, zone } from '../browser/locale';
+import type { CopyProps } from '../workingCopy';
+import { Calendar } from './Calendar';
+import { Notice } from './controls';
+import { DayPanel } from './DayPanel';
+import { MonthTotals } from './MonthTotals';
+
+export function Workspace({ copy, onChange }: CopyProps) {
+  const { backup } = copy;
+  const [day, setDay] = useState(() => lastDayWorked(backup));
+  const month = monthOf(day);
+  const entries = useMemo(() => entriesIn(month, backup.entries), [month, backup.entries]);
+
+  // The file knows nothing after its export, so running work is counted until then.
+  const around = { now: backup.exportedAt, zone, workplaces: backup.workplaces };
+  const count = countMonth(entries, month, around);
+  const dayCount = count.days[dayOfMonth(day) - 1];
+  const warning = limitWarning(t, count.minutes, backup.settings.monthlyLimitH);
+  const [overlap] = fitEntries([], entries).skipped;
+
+  return (
+    <>
+      {overlap && (
+        <Notice
+          variant="danger"
+          text={t('editor.overlapInFile', {
+            entry: nameEntry(t, overlap.entry, around),
+            reason: explainEntryRefusal(t, { kind: 'overlap', other: overlap.blockedBy }, around),
+          })}
+        />
+      )}
+      <div className="workspace">
+        <Calendar count={count} workplaces={backup.workplaces} day={day} onChoose={setDay} />
+        <aside>
+          {dayCount && <DayPanel count={dayCount} copy={copy} onChange={onChange} />}
+          {warning && <Notice {...warning} />}
+          <MonthTotals count={count} canReport={!overlap} copy={copy} onChange={onChange} />
+        </aside>
+      </div>
+    </>
+  );
+}
+
+function lastDayWorked({ entries, exportedAt }: BackupFile): Day {
+  const lastStart = entries
+    .filter(isKept)
+    .reduce((last, { start }) => Math.max(last, start), -Infinity);
+  return dayAt(Number.isFinite(lastStart) ? lastStart : exportedAt, zone);
+}
+
+function entriesIn(month: Month, entries: Entry[]): Entry[] {
+  const span = spanOfMonth(month, zone);
+  return entries.filter((entry) => overlaps(blockedSpan(entry), span));
+}

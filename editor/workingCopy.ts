@@ -1,0 +1,69 @@
+import { checkBackup, readJson, type BackupFile, type BackupRefusal } from '@/domain/backup/read';
+import { entryAsJson, writeJson } from '@/domain/backup/write';
+import { addEntry, editEntry, type EntryFields } from '@/domain/entries/editing';
+import { findOverlap } from '@/domain/entries/overlap';
+import type { EntryRefusal } from '@/domain/entries/refusal';
+import type { Profile } from '@/domain/forms/profileForm';
+import { tombstone, withRecords, type Entry, type Stamper } from '@/domain/records';
+import { accept, refuse, type Result } from '@/domain/result';
+import type { Instant } from '@/domain/time/instant';
+
+/** An open backup. Each change makes a new working copy. */
+export interface WorkingCopy {
+  backup: BackupFile;
+  /** The file as it was parsed, with the changes put in, so untouched records leave as they came. */
+  json: { entries: { id: string }[]; settings: object };
+}
+
+/** What a part of the page takes in order to show and change the copy. */
+export interface CopyProps {
+  copy: WorkingCopy;
+  onChange: (copy: WorkingCopy) => void;
+}
+
+export function openCopy(bytes: Uint8Array): Result<WorkingCopy, BackupRefusal> {
+  const json = readJson(bytes);
+  if (!json.ok) return json;
+  const backup = checkBackup(json.value);
+  return backup.ok
+    ? accept({ backup: backup.value, json: json.value as WorkingCopy['json'] })
+    : backup;
+}
+
+/** Adds an entry, or changes the one that was `opened`. */
+export function saveEntry(
+  copy: WorkingCopy,
+  fields: EntryFields,
+  opened: Entry | null,
+  stamper: Stamper,
+): Result<WorkingCopy, EntryRefusal> {
+  const entry = opened ? editEntry(opened, fields, stamper.now) : addEntry(fields, stamper);
+  if (!entry.ok) return entry;
+  if (entry.value === opened) return accept(copy);
+
+  const other = findOverlap(entry.value, copy.backup.entries);
+  return other ? refuse({ kind: 'overlap', other }) : accept(withEntry(copy, entry.value));
+}
+
+export function deleteEntry(copy: WorkingCopy, entry: Entry, now: Instant): WorkingCopy {
+  return withEntry(copy, tombstone(entry, now));
+}
+
+export function saveProfile({ backup, json }: WorkingCopy, profile: Profile): WorkingCopy {
+  return {
+    backup: { ...backup, settings: { ...backup.settings, ...profile } },
+    json: { ...json, settings: { ...json.settings, ...profile } },
+  };
+}
+
+export function textOf({ json }: WorkingCopy): string {
+  return writeJson(json);
+}
+
+function withEntry({ backup, json }: WorkingCopy, entry: Entry): WorkingCopy {
+  const record = { ...json.entries.find(({ id }) => id === entry.id), ...entryAsJson(entry) };
+  return {
+    backup: { ...backup, entries: withRecords(backup.entries, [entry]) },
+    json: { ...json, entries: withRecords(json.entries, [record]) },
+  };
+}
