@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { checkLength } from '../entries/editing';
 import { fields } from '../fields';
-import { ORIGINS } from '../records';
+import { ORIGINS, type Entry } from '../records';
 import { THEME_CHOICES } from '../settings';
 import { floorToMinute } from '../time/instant';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backup';
@@ -54,7 +54,20 @@ const entry = v.pipe(
     ),
     ['endUtc'],
   ),
-  v.transform(({ startUtc, endUtc, ...rest }) => ({ ...rest, start: startUtc, end: endUtc })),
+  v.transform((read): Entry => {
+    const {
+      id,
+      workplaceId,
+      startUtc: start,
+      endUtc: end,
+      origin,
+      note,
+      createdAt,
+      updatedAt,
+      deletedAt,
+    } = read;
+    return { id, workplaceId, start, end, origin, note, createdAt, updatedAt, deletedAt };
+  }),
 );
 
 /** What every version of the file has. */

@@ -1,35 +1,33 @@
-import { lengthOf } from '../time/calendar';
 import type { Instant } from '../time/instant';
 
-const DATE = /([12]\d{3}-(?:0[1-9]|1[0-2]))-(0[1-9]|[12]\d|3[01])/;
-const TIME = /((?:[01]\d|2[0-3]):[0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,3})\d*)?)?/;
-const OFFSET = /(?:Z|([+-][01]\d)(?::?([0-5]\d))?)/;
-const TIMESTAMP = new RegExp(`^${DATE.source}[T ]${TIME.source}${OFFSET.source}$`, 'i');
+/** The one form that every engine's `Date.parse` reads alike, and that Doba itself writes. */
+const STANDARD =
+  /^[12]\d{3}-(?:0[1-9]|1[0-2])-\d\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}(?:Z|[+-][01]\d:[0-5]\d)$/;
+const LOOSE = /^(.{10})[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d{1,3})\d*)?)?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
 
 /**
  * Reads an ISO 8601 time that names its offset, and gives NaN for anything else. `Date.parse` alone
  * will not do: it guesses a zone where there is no offset, and on Hermes it accepts month 13.
  */
 export function readTimestamp(text: string): Instant {
-  const parts = TIMESTAMP.exec(text);
-  if (!parts) return NaN;
-
-  const [
-    ,
-    month = '',
-    day = '',
-    time,
-    seconds = '00',
-    fraction = '',
-    hours = '+00',
-    minutes = '00',
-  ] = parts;
-  if (Number(day) > 28 && Number(day) > lengthOf(month)) return NaN;
-  return Date.parse(
-    `${month}-${day}T${time}:${seconds}.${fraction.padEnd(3, '0')}${hours}:${minutes}`,
-  );
+  const standard = STANDARD.test(text) ? text : standardise(text);
+  return standard && isRealDate(standard) ? Date.parse(standard) : NaN;
 }
 
 export function writeTimestamp(instant: Instant | null): string | null {
   return instant === null ? null : new Date(instant).toISOString();
+}
+
+function standardise(text: string): string | null {
+  const [, day, time, seconds = '00', fraction = '', hours = '+00', minutes = '00'] =
+    LOOSE.exec(text) ?? [];
+  const standard = `${day}T${time}:${seconds}.${fraction.padEnd(3, '0')}${hours}:${minutes}`;
+  return STANDARD.test(standard) ? standard : null;
+}
+
+function isRealDate(text: string): boolean {
+  const year = Number(text.slice(0, 4));
+  const month = Number(text.slice(5, 7));
+  const day = Number(text.slice(8, 10));
+  return day >= 1 && Date.UTC(year, month - 1, day) < Date.UTC(year, month, 1);
 }

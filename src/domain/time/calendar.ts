@@ -69,12 +69,8 @@ export function addMonths(month: Month, count: number): Month {
   return monthOf(readUtc(first.setUTCMonth(first.getUTCMonth() + count)).day);
 }
 
-export function lengthOf(month: Month): number {
-  return daysApart(firstDayOf(month), firstDayOf(addMonths(month, 1)));
-}
-
 export function daysOf(month: Month): Day[] {
-  const length = lengthOf(month);
+  const length = daysApart(firstDayOf(month), firstDayOf(addMonths(month, 1)));
   return Array.from({ length }, (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`);
 }
 
