@@ -34,7 +34,7 @@ const services: Services = {
     authenticate: (prompt) => Promise.resolve(window.confirm(prompt)),
   },
   dialogs: browserDialogs,
-  display: { setTheme() {}, hideSplash() {} },
+  display: { setTheme() {}, hideSplash() {}, announce() {} },
   files: browserFiles,
   flags: storedFlags,
   haptics: { tick: nothing },

@@ -2,6 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -39,12 +40,14 @@ function Themed({ children }: { children: ReactNode }) {
   const { theme } = useAppState('settings').settings;
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
+  const barIcons = scheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => display.setTheme(theme), [display, theme]);
 
   return (
     <SchemeContext value={scheme}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barIcons} />
+      <NavigationBar style={barIcons} />
       {children}
     </SchemeContext>
   );

@@ -20,6 +20,7 @@ export const browserFiles: Files = {
   writePdf: (name, html) => keep(`${name}.html`, 'text/html', html),
   read: async ({ uri }) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   share: download,
+  withdrawShared: () => Promise.resolve(),
   saveToFolder: (file) => download(file).then(() => true),
   clearCache: () => Promise.resolve(),
   pick: () =>

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { addMonths, type Month } from '@/domain/time/calendar';
 import { formatMonth } from '@/lib/i18n/dates';
 import { useTranslate } from '@/state/context';
-import { spacing } from '@/theme';
+import { spacing, textScale } from '@/theme';
 
 import { IconButton, makeStyles, Text } from './ui';
 
@@ -24,7 +24,12 @@ export function TabHeader({ overline, title, children }: TabHeaderProps) {
   return (
     <Bar>
       <View style={styles.titles}>
-        <Text variant="overline" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="overline"
+          color="muted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={textScale.tight}
+        >
           {overline}
         </Text>
         <Text role="heading" variant="title">

@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** A date or a time that opens the phone's own picker. */
-export function PickerField({ isInvalid, ...picker }: Props) {
+export function PickerField(picker: Props) {
   const { Picker } = useApp().services;
   const t = useTranslate();
   const moment = useMoment();
@@ -22,7 +22,7 @@ export function PickerField({ isInvalid, ...picker }: Props) {
     picker.part === 'day' ? formatNearDay(t, picker.value.day, moment) : picker.value.time;
   return (
     <Picker {...picker} text={text} language={t.language} scheme={scheme}>
-      <ValueBox text={text} isInvalid={isInvalid} />
+      <ValueBox text={text} isInvalid={picker.isInvalid} />
     </Picker>
   );
 }

@@ -38,6 +38,7 @@ export function Sheet({ title, onClose, children }: Props) {
       </View>
       <Animated.View
         role="dialog"
+        onAccessibilityEscape={onClose}
         style={[styles.panel, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
       >
         <Row style={styles.head}>

@@ -4,7 +4,7 @@ import type { Toast } from '@/state/appState';
 import { useApp, useAppState, useTranslate } from '@/state/context';
 import { goTo, hideToast } from '@/state/feedback';
 import { undoWork } from '@/state/work';
-import { radius, spacing } from '@/theme';
+import { radius, spacing, textScale } from '@/theme';
 
 import { useAnnouncement } from './hooks/useAnnouncement';
 import { makeStyles, Row, Tappable, Text, useIsCovered } from './ui';
@@ -44,6 +44,7 @@ export function ToastView() {
     <Row style={[styles.toast, toast.isError && styles.error]}>
       <Text
         role="alert"
+        maxFontSizeMultiplier={textScale.tight}
         variant="small"
         color={toast.isError ? 'onDanger' : 'onToast'}
         fill
@@ -71,7 +72,11 @@ function ToastAction({ toast: { undo, entry, isError } }: { toast: Toast }) {
 
   return (
     <Tappable disabled={tapHolds > 0} onPress={act} style={styles.action}>
-      <Text variant="strong" color={isError ? 'onDanger' : 'toastAction'}>
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={textScale.tight}
+        color={isError ? 'onDanger' : 'toastAction'}
+      >
         {t(undo ? 'work.undo' : 'work.open')}
       </Text>
     </Tappable>

@@ -27,6 +27,8 @@ const BAR_HEIGHT = 58;
 function tab(title: string, glyph: Glyph, testID: string): BottomTabNavigationOptions {
   return {
     title,
+    // The default label is in English.
+    tabBarAccessibilityLabel: title,
     tabBarButtonTestID: testID,
     tabBarIcon: ({ focused }) => (
       <Icon glyph={glyph} color={focused ? 'primary' : 'muted'} size={24} />

@@ -57,3 +57,8 @@ export function waitUntil({ store }: App, isMet: (state: AppState) => boolean): 
     });
   });
 }
+
+/** Until the app is in front and unlocked. */
+export function waitForUser(app: App): Promise<void> {
+  return waitUntil(app, ({ isInFront, isLocked }) => isInFront && !isLocked);
+}

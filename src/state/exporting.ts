@@ -1,6 +1,6 @@
 import type { ExportedFile } from '@/lib/device/files';
 
-import { attempt, type App } from './app';
+import { attempt, waitForUser, type App } from './app';
 import type { Delivery } from './appState';
 import { showError, showToast } from './feedback';
 
@@ -30,7 +30,8 @@ async function deliver(app: App, file: ExportedFile, delivery: Delivery): Promis
     await files.share(file);
     return 'shared';
   }
-  if (!(await files.saveToFolder(file))) return 'cancelled';
+  // The picker can be left open above the lock, and whoever picks a folder then must unlock too.
+  if (!(await files.saveToFolder(file, () => waitForUser(app)))) return 'cancelled';
   showToast(app, { text: app.store.getState().t('common.fileSaved') });
   return 'saved';
 }

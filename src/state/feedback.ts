@@ -1,6 +1,6 @@
 import type { Question } from '@/lib/device/dialogs';
 
-import { waitUntil, type App } from './app';
+import { waitForUser, type App } from './app';
 import type { Destination, Toast } from './appState';
 
 export function showToast(app: App, toast: Toast): void {
@@ -25,7 +25,7 @@ export function markArrived(app: App): void {
 
 /** The system draws its dialogs above the lock, so none opens there, and no yes counts from there. */
 export async function confirm(app: App, question: Question): Promise<boolean> {
-  await waitUntil(app, ({ isInFront, isLocked }) => isInFront && !isLocked);
+  await waitForUser(app);
   const isYes = await app.services.dialogs.confirm(question);
   return isYes && !app.store.getState().isLocked;
 }

@@ -59,8 +59,11 @@ async function resume(app: App, isLongAbsence: boolean): Promise<void> {
     isLocked: isLocked || (settings.pinSet && isLongAbsence),
     t: readLanguage(app.services),
   }));
-  if (app.store.getState().status !== 'ready') return;
+  const { status, isLocked } = app.store.getState();
+  if (status !== 'ready') return;
 
+  // A share sheet that was left open stays above the lock.
+  if (isLocked) void attempt(app, () => app.services.files.withdrawShared());
   await Promise.all([followClock(app), coverAppSwitcher(app)]);
   await syncNotifications(app);
 }

@@ -38,10 +38,7 @@ export async function openNotificationSettings(app: App): Promise<void> {
   await attempt(app, () => app.services.notifier.openSystemSettings());
 }
 
-/**
- * Names one state of one entry. Android hands a launching action over again when it restores the
- * app, and an id alone would then stop work that Undo has brought back.
- */
+/** Names one state of one entry, so that an old Stop action cannot end work that Undo reopened. */
 export function ongoingKey({ id, updatedAt }: Entry): string {
   return `${id}@${updatedAt}`;
 }

@@ -16,3 +16,6 @@ export const fontFamily = {
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 } as const;
+
+/** How far large system text may enlarge type. Headings and fixed places take the tight limit. */
+export const textScale = { roomy: 2, tight: 1.3 } as const;

@@ -32,7 +32,12 @@ export class FakeFiles implements Files {
     this.shared.push({ name: file.name, text: String(await this.read(file)) });
   }
 
-  async saveToFolder(file: ExportedFile) {
+  withdrawShared() {
+    return this.clearCache();
+  }
+
+  async saveToFolder(file: ExportedFile, beforeWriting?: () => Promise<void>) {
+    await beforeWriting?.();
     if (this.choosesFolder)
       this.saved.push({ name: file.name, text: String(await this.read(file)) });
     return this.choosesFolder;

@@ -60,7 +60,11 @@ export class FakePhone {
         return this.saysYes;
       },
     },
-    display: { setTheme: (theme) => void (this.theme = theme), hideSplash: () => {} },
+    display: {
+      setTheme: (theme) => void (this.theme = theme),
+      hideSplash: () => {},
+      announce: () => {},
+    },
     files: this.files,
     flags: {
       isSet: async (flag) => this.flags.has(flag),

@@ -1,9 +1,14 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useApp } from '@/state/context';
+
+import { useIsCovered } from '../ui/Layer';
 
 /** Has a screen reader speak the text when it appears. The alert role alone does not, on a phone. */
 export function useAnnouncement(text: string | undefined): void {
+  const { display } = useApp().services;
+  const isCovered = useIsCovered();
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (text && !isCovered) display.announce(text);
+  }, [display, isCovered, text]);
 }

@@ -44,6 +44,7 @@ export function Button({
   const ink = INK[variant];
   return (
     <Tappable
+      aria-label={label}
       aria-busy={isBusy}
       style={[styles.base, styles[size], looks[variant], style]}
       {...rest}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { fontFamily, fontSize, radius, spacing } from '@/theme';
+import { fontFamily, fontSize, radius, spacing, textScale } from '@/theme';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Column } from './layout';
@@ -38,7 +38,7 @@ export function TextField({ label, hint, error, ...input }: FieldProps & TextInp
       <TextInput
         aria-label={label}
         autoCorrect={false}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={textScale.roomy}
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         style={[styles.box, styles.input, error !== undefined && styles.invalid]}

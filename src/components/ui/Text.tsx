@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { fontFamily, fontSize, type ColorName } from '@/theme';
+import { fontFamily, fontSize, textScale, type ColorName } from '@/theme';
 
 import { useColors } from './theme';
 
@@ -13,9 +13,6 @@ interface Props extends TextProps {
   /** Takes the free width of a row. */
   fill?: boolean;
 }
-
-/** Large system text enlarges small type most, so that a heading's words still fit on a line. */
-const LARGEST_SCALE = { body: 2, heading: 1.3 };
 
 export function Text({
   variant = 'body',
@@ -30,7 +27,7 @@ export function Text({
   const isLarge = variants[variant].fontSize >= fontSize.xl;
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? LARGEST_SCALE.heading : LARGEST_SCALE.body}
+      maxFontSizeMultiplier={isLarge ? textScale.tight : textScale.roomy}
       style={[
         styles.base,
         variants[variant],
@@ -47,11 +44,12 @@ export function Text({
 
 const { regular, semibold, bold } = fontFamily;
 
+// The large variants set no line height, because Android would scale it past their cap.
 const variants = StyleSheet.create({
-  timer: { fontFamily: bold, fontSize: fontSize.timer, lineHeight: 48, letterSpacing: -1.5 },
-  display: { fontFamily: bold, fontSize: fontSize.xxxl, lineHeight: 38, letterSpacing: -0.5 },
-  title: { fontFamily: bold, fontSize: fontSize.xxl, lineHeight: 30 },
-  heading: { fontFamily: bold, fontSize: fontSize.xl, lineHeight: 26 },
+  timer: { fontFamily: bold, fontSize: fontSize.timer, letterSpacing: -1.5 },
+  display: { fontFamily: bold, fontSize: fontSize.xxxl, letterSpacing: -0.5 },
+  title: { fontFamily: bold, fontSize: fontSize.xxl },
+  heading: { fontFamily: bold, fontSize: fontSize.xl },
   subheading: { fontFamily: semibold, fontSize: fontSize.lg, lineHeight: 24 },
   strong: { fontFamily: semibold, fontSize: fontSize.md, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: fontSize.md, lineHeight: 22 },

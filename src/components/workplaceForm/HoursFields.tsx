@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import { StyleSheet } from 'react-native';
 
 import { checkField } from '@/domain/forms/typed';
 import { ANY_DAY, asTemplateHours, withTime, type FromTo } from '@/domain/templates';
@@ -31,9 +32,9 @@ export function HoursFields({
           onChange={(name) => onChange(PRESETS[name])}
         />
       </Field>
-      <Row>
+      <Row wrap>
         {(['from', 'to'] as const).map((edge) => (
-          <Column key={edge} fill>
+          <Column key={edge} style={styles.edge}>
             <Field label={t(`templates.${edge}`)}>
               <PickerField
                 label={t(`templates.${edge}`)}
@@ -61,3 +62,7 @@ export function HoursFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  edge: { flexGrow: 1 },
+});

@@ -1,5 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
 import type { ThemeChoice } from '@/domain/settings';
 
@@ -7,9 +7,12 @@ export interface Display {
   /** Makes the system's own parts follow the app's theme: pickers, alerts and the keyboard. */
   setTheme(theme: ThemeChoice): void;
   hideSplash(): void;
+  /** Has a screen reader speak the text, after what it is already saying. */
+  announce(text: string): void;
 }
 
 export const nativeDisplay: Display = {
   setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   hideSplash: () => SplashScreen.hide(),
+  announce: (text) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
 };

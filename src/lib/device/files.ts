@@ -26,8 +26,10 @@ export interface Files {
   read(file: { uri: string }): Promise<Uint8Array>;
   /** Resolves the same whether the user sent the file or cancelled. */
   share(file: ExportedFile): Promise<void>;
+  /** Takes the file from under a share sheet that is still open. */
+  withdrawShared(): Promise<void>;
   /** False if the user cancels. A name that the folder already has gets a number. */
-  saveToFolder(file: ExportedFile): Promise<boolean>;
+  saveToFolder(file: ExportedFile, beforeWriting?: () => Promise<void>): Promise<boolean>;
   /** Null if the user cancels. */
   pick(): Promise<PickedFile | null>;
   /** Removes exported files, and the copies that picking and printing leave. */
@@ -68,10 +70,16 @@ export const expoFiles: Files = {
 
   share: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
 
-  async saveToFolder({ uri, name, mimeType }) {
+  async withdrawShared() {
+    // Android closes the sheet when the user leaves, and the chosen app may read the file later.
+    if (Platform.OS === 'ios') deleteFromCache(CACHE_FOLDERS.exported);
+  },
+
+  async saveToFolder({ uri, name, mimeType }, beforeWriting) {
     const content = await new File(uri).bytes();
     const folder = await pickFolder();
     if (!folder) return false;
+    await beforeWriting?.();
 
     // Android numbers a taken name itself, and its folders cannot be searched by path.
     const newName = Platform.OS === 'android' ? name : freeName(folder, name);
@@ -102,12 +110,14 @@ export const expoFiles: Files = {
   },
 
   async clearCache() {
-    for (const name of Object.values(CACHE_FOLDERS)) {
-      const folder = new Directory(Paths.cache, name);
-      if (folder.exists) folder.delete();
-    }
+    Object.values(CACHE_FOLDERS).forEach(deleteFromCache);
   },
 };
+
+function deleteFromCache(folderName: string): void {
+  const folder = new Directory(Paths.cache, folderName);
+  if (folder.exists) folder.delete();
+}
 
 function fileInCache(folderName: string, name: string): File {
   const folder = new Directory(Paths.cache, folderName);

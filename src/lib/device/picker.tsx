@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { asUtc, readUtc, type WallClock } from '@/domain/time/calendar';
-import { palettes, PRESSED_OPACITY, TOUCH_TARGET, type Scheme } from '@/theme';
+import { palettes, PRESSED_OPACITY, radius, TOUCH_TARGET, type Scheme } from '@/theme';
 
 import type { Language } from '../i18n/translate';
 
@@ -16,6 +16,7 @@ export interface PickerProps {
   label: string;
   /** The value in words, for a screen reader. */
   text: string;
+  isInvalid?: boolean;
   language: Language;
   scheme: Scheme;
   /** The closed field, for a platform whose picker has none of its own. */
@@ -59,15 +60,16 @@ function AndroidPicker(props: PickerProps) {
 }
 
 function IosPicker(props: PickerProps) {
+  const { primary, danger } = palettes[props.scheme];
   return (
-    <View style={styles.compact}>
+    <View style={[styles.compact, props.isInvalid && { borderColor: danger }]}>
       <DateTimePicker
         {...inUtc(props)}
         display="compact"
         accessibilityLabel={props.label}
         locale={IOS_LOCALES[props.language]}
         themeVariant={props.scheme}
-        accentColor={palettes[props.scheme].primary}
+        accentColor={primary}
       />
     </View>
   );
@@ -77,5 +79,12 @@ export const NativePicker = Platform.OS === 'android' ? AndroidPicker : IosPicke
 
 const styles = StyleSheet.create({
   pressed: { opacity: PRESSED_OPACITY },
-  compact: { minHeight: TOUCH_TARGET, alignItems: 'flex-start', justifyContent: 'center' },
+  compact: {
+    minHeight: TOUCH_TARGET,
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
 });

@@ -56,6 +56,14 @@ describe('writing text', () => {
   });
 });
 
+it('withdraws a shared file only on iOS, where its sheet can outlast the lock', async () => {
+  const { uri } = await exportBackup();
+
+  await expoFiles.withdrawShared();
+
+  expect(new File(uri).exists).toBe(Platform.OS === 'android');
+});
+
 describe('writing a PDF', () => {
   beforeEach(() => {
     jest.mocked(printToFileAsync).mockImplementation(async (options) => ({

@@ -9,13 +9,13 @@ import { dayAt } from '@/domain/time/zone';
 import { formatDay, weekdayNames } from '@/lib/i18n/dates';
 import { formatShortDuration, speakDuration } from '@/lib/i18n/durations';
 import { useAppState } from '@/state/context';
-import { radius, spacing } from '@/theme';
+import { radius, spacing, textScale } from '@/theme';
 
 /** Seven columns leave no room to grow, so large text shrinks to fit and Sunday stays on screen. */
 const ONE_LINE = {
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: 1.3,
+  maxFontSizeMultiplier: textScale.tight,
   centered: true,
 };
 

@@ -93,6 +93,8 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
         onChangeText={(note) => change({ ...draft, note })}
         autoCorrect
         multiline
+        // iOS lifts a field above the keyboard only if the field does not scroll by itself.
+        scrollEnabled={false}
       />
       {entry && (
         <Button

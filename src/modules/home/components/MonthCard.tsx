@@ -8,7 +8,7 @@ import { workplaceOf } from '@/domain/records';
 import { formatMonthName } from '@/lib/i18n/dates';
 import { formatDuration, speakDuration } from '@/lib/i18n/durations';
 import { useAppState } from '@/state/context';
-import { radius, spacing } from '@/theme';
+import { radius, spacing, textScale } from '@/theme';
 
 export function MonthCard({ count, children }: { count: MonthCount; children: ReactNode }) {
   const { t, settings, workplaces } = useAppState('t', 'settings', 'workplaces');
@@ -31,7 +31,11 @@ export function MonthCard({ count, children }: { count: MonthCount; children: Re
         aria-label={`${speakDuration(t, count.minutes)} / ${speakDuration(t, limit)}`}
       >
         {formatDuration(count.minutes)}
-        <Text color="muted" style={styles.inline}>{` / ${formatDuration(limit)}`}</Text>
+        <Text
+          color="muted"
+          maxFontSizeMultiplier={textScale.tight}
+          style={styles.inline}
+        >{` / ${formatDuration(limit)}`}</Text>
       </Text>
       <View style={styles.track}>
         {count.shares.map((share) => (
@@ -49,7 +53,7 @@ export function MonthCard({ count, children }: { count: MonthCount; children: Re
 
 const useStyles = makeStyles((colors) => ({
   // On a phone, a smaller line height inside the total would clip its figures.
-  inline: { lineHeight: 30 },
+  inline: { lineHeight: undefined },
   track: {
     flexDirection: 'row',
     height: spacing.sm,

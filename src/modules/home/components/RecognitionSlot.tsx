@@ -2,11 +2,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { Icon, makeStyles, Row, Text } from '@/components/ui';
 import type { StartOptions } from '@/domain/work/startOptions';
 import { useApp, useTranslate } from '@/state/context';
 import { recogniseWorkplace, type Recognition } from '@/state/recognition';
-import { radius, spacing } from '@/theme';
+import { radius, spacing, textScale } from '@/theme';
 
 import { SuggestedCard } from './OptionsCard';
 
@@ -26,17 +27,18 @@ export function RecognitionSlot({ allOptions }: { allOptions: StartOptions[] }) 
 
   const suggested =
     recognition?.ok && allOptions.find(({ workplace }) => workplace.id === recognition.value.id);
-  const hint = recognition && !recognition.ok ? recognition.refusal : 'locating';
+  const hint = t(`location.${recognition && !recognition.ok ? recognition.refusal : 'locating'}`);
+  useAnnouncement(suggested ? `${suggested.workplace.name}, ${t('location.here')}` : hint);
 
   return (
-    <View aria-live="polite" style={{ height: HEIGHT * Math.max(1, fontScale) }}>
+    <View style={{ height: HEIGHT * Math.min(Math.max(1, fontScale), textScale.roomy) }}>
       {suggested ? (
         <SuggestedCard options={suggested} />
       ) : (
         <Row gap="md" fill style={styles.hint}>
           <Icon glyph={MapPin} />
-          <Text variant="small" color="muted" fill maxFontSizeMultiplier={1.5}>
-            {t(`location.${hint}`)}
+          <Text variant="small" color="muted" fill maxFontSizeMultiplier={textScale.tight}>
+            {hint}
           </Text>
         </Row>
       )}

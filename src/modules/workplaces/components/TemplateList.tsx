@@ -38,6 +38,11 @@ export function TemplateList({ templates, onChange }: Props) {
     setOpenIndex(templates.length);
   }
 
+  function change(index: number, changed: TemplateForm) {
+    onChange(templates.map((template, each) => (each === index ? changed : template)));
+    setOpenIndex(index);
+  }
+
   function remove(template: TemplateForm) {
     onChange(templates.filter((other) => other !== template));
     setOpenIndex(null);
@@ -52,9 +57,7 @@ export function TemplateList({ templates, onChange }: Props) {
               <OpenTemplate
                 key={index}
                 template={template}
-                onChange={(changed) =>
-                  onChange(templates.map((other) => (other === template ? changed : other)))
-                }
+                onChange={(changed) => change(index, changed)}
                 onDelete={() => remove(template)}
                 onClose={() => setOpenIndex(null)}
               />
