@@ -34,7 +34,7 @@ export function openCopy(bytes: Uint8Array): Result<WorkingCopy, BackupRefusal> 
 export function saveEntry(
   copy: WorkingCopy,
   fields: EntryFields,
-  opened: Entry | null,
+  opened: Entry | undefined,
   stamper: Stamper,
 ): Result<WorkingCopy, EntryRefusal> {
   const entry = opened ? editEntry(opened, fields, stamper.now) : addEntry(fields, stamper);

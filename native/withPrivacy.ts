@@ -1,4 +1,7 @@
 /** The privacy settings that app.json has no key for. See docs/privacy.md. */
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
 import {
   AndroidConfig,
   withAndroidManifest,
@@ -7,8 +10,6 @@ import {
   withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import { mkdir, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
 
 const RELEASE_MANIFEST = `<?xml version="1.0" encoding="utf-8"?>
 <manifest xmlns:android="http://schemas.android.com/apk/res/android"

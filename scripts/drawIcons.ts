@@ -1,7 +1,8 @@
 /** Renders assets/mark.svg into the pictures that app.json names. */
-import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
+import { chromium } from '@playwright/test';
 
 import { palettes } from '@/theme';
 

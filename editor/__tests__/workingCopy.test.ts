@@ -29,7 +29,7 @@ it('lets untouched records out exactly as they came in', () => {
 it('refuses an overlap as the phone does', () => {
   const [day, night] = OCTOBER.entries.slice(3);
 
-  expect(saveEntry(open(OCTOBER_TEXT), { end: BOUNDARY }, day, PRESENT).refusal).toEqual({
+  expect(saveEntry(open(OCTOBER_TEXT), { ...day, end: BOUNDARY }, day, PRESENT).refusal).toEqual({
     kind: 'overlap',
     other: night,
   });
@@ -59,9 +59,9 @@ it.each([0, 10])(
       entries: [...copy.backup.entries, newWork],
     });
 
-    let corrected = saveEntry(copy, { start: BOUNDARY }, night, computer).value;
-    corrected = saveEntry(corrected, { end: BOUNDARY }, day, computer).value;
-    corrected = saveEntry(corrected, added, null, computer).value;
+    let corrected = saveEntry(copy, { ...night, start: BOUNDARY }, night, computer).value;
+    corrected = saveEntry(corrected, { ...day, end: BOUNDARY }, day, computer).value;
+    corrected = saveEntry(corrected, added, undefined, computer).value;
     corrected = deleteEntry(corrected, monday, computer.now);
     await restoreBackup(app, readBackup(Buffer.from(textOf(corrected))).value, 'merge');
 

@@ -14,9 +14,9 @@ import {
 import { formatDay, formatMonth, weekdayNames } from '@/lib/i18n/dates';
 import { formatShortDuration, speakDuration } from '@/lib/i18n/durations';
 
-import { t, zone } from '../browser/locale';
 import { Dot } from './controls';
 import { DayInput } from './TypedInput';
+import { t, zone } from '../browser/locale';
 
 interface Props {
   count: MonthCount;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { minutesWorked, workedSpan, type DayCount, type Part } from '@/domain/counting';
 import type { BackupFile } from '@/domain/backup/read';
+import { minutesWorked, workedSpan, type DayCount, type Part } from '@/domain/counting';
 import { draftOf, newDraft, type EntryDraft } from '@/domain/entries/draft';
 import { isKept, isRunning, workplaceOf, type Entry } from '@/domain/records';
 import { clockChangeIn } from '@/domain/time/zone';
@@ -18,12 +18,11 @@ export function DayPanel({
   onChange,
 }: CopyProps & { count: DayCount }) {
   const { backup } = copy;
-  const [editing, setEditing] = useState<{ entry: Entry | null; initial: EntryDraft }>();
+  const [editing, setEditing] = useState<{ entry?: Entry; initial: EntryDraft }>();
   const firstWorkplace = backup.workplaces.find(isKept);
 
   function add(workplaceId: string) {
     setEditing({
-      entry: null,
       initial: newDraft({ workplaceId, day }, backup.templates, present()),
     });
   }

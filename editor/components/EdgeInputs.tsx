@@ -3,8 +3,8 @@ import type { EntryEdge } from '@/domain/entries/refusal';
 import { instantsShowing } from '@/domain/time/zone';
 import { formatTime } from '@/lib/i18n/dates';
 
-import { t, zone } from '../browser/locale';
 import { DayInput, TimeInput } from './TypedInput';
+import { t, zone } from '../browser/locale';
 
 interface Props {
   edge: EntryEdge;

@@ -4,13 +4,14 @@ import { minutesWorked, workedSpan } from '@/domain/counting';
 import {
   followsTemplate,
   resolveDraft,
-  withStartMoved,
+  withStart,
   withTemplate,
+  workplacesFor,
   type EntryDraft,
 } from '@/domain/entries/draft';
 import { endsInFuture, type EntryFields } from '@/domain/entries/editing';
 import type { EntryRefusal } from '@/domain/entries/refusal';
-import { isKept, type Entry } from '@/domain/records';
+import type { Entry } from '@/domain/records';
 import { templatesAt } from '@/domain/templates';
 import type { Instant } from '@/domain/time/instant';
 import { clockChangeIn } from '@/domain/time/zone';
@@ -27,8 +28,8 @@ import { FormDialog } from './FormDialog';
 import { WorkplaceSelect } from './WorkplaceSelect';
 
 interface Props extends CopyProps {
-  /** Null for a new entry. */
-  entry: Entry | null;
+  /** Left out for a new entry. */
+  entry?: Entry;
   initial: EntryDraft;
   onClose: () => void;
 }
@@ -58,9 +59,7 @@ export function EntryDialog({ entry, initial, copy, onChange, onClose }: Props) 
       onCancel={() => mayDiscard() && onClose()}
     >
       <WorkplaceSelect
-        workplaces={workplaces.filter(
-          (workplace) => isKept(workplace) || workplace.id === entry?.workplaceId,
-        )}
+        workplaces={workplacesFor(entry, workplaces)}
         value={draft.workplaceId}
         onChange={(workplaceId) => setDraft({ ...draft, workplaceId })}
       />
@@ -79,7 +78,7 @@ export function EntryDialog({ entry, initial, copy, onChange, onClose }: Props) 
       <EdgeInputs
         edge="start"
         value={draft.start}
-        onChange={(start) => setDraft(entry ? { ...draft, start } : withStartMoved(draft, start))}
+        onChange={(start) => setDraft(withStart(draft, start, entry))}
       />
       {draft.end && (
         <EdgeInputs edge="end" value={draft.end} onChange={(end) => setDraft({ ...draft, end })} />

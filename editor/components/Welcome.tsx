@@ -1,5 +1,5 @@
-import { t } from '../browser/locale';
 import { FileButton } from './controls';
+import { t } from '../browser/locale';
 
 export function Welcome({ onPick }: { onPick: (file: File | undefined) => void }) {
   return (

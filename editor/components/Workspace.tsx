@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import type { BackupFile } from '@/domain/backup/read';
-import { fitEntries } from '@/domain/backup/fitEntries';
 import { countMonth } from '@/domain/counting';
 import { blockedSpan } from '@/domain/entries/overlap';
+import { firstOverlap } from '@/domain/entries/timeline';
 import { isKept, type Entry } from '@/domain/records';
 import { dayOfMonth, monthOf, type Day, type Month } from '@/domain/time/calendar';
 import { overlaps } from '@/domain/time/instant';
@@ -29,7 +29,7 @@ export function Workspace({ copy, onChange }: CopyProps) {
   const count = countMonth(entries, month, around);
   const dayCount = count.days[dayOfMonth(day) - 1];
   const warning = limitWarning(t, count.minutes, backup.settings.monthlyLimitH);
-  const [overlap] = fitEntries([], entries).skipped;
+  const overlap = firstOverlap(entries);
 
   return (
     <>
@@ -38,7 +38,7 @@ export function Workspace({ copy, onChange }: CopyProps) {
           variant="danger"
           text={t('editor.overlapInFile', {
             entry: nameEntry(t, overlap.entry, around),
-            reason: explainEntryRefusal(t, { kind: 'overlap', other: overlap.blockedBy }, around),
+            reason: explainEntryRefusal(t, { kind: 'overlap', other: overlap.other }, around),
           })}
         />
       )}

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
 
 import { useApp, useTranslate } from '@/state/context';
-import { goTo } from '@/state/feedback';
+import { goTo } from '@/state/destination';
 
 import { Screen } from './Screen';
 import { Button, EmptyState } from './ui';

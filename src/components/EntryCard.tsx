@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { workedSpan } from '@/domain/counting';
-import type { Entry } from '@/domain/records';
+import { workplaceOf, type Entry } from '@/domain/records';
 import { minutesIn } from '@/domain/time/instant';
 import { clockChangeIn } from '@/domain/time/zone';
 import { formatEntryTimes } from '@/lib/i18n/dates';
@@ -26,10 +26,7 @@ export const EntryCard = memo(function EntryCard({ entry, share }: Props) {
   const navigation = useNavigation();
   const styles = useStyles();
 
-  // After a restore, a list holds its old entries until it is shown and reads again.
-  const workplace = workplaces.find(({ id }) => id === entry.workplaceId);
-  if (!workplace) return null;
-
+  const workplace = workplaceOf(entry, workplaces);
   const span = workedSpan(entry, moment.now);
   const minutes = minutesIn(span);
   const clockChange = clockChangeIn(span, moment.zone);

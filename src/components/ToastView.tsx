@@ -2,15 +2,13 @@ import { useEffect } from 'react';
 
 import type { Toast } from '@/state/appState';
 import { useApp, useAppState, useTranslate } from '@/state/context';
-import { goTo, hideToast } from '@/state/feedback';
+import { goTo } from '@/state/destination';
+import { hideToast, millisecondsShown } from '@/state/toast';
 import { undoWork } from '@/state/work';
 import { radius, spacing, textScale } from '@/theme';
 
 import { useAnnouncement } from './hooks/useAnnouncement';
 import { makeStyles, Row, Tappable, Text, useIsCovered } from './ui';
-
-const SHOWN_MS = 5000;
-const ERROR_SHOWN_MS = 8000;
 
 /** A toast can name a workplace, so it waits behind the lock. */
 function useVisibleToast(): Toast | null {
@@ -26,7 +24,7 @@ export function ToastTimer() {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => hideToast(app), toast.isError ? ERROR_SHOWN_MS : SHOWN_MS);
+    const timer = setTimeout(() => hideToast(app), millisecondsShown(toast));
     return () => clearTimeout(timer);
   }, [app, toast]);
 

@@ -7,6 +7,7 @@ export const LIMITS = {
   licenseNoLength: 40,
   templateMinutes: 2880,
   entryHours: 72,
+  earliestYear: 1900,
   monthlyLimitHours: 744,
   hourlyRate: 100_000,
   latitude: 90,

@@ -56,7 +56,11 @@ export function isRunning(entry: Entry): boolean {
   return entry.end === null && isKept(entry);
 }
 
-/** The new stamp always beats the old one, so a change made on a slow clock still wins a merge. */
+export function runningLast(entries: Entry[]): Entry[] {
+  return [...entries.filter((entry) => !isRunning(entry)), ...entries.filter(isRunning)];
+}
+
+/** Even on a slow clock, the new stamp beats the copy that was changed. */
 export function revise<T extends StoredRecord>(record: T, changes: Partial<T>, now: Instant): T {
   return { ...record, ...changes, updatedAt: Math.max(now, record.updatedAt + 1) };
 }
@@ -66,14 +70,27 @@ export function tombstone<T extends StoredRecord>(record: T, now: Instant): T {
   return { ...revised, deletedAt: revised.updatedAt };
 }
 
-/** The fields of `wanted` that differ from the record's. */
-export function differences<T extends object>(record: NoInfer<T>, wanted: T): Partial<T> {
-  const changed = Object.entries(wanted).filter(([key, value]) => record[key as keyof T] !== value);
-  return Object.fromEntries(changed) as Partial<T>;
+function differingKeys<T extends object>(record: T, wanted: T): (keyof T)[] {
+  return (Object.keys(wanted) as (keyof T)[]).filter((key) => record[key] !== wanted[key]);
 }
 
 export function differs<T extends object>(record: NoInfer<T>, wanted: T): boolean {
-  return (Object.keys(wanted) as (keyof T)[]).some((key) => record[key] !== wanted[key]);
+  return differingKeys(record, wanted).length > 0;
+}
+
+/** The fields of `wanted` that differ from the record's. */
+export function differences<T extends object>(record: NoInfer<T>, wanted: T): Partial<T> {
+  const changed = differingKeys(record, wanted).map((key) => [key, wanted[key]]);
+  return Object.fromEntries(changed) as Partial<T>;
+}
+
+/** An unchanged record keeps its stamp, so that it cannot beat a real change in a merge. */
+export function reviseIfChanged<T extends StoredRecord>(
+  record: T,
+  wanted: Partial<T>,
+  now: Instant,
+): T {
+  return differs<Partial<T>>(record, wanted) ? revise<T>(record, wanted, now) : record;
 }
 
 /** Workplaces are never purged, so every entry and template finds its own. */

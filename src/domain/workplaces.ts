@@ -1,13 +1,11 @@
 import {
-  differs,
-  revise,
+  reviseIfChanged,
   tombstone,
   type Stamper,
   type StoredRecord,
   type Template,
   type Workplace,
 } from './records';
-import type { Instant } from './time/instant';
 
 export type WorkplaceFields = Omit<Workplace, keyof StoredRecord | 'createdAt'>;
 
@@ -18,15 +16,6 @@ export type TemplateFields = Pick<Template, 'label' | 'startTime' | 'durationMin
 
 export function addWorkplace(fields: WorkplaceFields, { now, newId }: Stamper): Workplace {
   return { ...fields, id: newId(), createdAt: now, updatedAt: now, deletedAt: null };
-}
-
-/** An unchanged record keeps its stamp, so that it cannot beat a real change in a merge. */
-export function reviseIfChanged<T extends StoredRecord>(
-  record: T,
-  wanted: Partial<T>,
-  now: Instant,
-): T {
-  return differs<Partial<T>>(record, wanted) ? revise<T>(record, wanted, now) : record;
 }
 
 /** The records that turn a workplace's `stored` templates into the `wanted` ones. */

@@ -20,13 +20,16 @@ import { SettingsMenu } from '@/modules/settings/screens/SettingsMenu';
 import { WorkplaceEditor } from '@/modules/workplaces/screens/WorkplaceEditor';
 import { WorkplaceList } from '@/modules/workplaces/screens/WorkplaceList';
 import { useApp, useAppState } from '@/state/context';
-import { markArrived } from '@/state/feedback';
+import { markArrived } from '@/state/destination';
 
 import type { StackRoutes } from './routes';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** An editor keeps its draft, so another record must open another editor and not reuse this one. */
+const byParams = ({ params }: { params: object }) => JSON.stringify(params);
 
 /** Every screen is pushed. A native modal would show above the lock. */
 export function Navigation() {
@@ -59,10 +62,10 @@ export function Navigation() {
           <Stack.Screen name="Guide" component={Guide} />
         )}
         <Stack.Screen name="Day" component={DayDetail} />
-        <Stack.Screen name="Entry" component={EntryEditor} />
+        <Stack.Screen name="Entry" component={EntryEditor} getId={byParams} />
         <Stack.Screen name="Settings" component={SettingsMenu} />
         <Stack.Screen name="Workplaces" component={WorkplaceList} />
-        <Stack.Screen name="Workplace" component={WorkplaceEditor} />
+        <Stack.Screen name="Workplace" component={WorkplaceEditor} getId={byParams} />
         <Stack.Screen name="Limit" component={LimitEditor} />
         <Stack.Screen name="Profile" component={ProfileEditor} />
         <Stack.Screen name="Backup" component={BackupScreen} />

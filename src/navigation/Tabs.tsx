@@ -19,7 +19,7 @@ import { useAppState } from '@/state/context';
 import { fontFamily, fontSize } from '@/theme';
 
 import type { TabRoutes } from './routes';
-import { screenLayout } from './screenLayout';
+import { tabLayout } from './screenLayout';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 58;
@@ -51,7 +51,7 @@ export function Tabs() {
   return (
     <>
       <Layer isCovered={sheet !== null}>
-        <Tab.Navigator screenOptions={options} screenLayout={screenLayout}>
+        <Tab.Navigator screenOptions={options} screenLayout={tabLayout}>
           <Tab.Screen
             name="Home"
             component={HomeTab}

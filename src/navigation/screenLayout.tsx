@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Layer } from '@/components/ui';
+import { useAppState } from '@/state/context';
 
 function FocusLayer({ children }: { children: ReactNode }) {
   return <Layer isCovered={!useIsFocused()}>{children}</Layer>;
@@ -10,4 +11,14 @@ function FocusLayer({ children }: { children: ReactNode }) {
 /** Marks every screen but the focused one as covered. */
 export function screenLayout({ children }: { children: ReactNode }) {
   return <FocusLayer>{children}</FocusLayer>;
+}
+
+/** A restore can replace the workplaces, and then no tab may go on holding the old ones' entries. */
+function TabLayer({ children }: { children: ReactNode }) {
+  const { workplaces } = useAppState('workplaces');
+  return <FocusLayer key={workplaces.map(({ id }) => id).join()}>{children}</FocusLayer>;
+}
+
+export function tabLayout({ children }: { children: ReactNode }) {
+  return <TabLayer>{children}</TabLayer>;
 }

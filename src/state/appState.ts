@@ -65,7 +65,7 @@ export interface AppState extends Overview, Moment {
   notificationAccess: NotificationAccess;
   /** While this is above zero, Start, Stop, Switch and Undo ignore taps. */
   tapHolds: number;
-  toast: Toast | null;
+  toast: (Toast & { postedAt: Instant }) | null;
   sheet: WorkSheet | null;
   /** A screen that an action wants shown. Navigation goes there once the app is unlocked. */
   destination: Destination | null;

@@ -5,7 +5,7 @@ import type { ExportedFile } from '@/lib/device/files';
 import { readMoment, type App } from './app';
 import type { Delivery } from './appState';
 import { exportFile } from './exporting';
-import { confirm } from './feedback';
+import { confirm } from './questions';
 import { changeSettings } from './settings';
 
 export async function exportBackup(app: App, delivery: Delivery): Promise<void> {

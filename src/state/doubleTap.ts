@@ -7,7 +7,10 @@ const AFTER_WORK_MS = 600;
 const AFTER_OPENING_MS = 400;
 
 export async function onWorkTap(app: App, action: () => Promise<void>): Promise<void> {
-  if (isHeld(app)) return;
+  if (!isHeld(app)) await holdingTaps(app, action);
+}
+
+export async function holdingTaps(app: App, action: () => Promise<void>): Promise<void> {
   changeHolds(app, +1);
   try {
     await action();

@@ -3,7 +3,7 @@ import { differences, tombstone, type Entry } from '@/domain/records';
 import { accept } from '@/domain/result';
 
 import type { App } from './app';
-import { showToast } from './feedback';
+import { showToast } from './toast';
 import { writeEntries } from './writeEntries';
 
 /**

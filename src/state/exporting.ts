@@ -2,7 +2,7 @@ import type { ExportedFile } from '@/lib/device/files';
 
 import { attempt, waitForUser, type App } from './app';
 import type { Delivery } from './appState';
-import { showError, showToast } from './feedback';
+import { showError, showToast } from './toast';
 
 /** The share sheet cannot tell a cancel, so `shared` means only that it was shown. */
 type ExportOutcome = 'shared' | 'saved' | 'cancelled' | 'failed';
@@ -26,6 +26,8 @@ export async function exportFile(
 
 async function deliver(app: App, file: ExportedFile, delivery: Delivery): Promise<ExportOutcome> {
   const { files } = app.services;
+  // The system's sheets draw above the lock, which may have come down while the file was made.
+  await waitForUser(app);
   if (delivery === 'share') {
     await files.share(file);
     return 'shared';

@@ -3,12 +3,12 @@ import { MINUTE, type Instant } from '@/domain/time/instant';
 import { dayAt } from '@/domain/time/zone';
 
 import { attempt, readLanguage, readMoment, type App } from './app';
-import { showError } from './feedback';
 import { launch } from './launch';
 import { handleNotificationResponse } from './notificationResponses';
 import { syncNotifications } from './notifications';
 import { readOverview } from './overview';
 import { coverAppSwitcher, resetPinIfDue } from './pin';
+import { hideToastIfOverdue, showError } from './toast';
 
 /** Launches the app and keeps it in step with the clock and the phone. The result stops that. */
 export function runApp(app: App): () => void {
@@ -54,6 +54,7 @@ export function runApp(app: App): () => void {
 }
 
 async function resume(app: App, isLongAbsence: boolean): Promise<void> {
+  hideToastIfOverdue(app);
   app.store.setState(({ isLocked, settings }) => ({
     isInFront: true,
     isLocked: isLocked || (settings.pinSet && isLongAbsence),

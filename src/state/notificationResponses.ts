@@ -1,7 +1,8 @@
 import type { NotificationResponse } from '@/lib/device/notifier';
 
 import { waitUntil, type App } from './app';
-import { goTo } from './feedback';
+import { goTo } from './destination';
+import { holdingTaps } from './doubleTap';
 import { ongoingKey, syncNotifications } from './notifications';
 import { endRunningWork, thisMinute } from './work';
 
@@ -16,7 +17,8 @@ export async function handleNotificationResponse(
 
   const { running } = app.store.getState();
   if (response.kind === 'stop' && running && response.key === ongoingKey(running)) {
-    await endRunningWork(app, { entryId: running.id, end: askedAt, askedAt });
+    const ending = { entryId: running.id, end: askedAt, askedAt };
+    await holdingTaps(app, () => endRunningWork(app, ending));
   }
   // iOS removes a notification that is tapped.
   await syncNotifications(app);

@@ -17,9 +17,10 @@ const NOTHING: NotificationPlan = { ongoing: null, reminders: [] };
 export function syncNotifications(app: App): Promise<void> {
   return app.notificationQueue(async () => {
     await attempt(app, () => prepare(app));
-    await attempt(app, () => readAccess(app));
-    const isAllowed = app.store.getState().notificationAccess === 'granted';
-    const plan = isAllowed ? await makePlan(app) : NOTHING;
+    const access = await attempt(app, () => app.services.notifier.access());
+    if (access) app.store.setState({ notificationAccess: access });
+    // When access cannot be read, it is left to the system to refuse.
+    const plan = access && access !== 'granted' ? NOTHING : await makePlan(app);
     await attempt(app, () => applyOngoing(app, plan.ongoing));
     await attempt(app, () => applyReminders(app, plan.reminders));
   });
@@ -50,10 +51,6 @@ function prepare({ services, store }: App): Promise<void> {
     remindersChannel: t('notifications.remindersChannel'),
     stopAction: t('work.stop'),
   });
-}
-
-async function readAccess({ services, store }: App): Promise<void> {
-  store.setState({ notificationAccess: await services.notifier.access() });
 }
 
 async function makePlan(app: App): Promise<NotificationPlan> {

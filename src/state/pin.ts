@@ -2,24 +2,16 @@ import { pinResetAt, secondsUntilNextTry } from '@/domain/pin';
 import type { Settings } from '@/domain/settings';
 
 import { attempt, type App } from './app';
-import { showError, showToast } from './feedback';
 import { changeSettings } from './settings';
+import { showError, showToast } from './toast';
 
 export type PinVerdict = 'right' | 'wrong' | 'mustWait' | 'unreadable';
 
 const CLEAN_SLATE = { pinWrongTries: 0, pinLastWrongAt: null, pinResetRequestedAt: null };
 
 export async function setPin(app: App, pin: string): Promise<boolean> {
-  const { crypto, pinVault } = app.services;
   const { t, settings } = app.store.getState();
-  const isStored = await attempt(app, async () => {
-    const salt = await crypto.newSalt();
-    const hash = await hashPin(app, salt, pin);
-    await pinVault.write({ salt, hash });
-    // Secure storage can fail silently, and a PIN that cannot be checked would lock the user out.
-    return (await pinVault.read())?.hash === hash;
-  });
-  if (!isStored) {
+  if (!(await attempt(app, () => storePin(app, pin)))) {
     showError(app, t('pin.notStored'));
     return false;
   }
@@ -95,6 +87,20 @@ export async function followPinSetting(app: App): Promise<void> {
   if (!app.store.getState().settings.pinSet)
     await attempt(app, () => app.services.pinVault.clear());
   await coverAppSwitcher(app);
+}
+
+/** Secure storage can fail silently, so a PIN that cannot be read back gives way to the old one. */
+async function storePin(app: App, pin: string): Promise<boolean> {
+  const { crypto, pinVault } = app.services;
+  const readSecret = () => attempt(app, () => pinVault.read());
+  const old = await readSecret();
+  const salt = await crypto.newSalt();
+  const hash = await hashPin(app, salt, pin);
+
+  await pinVault.write({ salt, hash });
+  if ((await readSecret())?.hash === hash) return true;
+  if (old) await pinVault.write(old);
+  return false;
 }
 
 function hashPin(app: App, salt: string, pin: string): Promise<string> {

@@ -10,8 +10,8 @@ import { accept, refuse, type Result } from '@/domain/result';
 
 import { attempt, type App } from './app';
 import type { Restore } from './appState';
+import { withdrawUndo } from './toast';
 import { write } from './write';
-import { withdrawUndo } from './writeEntries';
 
 /** Lets the user pick a file, and checks it whole. Null means that they cancelled. */
 export async function pickBackup(app: App): Promise<Result<BackupFile, BackupRefusal> | null> {

@@ -1,13 +1,13 @@
-import { isRunning, revise, tombstone } from '@/domain/records';
+import { isRunning, tombstone } from '@/domain/records';
 import { accept, refuse, type Result } from '@/domain/result';
 import { floorToMinute, type Instant } from '@/domain/time/instant';
-import { endWork } from '@/domain/work/ending';
+import { endWork, reopenWork } from '@/domain/work/ending';
 import { beginWork } from '@/domain/work/starting';
 
 import type { App } from './app';
 import type { Ending, WorkChange } from './appState';
 import { onSheetTap, onWorkTap } from './doubleTap';
-import { announceEnd, announceStart, type EndRefusal } from './workFeedback';
+import { announceEnd, announceStart, type EndRefusal, type WorkEnded } from './workFeedback';
 import { writeEntries } from './writeEntries';
 
 export function openSheet(app: App, kind: 'start' | 'switch'): void {
@@ -51,7 +51,7 @@ export function answerFinish(app: App, answered: Ending): Promise<void> {
 export async function endRunningWork(app: App, ending: Ending): Promise<void> {
   const result = await writeEntries(
     app,
-    async (repository, stamper): Promise<Result<WorkChange, EndRefusal>> => {
+    async (repository, stamper): Promise<Result<WorkEnded, EndRefusal>> => {
       const wasRunning = await repository.entries.byId(ending.entryId);
       if (!wasRunning || !isRunning(wasRunning)) return refuse({ kind: 'notRunning' });
 
@@ -75,7 +75,7 @@ export function undoWork(app: App, { wasRunning, saved }: WorkChange): Promise<v
         if (stored?.updatedAt !== entry.updatedAt) return refuse({ kind: 'changedSince' });
       }
       const undone = saved.map((entry) =>
-        entry.id === wasRunning?.id ? revise(entry, wasRunning, now) : tombstone(entry, now),
+        entry.id === wasRunning?.id ? reopenWork(entry, wasRunning, now) : tombstone(entry, now),
       );
       return accept({ saved: undone });
     });

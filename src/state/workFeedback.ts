@@ -1,4 +1,5 @@
 import type { EntryRefusal } from '@/domain/entries/refusal';
+import type { Entry } from '@/domain/records';
 import type { Result } from '@/domain/result';
 import { minutesIn } from '@/domain/time/instant';
 import type { EndQuestion } from '@/domain/work/ending';
@@ -9,11 +10,13 @@ import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 
 import { attempt, type App } from './app';
 import type { Ending, Toast, WorkChange } from './appState';
-import { goTo, showError, showToast } from './feedback';
+import { goTo } from './destination';
+import { showError, showToast } from './toast';
 import type { NotSaved } from './write';
 
 // What the user sees and feels after a Start, Stop or Switch.
 
+export type WorkEnded = WorkChange & { wasRunning: Entry };
 export type EndRefusal = EndQuestion | EntryRefusal | NotSaved | { kind: 'notRunning' };
 
 export function announceStart(
@@ -30,17 +33,13 @@ export function announceStart(
   announceDone(app, { text, undo: result.value });
 }
 
-export function announceEnd(
-  app: App,
-  ending: Ending,
-  result: Result<WorkChange, EndRefusal>,
-): void {
+export function announceEnd(app: App, ending: Ending, result: Result<WorkEnded, EndRefusal>): void {
   if (!result.ok) return announceEndRefusal(app, ending, result.refusal);
   if (ending.next) return announceStart(app, ending.next, result);
 
   const { t } = app.store.getState();
   const minutes = minutesIn({
-    start: result.value.wasRunning?.start ?? ending.end,
+    start: result.value.wasRunning.start,
     end: ending.end,
   });
   if (minutes === 0) return announceDone(app, { text: t('work.nothingKept') });
@@ -51,7 +50,8 @@ export function announceEnd(
 }
 
 function announceDone(app: App, toast: Toast): void {
-  app.store.setState({ toast, sheet: null });
+  app.store.setState({ sheet: null });
+  showToast(app, toast);
   void attempt(app, () => app.services.haptics.tick());
 }
 

@@ -1,13 +1,13 @@
 import type { WorkplaceDetails } from '@/domain/forms/workplaceForm';
-import { tombstone, workplaceOf } from '@/domain/records';
-import { accept } from '@/domain/result';
+import { isRunning, reviseIfChanged, tombstone, workplaceOf } from '@/domain/records';
+import { accept, refuse } from '@/domain/result';
 import { templatesAt } from '@/domain/templates';
-import { addWorkplace, reviseIfChanged, reviseTemplates } from '@/domain/workplaces';
+import { addWorkplace, reviseTemplates } from '@/domain/workplaces';
 
 import type { App } from './app';
-import { confirmDeletion, showError } from './feedback';
+import { confirmDeletion } from './questions';
+import { showError, withdrawUndo } from './toast';
 import { write } from './write';
-import { withdrawUndo } from './writeEntries';
 
 /** Adds a workplace when `workplaceId` is null. Its templates become exactly those given. */
 export function saveWorkplace(
@@ -37,11 +37,15 @@ export async function deleteWorkplace(app: App, workplaceId: string): Promise<bo
     showError(app, t('workplaces.workRuns'));
     return false;
   }
-  if (!(await confirmDeletion(app, 'workplaces'))) return false;
-
   // Undoing a Stop would set work running at the deleted workplace.
   withdrawUndo(app);
+  if (!(await confirmDeletion(app, 'workplaces'))) return false;
+
   const result = await write(app, async (repository, { now }) => {
+    const latest = await repository.entries.latest();
+    if (latest?.workplaceId === workplaceId && isRunning(latest))
+      return refuse({ kind: 'workRuns' });
+
     const workplace = workplaceOf({ workplaceId }, await repository.workplaces.all());
     return accept(await repository.workplaces.save([tombstone(workplace, now)]));
   });

@@ -3,9 +3,9 @@ import { refuse, type Result } from '@/domain/result';
 import type { Repository } from '@/lib/storage/repository';
 
 import { attempt, readMoment, type App } from './app';
-import { showError } from './feedback';
 import { syncNotifications } from './notifications';
 import { readOverview } from './overview';
+import { showError } from './toast';
 
 /** The database failed. The user has already been told. */
 export type NotSaved = { kind: 'notSaved' };

@@ -5,7 +5,7 @@ import { refuse, type Result } from '@/domain/result';
 import type { Repository } from '@/lib/storage/repository';
 
 import type { App } from './app';
-import { hideToast } from './feedback';
+import { withdrawUndo } from './toast';
 import { write, type NotSaved } from './write';
 
 /** Saves the entries that a rule returns, unless one of them would overlap other work. */
@@ -29,10 +29,6 @@ export async function writeEntries<Change extends { saved: Entry[] }, Refusal>(
 
   if (result.ok) withdrawUndo(app);
   return result;
-}
-
-export function withdrawUndo(app: App): void {
-  if (app.store.getState().toast?.undo) hideToast(app);
 }
 
 async function findEntryInTheWay(

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { useApp, useTranslate } from '@/state/context';
-import { confirm } from '@/state/feedback';
+import { confirm } from '@/state/questions';
 
 import { useTask } from './useTask';
 

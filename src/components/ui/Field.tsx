@@ -3,10 +3,10 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { fontFamily, fontSize, radius, spacing, textScale } from '@/theme';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Column } from './layout';
 import { Text } from './Text';
 import { makeStyles, useColors } from './theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 interface FieldProps {
   label: string;

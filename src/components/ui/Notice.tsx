@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '@/theme';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon, type Glyph } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { useColors } from './theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const VARIANTS = {
   info: { ink: 'primary', ground: 'tint', glyph: Info },

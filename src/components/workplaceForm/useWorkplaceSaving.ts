@@ -6,7 +6,7 @@ import {
   type WorkplaceProblems,
 } from '@/domain/forms/workplaceForm';
 import { useApp, useTranslate } from '@/state/context';
-import { hideToast, showError } from '@/state/feedback';
+import { hideToast, showError } from '@/state/toast';
 import { saveWorkplace } from '@/state/workplaces';
 
 import { defaultLabel } from './presets';

@@ -57,3 +57,12 @@ it('does not say that work continues when it ended at midnight', () => {
     { endsAtMidnight: true, continues: false },
   ]);
 });
+
+it.each([
+  ['rounds half a grosz up', 150.5, '08:03', 753],
+  ['loses no grosz of a rate to floating point', 128.45, '09:00', 12_845],
+])('%s', (_, hourlyRate, end, grosze) => {
+  const entries = [anEntry({ start: '2026-10-05T08:00', end: `2026-10-05T${end}` })];
+
+  expect(aReport({ workplaces: [{ ...WARD, hourlyRate }], entries }).grosze).toBe(grosze);
+});

@@ -1,103 +1,74 @@
-import { blockedSpan, findOverlap } from '../entries/overlap';
-import { isKept, withRecords, type Entry } from '../records';
-import { overlaps } from '../time/instant';
+import { findOverlap } from '../entries/overlap';
+import { inTheWayOf, timelineOf } from '../entries/timeline';
+import { isKept, runningLast, withRecords, type Entry } from '../records';
 
 export interface SkippedEntry {
   entry: Entry;
   blockedBy: Entry;
 }
 
-interface Fit {
-  taken: Entry[];
-  skipped: SkippedEntry[];
-}
-
 /**
  * Decides which `incoming` entries can join or replace the phone's `own`, so that the final state
- * has no overlap. A skipped entry leaves the phone's own version in place.
+ * has no overlap. A skipped entry leaves the phone's own version in place. It goes on until nothing
+ * more fits, which is why a second merge of the same file changes nothing.
  */
-export function fitEntries(own: Entry[], incoming: Entry[]): Fit {
-  const { taken, skipped } = fitOnce(own, incoming);
-  if (taken.length === 0 || skipped.length === 0) return { taken, skipped };
+export function fitEntries(
+  own: Entry[],
+  incoming: Entry[],
+): { taken: Entry[]; skipped: SkippedEntry[] } {
+  const tombstones = incoming.filter((entry) => !isKept(entry));
+  let timeline = timelineOf(withRecords(own, tombstones));
+  // A forgotten running entry would block all later work, so finished work goes first.
+  const left = new Set(runningLast(timelineOf(incoming)));
 
-  // What blocked an entry may itself have been skipped. Trying again until nothing more fits is
-  // also what makes a second merge of the same file change nothing.
-  const rest = fitEntries(
-    withRecords(own, taken),
-    skipped.map(({ entry }) => entry),
-  );
-  return { taken: [...taken, ...rest.taken], skipped: rest.skipped };
-}
-
-function fitOnce(own: Entry[], incoming: Entry[]): Fit {
-  const timeline = own.filter(isKept).sort(inOrder);
-  const candidates = incoming.filter(isKept).sort(inOrder);
-  const moving = new Set(incoming.map(({ id }) => id));
-  const blockers = new Map<string, Entry>();
-  /** For each of the phone's entries that is due to move, the candidates that need it to. */
-  const waiting = new Map<string, SkippedEntry[]>();
-
-  function skip(first: SkippedEntry[]): void {
-    const queue = [...first];
-    for (const { entry, blockedBy } of queue) {
-      if (blockers.has(entry.id)) continue;
-      blockers.set(entry.id, blockedBy);
-      // The phone's version now stays where it is, and blocks whatever needed its place.
-      waiting.get(entry.id)?.forEach((next) => queue.push(next));
-    }
-  }
-
-  const blocked: SkippedEntry[] = [];
-  for (const entry of candidates) {
-    for (const blockedBy of entriesInTheWay(entry, timeline)) {
-      if (!moving.has(blockedBy.id)) {
-        blocked.push({ entry, blockedBy });
-        break;
-      }
-      const others = waiting.get(blockedBy.id) ?? [];
-      others.push({ entry, blockedBy });
-      waiting.set(blockedBy.id, others);
-    }
-  }
-  skip(blocked);
-
-  // Where the file's entries overlap each other, the one that comes first in order is taken.
-  let previous: Entry | undefined;
-  for (const entry of candidates) {
-    if (blockers.has(entry.id)) continue;
-    if (previous && !blockers.has(previous.id) && findOverlap(entry, [previous])) {
-      skip([{ entry, blockedBy: previous }]);
-    } else {
-      previous = entry;
-    }
+  while (left.size > 0) {
+    const fitting = nextToFit([...left], timeline);
+    if (fitting.length === 0) break;
+    fitting.forEach((entry) => left.delete(entry));
+    timeline = timelineOf(withRecords(timeline, fitting));
   }
 
   return {
-    taken: incoming.filter(({ id }) => !blockers.has(id)),
-    skipped: candidates.flatMap((entry) => {
-      const blockedBy = blockers.get(entry.id);
-      return blockedBy ? [{ entry, blockedBy }] : [];
-    }),
+    taken: incoming.filter((entry) => !left.has(entry)),
+    skipped: [...left].flatMap((entry) =>
+      inTheWayOf(entry, timeline, 1).map((blockedBy) => ({ entry, blockedBy })),
+    ),
   };
 }
 
-/** By start, and by id on a tie, so that the order of records in the file decides nothing. */
-function inOrder(a: Entry, b: Entry): number {
-  return a.start - b.start || (a.id < b.id ? -1 : 1);
+/** Entries are tried together, as the two sides of a moved boundary must be, and then singly. */
+function nextToFit(candidates: Entry[], timeline: Entry[]): Entry[] {
+  const together = fitTogether(withoutOverlaps(candidates), timeline);
+  if (together.length > 0) return together;
+  return withoutOverlaps(candidates.filter((entry) => inTheWayOf(entry, timeline, 1).length === 0));
 }
 
-/** The timeline is in order and has no overlaps, so a binary search finds the first one. */
-function* entriesInTheWay(entry: Entry, timeline: Entry[]): Generator<Entry> {
-  let low = 0;
-  let high = timeline.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if ((timeline[middle]?.end ?? Infinity) <= entry.start) low = middle + 1;
-    else high = middle;
+/** Of entries that overlap each other, the first is kept. */
+function withoutOverlaps(entries: Entry[]): Entry[] {
+  const kept: Entry[] = [];
+  for (const entry of entries) {
+    if (!findOverlap(entry, kept.slice(-1))) kept.push(entry);
   }
-  for (let index = low; ; index += 1) {
-    const other = timeline[index];
-    if (!other || !overlaps(blockedSpan(entry), blockedSpan(other))) return;
-    yield other;
+  return kept;
+}
+
+/** An entry of the group fits if everything in its way is also in the group, and fits too. */
+function fitTogether(group: Entry[], timeline: Entry[]): Entry[] {
+  const heldUpBy = new Map<string, string[]>();
+  for (const entry of group) {
+    for (const { id } of inTheWayOf(entry, timeline)) {
+      if (!heldUpBy.has(id)) heldUpBy.set(id, []);
+      heldUpBy.get(id)?.push(entry.id);
+    }
   }
+
+  const moving = new Set(group.map(({ id }) => id));
+  const staying = [...heldUpBy.keys()].filter((id) => !moving.has(id));
+  for (let id = staying.pop(); id !== undefined; id = staying.pop()) {
+    // What is held up stays where it is, and so holds up others in turn.
+    for (const heldUp of heldUpBy.get(id) ?? []) {
+      if (moving.delete(heldUp)) staying.push(heldUp);
+    }
+  }
+  return group.filter(({ id }) => moving.has(id));
 }

@@ -2,9 +2,9 @@ import * as v from 'valibot';
 
 import { LIMITS } from '../limits';
 import { accept, refuse, type Result } from '../result';
-import type { Instant } from '../time/instant';
 import { BACKUP_VERSION, type Backup, type Records } from './backup';
 import { backupSchema, envelopeSchema, id as recordId } from './schema';
+import type { Instant } from '../time/instant';
 
 const LISTS = ['workplaces', 'templates', 'entries'] as const;
 

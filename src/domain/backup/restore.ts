@@ -77,43 +77,43 @@ export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): Res
 }
 
 /** A tombstone beats any live copy. Otherwise the later stamp wins, and a tie beats nothing. */
-function beats(record: StoredRecord, other: StoredRecord): boolean {
+function beats(record: StoredRecord, other: StoredRecord | undefined): boolean {
+  if (!other) return true;
   return isKept(record) === isKept(other) ? record.updatedAt > other.updatedAt : !isKept(record);
-}
-
-function beatsCopyIn(records: Map<string, StoredRecord>, record: StoredRecord): boolean {
-  const copy = records.get(record.id);
-  return !copy || beats(record, copy);
 }
 
 function winners<T extends StoredRecord>(own: T[], incoming: T[]): T[] {
   const ownById = byId(own);
-  return incoming.filter((record) => beatsCopyIn(ownById, record));
+  return incoming.filter((record) => beats(record, ownById.get(record.id)));
 }
 
 function filledProfile(own: BackupSettings, file: BackupSettings): Partial<BackupSettings> {
   return { fullName: own.fullName ?? file.fullName, licenseNo: own.licenseNo ?? file.licenseNo };
 }
 
-/** Compares what the user can see before and after, so tombstones count only where they delete. */
 function tally(before: StoredRecord[], after: StoredRecord[], inFile: StoredRecord[]): Tally {
-  const keptBefore = byId(before.filter(isKept));
-  const keptAfter = after.filter(isKept);
+  const beforeById = byId(before);
   const afterById = byId(after);
-  const added = keptAfter.filter(({ id }) => !keptBefore.has(id)).length;
+  const fileById = byId(inFile);
+  const counts = { added: 0, changed: 0, deleted: 0, keptAsNewer: 0, skipped: 0 };
+  for (const id of new Set([...beforeById.keys(), ...fileById.keys()])) {
+    const outcome = outcomeOf(beforeById.get(id), afterById.get(id), fileById.get(id));
+    if (outcome) counts[outcome] += 1;
+  }
+  return counts;
+}
 
-  const isChanged = (record: StoredRecord) => {
-    const old = keptBefore.get(record.id) ?? record;
-    return old !== record && differs(old, record);
-  };
-  const losesToPhone = (record: StoredRecord) =>
-    isKept(record) && beats(afterById.get(record.id) ?? record, record);
+/** What the user sees happen to one record, so a tombstone counts only where it deletes. */
+function outcomeOf(
+  before?: StoredRecord,
+  after?: StoredRecord,
+  inFile?: StoredRecord,
+): keyof Tally | null {
+  if (inFile && beats(inFile, after)) return 'skipped';
+  if (inFile && after && isKept(inFile) && beats(after, inFile)) return 'keptAsNewer';
 
-  return {
-    added,
-    changed: keptAfter.filter(isChanged).length,
-    deleted: keptBefore.size + added - keptAfter.length,
-    keptAsNewer: inFile.filter(losesToPhone).length,
-    skipped: inFile.filter((record) => beatsCopyIn(afterById, record)).length,
-  };
+  const wasKept = before !== undefined && isKept(before);
+  if (!after || !isKept(after)) return wasKept ? 'deleted' : null;
+  if (!wasKept) return 'added';
+  return before !== after && differs(before, after) ? 'changed' : null;
 }

@@ -4,9 +4,9 @@ import { checkLength } from '../entries/editing';
 import { fields } from '../fields';
 import { ORIGINS, type Entry } from '../records';
 import { THEME_CHOICES } from '../settings';
-import { floorToMinute } from '../time/instant';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backup';
 import { readTimestamp } from './timestamp';
+import { floorToMinute } from '../time/instant';
 
 export const id = v.pipe(v.string(), v.minLength(1), v.maxLength(64));
 const timestamp = v.pipe(v.string(), v.transform(readTimestamp), v.number());

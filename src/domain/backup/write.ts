@@ -1,8 +1,8 @@
 import type { Entry, StoredRecord, Template, Workplace } from '../records';
-import type { Instant } from '../time/instant';
-import { dayAt, type Moment } from '../time/zone';
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from './backup';
 import { writeTimestamp } from './timestamp';
+import type { Instant } from '../time/instant';
+import { dayAt, type Moment } from '../time/zone';
 
 // Each field is named here, so nothing else that the app stores can slip into a backup.
 

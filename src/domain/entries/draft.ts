@@ -1,6 +1,8 @@
-import type { Entry, Template } from '../records';
+import { isKept, type Entry, type Template, type Workplace } from '../records';
 import { accept, refuse, type Result } from '../result';
 import { shiftOn, templatesAt, type TemplateHours } from '../templates';
+import { checkLength, type EntryFields } from './editing';
+import type { EntryEdge, EntryRefusal } from './refusal';
 import { addDays, daysApart, type Day, type WallClock } from '../time/calendar';
 import type { Instant } from '../time/instant';
 import {
@@ -11,8 +13,6 @@ import {
   type Moment,
   type Zone,
 } from '../time/zone';
-import { checkLength, type EntryFields } from './editing';
-import type { EntryEdge, EntryRefusal } from './refusal';
 
 // An entry while it is in an editor, on the phone or on the desktop.
 
@@ -62,6 +62,13 @@ export function newDraft(
   return { workplaceId, note: '', ...timesOn(day ?? lastStarted, hours, zone) };
 }
 
+/** An entry may stay at its deleted workplace, but cannot move to one. */
+export function workplacesFor(stored: Entry | undefined, workplaces: Workplace[]): Workplace[] {
+  return workplaces.filter(
+    (workplace) => isKept(workplace) || workplace.id === stored?.workplaceId,
+  );
+}
+
 export function followsTemplate(draft: EntryDraft, hours: TemplateHours, zone: Zone): boolean {
   const { start, end } = withTemplate(draft, hours, zone);
   return (
@@ -75,8 +82,13 @@ export function withTemplate(draft: EntryDraft, hours: TemplateHours, zone: Zone
   return { ...draft, start, end: draft.end && end };
 }
 
-/** For a new entry: another start date takes the end along, so the shift keeps its shape. */
-export function withStartMoved(draft: EntryDraft, start: PickedTime): EntryDraft {
+/** In a new entry, another start date takes the end along, so the shift keeps its shape. */
+export function withStart(
+  draft: EntryDraft,
+  start: PickedTime,
+  stored: Entry | undefined,
+): EntryDraft {
+  if (stored) return { ...draft, start };
   const days = daysApart(draft.start.day, start.day);
   const end = draft.end && repick(draft.end, { day: addDays(draft.end.day, days) });
   return { ...draft, start, end };
@@ -119,6 +131,7 @@ export function edgeAtFault(
     case 'repeatedHour':
       return refusal.edge;
     case 'startInFuture':
+    case 'startTooEarly':
       return 'start';
     case 'endNotAfterStart':
     case 'tooLong':

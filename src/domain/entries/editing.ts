@@ -1,8 +1,8 @@
 import { LIMITS } from '../limits';
 import { differences, isKept, revise, type Entry, type Stamper } from '../records';
 import { accept, refuse, type Result } from '../result';
-import { floorToMinute, HOUR, type Instant, type Span } from '../time/instant';
 import type { EntryRefusal } from './refusal';
+import { floorToMinute, HOUR, type Instant, type Span } from '../time/instant';
 
 // The rules for one entry by itself. `findOverlap` judges it against the others.
 
@@ -52,6 +52,7 @@ export function checkLength({ start, end }: Span): EntryRefusal | null {
 
 function checkTimes({ start, end }: EntryFields, now: Instant): EntryRefusal | null {
   if (start > now) return { kind: 'startInFuture' };
+  if (start < Date.UTC(LIMITS.earliestYear, 0)) return { kind: 'startTooEarly' };
   if (end !== null) return checkLength({ start, end });
   return floorToMinute(now) - start > LONGEST_ENTRY ? { kind: 'tooLong' } : null;
 }

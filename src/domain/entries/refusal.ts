@@ -8,6 +8,7 @@ export type EntryRefusal =
   | { kind: 'endNotAfterStart' }
   | { kind: 'tooLong' }
   | { kind: 'startInFuture' }
+  | { kind: 'startTooEarly' }
   | { kind: 'noteTooLong' }
   | { kind: 'alreadyDeleted' }
   | { kind: 'missingHour'; edge: EntryEdge; clock: WallClock }

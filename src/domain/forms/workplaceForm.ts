@@ -58,7 +58,7 @@ export function workplaceFormOf(
     name,
     color,
     rate: hourlyRate?.toFixed(2).replace('.', decimalMark) ?? '',
-    coordinates: lat === null || lon === null ? '' : writeCoordinates({ lat, lon }),
+    coordinates: lat === null || lon === null ? '' : `${lat}, ${lon}`,
     radius: String(radiusM),
     templates: templatesAt(workplace.id, templates).map((template) => ({
       id: template.id,
@@ -68,7 +68,7 @@ export function workplaceFormOf(
   };
 }
 
-/** Six decimal places are about ten centimetres. */
+/** For a position that the phone found. Six decimal places are about ten centimetres. */
 export function writeCoordinates({ lat, lon }: Position): string {
   return [lat, lon].map((degrees) => Number(degrees.toFixed(6))).join(', ');
 }

@@ -38,3 +38,8 @@ export function endWork(
   }
   return accept(entries);
 }
+
+/** Takes back `endWork`, also where that discarded the entry. */
+export function reopenWork(ended: Entry, wasRunning: Entry, now: Instant): Entry {
+  return revise(ended, { end: null, deletedAt: null, origin: wasRunning.origin }, now);
+}

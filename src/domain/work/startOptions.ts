@@ -1,8 +1,8 @@
 import { isKept, type Entry, type Template, type Workplace } from '../records';
 import { shiftsAround, templatesAt } from '../templates';
+import type { History } from './history';
 import { floorToMinute, HOUR, type Instant } from '../time/instant';
 import type { Moment } from '../time/zone';
-import type { History } from './history';
 
 const REACH = 12 * HOUR;
 const ONE_TAP_REACH = 2 * HOUR;

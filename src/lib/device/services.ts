@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
 
-import type { Connection } from '../storage/connection';
 import type { BackButton } from './backButton';
 import type { Clock } from './clock';
 import type { Crypto } from './crypto';
@@ -16,6 +15,7 @@ import type { PickerProps } from './picker';
 import type { PinVault } from './pinVault';
 import type { Presence } from './presence';
 import type { AppSwitcher } from './privacy';
+import type { Connection } from '../storage/connection';
 
 /** Everything that the app needs from the phone. This is its only seam. */
 export interface Services {

@@ -1,7 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { Connection } from '../storage/connection';
 import { excludeDatabaseFromCloudBackup } from './privacy';
+import type { Connection } from '../storage/connection';
 
 export async function openSqlite(): Promise<Connection> {
   await excludeDatabaseFromCloudBackup();

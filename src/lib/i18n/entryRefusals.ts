@@ -26,6 +26,8 @@ export function explainEntryRefusal(
       return t('refusals.overlap', { entry: nameEntry(t, refusal.other, around) });
     case 'tooLong':
       return t('refusals.tooLong', { hours: LIMITS.entryHours });
+    case 'startTooEarly':
+      return t('refusals.startTooEarly', { year: LIMITS.earliestYear });
     case 'noteTooLong':
       return describeRule(t, 'note');
     case 'missingHour':

@@ -3,9 +3,9 @@ import { unparse } from 'papaparse';
 import { rateInGrosze, type Report } from '@/domain/report';
 import { dayAt, timeAt } from '@/domain/time/zone';
 
+import { endTimeOf, footnotes, headerDetails, remarksOn } from './wording';
 import { NO_AMOUNT } from '../i18n/money';
 import type { Translate } from '../i18n/translate';
-import { endTimeOf, footnotes, headerDetails, remarksOn } from './wording';
 
 /** Without it, Excel does not read the file as UTF-8. */
 const BOM = '\uFEFF';

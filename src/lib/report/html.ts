@@ -2,14 +2,14 @@ import { rateInGrosze, type Report, type ReportRow } from '@/domain/report';
 import { weeksOf } from '@/domain/time/calendar';
 import { dayAt, timeAt, type Zone } from '@/domain/time/zone';
 
-import { formatDay, formatMonth } from '../i18n/dates';
-import { formatDuration } from '../i18n/durations';
-import { formatMoney } from '../i18n/money';
-import type { Translate } from '../i18n/translate';
 import { reportFileName } from './fileName';
 import { markup, type Markup } from './markup';
 import { reportStyle } from './style';
 import { endTimeOf, footnotes, headerDetails, remarksOn } from './wording';
+import { formatDay, formatMonth } from '../i18n/dates';
+import { formatDuration } from '../i18n/durations';
+import { formatMoney } from '../i18n/money';
+import type { Translate } from '../i18n/translate';
 
 export function reportAsHtml(t: Translate, report: Report): string {
   const footer = `${report.profile.fullName}, ${formatMonth(t, report.month)}`;

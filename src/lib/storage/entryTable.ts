@@ -1,4 +1,4 @@
-import { isRunning, type Entry } from '@/domain/records';
+import { runningLast, type Entry } from '@/domain/records';
 import { HOUR, type Instant, type Span } from '@/domain/time/instant';
 
 import { selectValue, type Connection, type SqlValue } from './connection';
@@ -46,8 +46,7 @@ export function entryTable(connection: Connection) {
     page,
 
     /** The running entry goes last, because the schema allows only one even for a moment. */
-    save: (entries: Entry[]) =>
-      table.save([...entries.filter((entry) => !isRunning(entry)), ...entries.filter(isRunning)]),
+    save: (entries: Entry[]) => table.save(runningLast(entries)),
 
     async byId(id: string): Promise<Entry | null> {
       return (await select('FROM entries WHERE id = ?', [id]))[0] ?? null;

@@ -4,32 +4,45 @@ import { launchOn, setClock, wait } from '@test/story';
 import { exportBackup } from '../backup';
 import { unlock } from '../pin';
 
-/** Starts a backup, leaves the app while the system's sheet is open, and returns to the lock. */
-async function lockedDuring(delivery) {
+/** Starts a backup, and lets its `slowStep` go on only once the app has locked. */
+async function lockedDuring(slowStep, delivery) {
   const { app, phone } = await launchOn(await aPhoneWithPin(), '2026-10-05T12:00');
+  const step = phone.files[slowStep].bind(phone.files);
+  let goOn;
+  phone.files[slowStep] = (...args) =>
+    new Promise((resolve) => (goOn = () => resolve(step(...args))));
   unlock(app);
   void exportBackup(app, delivery);
+  await wait();
+
   phone.setAppInFront(false);
   await setClock('2026-10-05T13:00');
   phone.setAppInFront(true);
+  goOn();
   await wait();
   return { app, phone };
 }
 
-it('takes the file from under a share sheet when the app locks', async () => {
-  const { phone } = await lockedDuring('share');
+it('opens no share sheet over the lock', async () => {
+  const { phone } = await lockedDuring('writeText', 'share');
+
+  expect(phone.files.shared).toEqual([]);
+});
+
+it('takes the file from under a share sheet that was left open', async () => {
+  const { phone } = await lockedDuring('share', 'share');
 
   expect(phone.files.cache.size).toBe(0);
 });
 
-it('writes nothing to a picked folder while the app is locked', async () => {
-  const { phone } = await lockedDuring('save');
+it('writes nothing to a folder that is picked over the lock', async () => {
+  const { phone } = await lockedDuring('saveToFolder', 'save');
 
   expect(phone.files.saved).toEqual([]);
 });
 
-it('writes to the picked folder after unlocking', async () => {
-  const { app, phone } = await lockedDuring('save');
+it('writes to that folder after unlocking', async () => {
+  const { app, phone } = await lockedDuring('saveToFolder', 'save');
 
   unlock(app);
   await wait();

@@ -41,6 +41,15 @@ describe('the running notification', () => {
     expect(phone.notifier.ongoing).toEqual(expected);
   });
 
+  it('is posted even when the permission cannot be read', async () => {
+    const phone = await aPhone({ entries: [running] });
+    jest.spyOn(phone.notifier, 'access').mockRejectedValue(new Error('No'));
+
+    await launchOn(phone, '2026-10-05T12:00');
+
+    expect(phone.notifier.ongoing).not.toBeNull();
+  });
+
   it('is not left behind when Stop overtakes a slow post', async () => {
     const { app, phone } = await launchAt('2026-10-05T07:30');
     jest.spyOn(phone.notifier, 'showOngoing').mockImplementation(async (entry) => {

@@ -1,9 +1,12 @@
 import { minutesWorked } from '@/domain/counting';
+import { aBackup } from '@test/backups';
 import { anEntry, at, CLINIC, WARD } from '@test/builders';
 import { launchAt, setClock, wait } from '@test/story';
 
 import { saveEntry } from '../entries';
+import { restoreBackup } from '../restore';
 import { answerFinish, startWork, stopWork, switchWork, undoWork } from '../work';
+import { deleteWorkplace } from '../workplaces';
 
 const wardDay = anEntry({ start: '2026-10-05T07:30' });
 const onWardAt = (time) => launchAt(time, { entries: [wardDay] });
@@ -68,13 +71,17 @@ describe('Stop', () => {
     ]);
   });
 
-  it('loses its Undo to a later write', async () => {
+  it.each([
+    ['an edit', (app) => saveEntry(app, { ...wardDay, note: 'Busy' }, wardDay)],
+    ['a restore', (app) => restoreBackup(app, aBackup(), 'merge')],
+    ['deleting the workplace', (app) => deleteWorkplace(app, WARD.id)],
+  ])('loses its Undo to %s', async (_, write) => {
     const { app, state } = await onWardAt('2026-10-05T15:05');
     await stopWork(app);
 
-    await saveEntry(app, { ...wardDay, note: 'Busy' }, wardDay);
+    await write(app);
 
-    expect(state().toast.undo).toBeUndefined();
+    expect(state().toast?.undo).toBeUndefined();
   });
 
   it('is not undone by a tap that was queued behind a later write', async () => {

@@ -110,3 +110,24 @@ describe('a replace', () => {
     expect(replace({}, { settings: { monthlyLimitH: 10 } }).settings.monthlyLimitH).toBe(10);
   });
 });
+
+describe('a file that overlaps itself', () => {
+  it('loses its forgotten running entry, and not the later work', () => {
+    const forgotten = anEntry({ start: '2026-10-01T08:00' });
+
+    expect(replace({}, { entries: [forgotten, day, night] }).writes.entries).toEqual([day, night]);
+  });
+
+  it('does not lose an entry to one that is itself skipped', () => {
+    const moved = revise(
+      day,
+      { start: at('2026-10-07T16:00'), end: at('2026-10-07T18:00') },
+      LATER,
+    );
+    const across = anEntry({ start: '2026-10-07T15:00', end: '2026-10-07T17:00' });
+
+    expect(mergeEntries([day], [moved, across]).summary.skipped).toEqual([
+      { entry: across, blockedBy: moved },
+    ]);
+  });
+});

@@ -56,3 +56,21 @@ it('stamps a change later than the last one even on a slow clock', () => {
     live.updatedAt + 1,
   );
 });
+
+it('refuses a year that a backup could not hold', () => {
+  expect(add('0026-10-05T08:00Z', '0026-10-05T16:00Z').refusal).toEqual({ kind: 'startTooEarly' });
+});
+
+it('refuses to edit a deleted entry', () => {
+  expect(editEntry({ ...live, deletedAt: 1 }, { note: 'Busy' }, PRESENT.now).refusal).toEqual({
+    kind: 'alreadyDeleted',
+  });
+});
+
+it('refuses to move the start of running work back past 72 hours', () => {
+  const running = anEntry({ start: '2026-10-20T08:00' });
+
+  expect(editEntry(running, { start: at('2026-10-17T11:59') }, PRESENT.now).refusal).toEqual({
+    kind: 'tooLong',
+  });
+});

@@ -8,6 +8,7 @@ export const en = {
   alreadyDeleted: 'This entry has been deleted.',
   missingHour: '%{time} does not exist on %{day}: the clocks go forward that night.',
   repeatedHour: '%{time} happens twice on %{day}. Choose summer or winter time.',
+  startTooEarly: 'The start cannot be before the year %{year}.',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -18,4 +19,5 @@ export const pl: Polish<typeof en> = {
   alreadyDeleted: 'Ten wpis został usunięty.',
   missingHour: 'Godzina %{time} nie istnieje (%{day}): tej nocy zegary przestawia się do przodu.',
   repeatedHour: 'Godzina %{time} występuje dwa razy (%{day}). Wybierz czas letni albo zimowy.',
+  startTooEarly: 'Początek nie może być przed rokiem %{year}.',
 };

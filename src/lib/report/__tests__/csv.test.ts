@@ -59,3 +59,10 @@ it('leaves notes out', () => {
 it('gives an empty month a total of zero', () => {
   expect(linesOf({ month: '2026-01' })).toContainEqual(['Total', '0', '0,00', '', '–']);
 });
+
+it('marks running work', () => {
+  const entries = [{ ...OCTOBER.entries[1], end: null }];
+  const report = aReport({ ...OCTOBER, entries }, { now: '2026-10-05T10:00' });
+
+  expect(reportAsCsv(translators.en, report)).toContain('07:30;10:00;150;2,50;live;running');
+});

@@ -4,7 +4,7 @@ import {
   edgeAtFault,
   followsTemplate,
   pickedAt,
-  withStartMoved,
+  withStart,
   withTemplate,
   type EntryDraft,
 } from '@/domain/entries/draft';
@@ -41,7 +41,7 @@ export function DraftTimes({ draft, entry, zone, refusal, onChange }: Props) {
         value={draft.start}
         zone={zone}
         isInvalid={atFault === 'start'}
-        onChange={(start) => onChange(entry ? { ...draft, start } : withStartMoved(draft, start))}
+        onChange={(start) => onChange(withStart(draft, start, entry))}
       />
       {draft.end ? (
         <EdgeField

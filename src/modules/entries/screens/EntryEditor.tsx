@@ -7,14 +7,19 @@ import { useEditor } from '@/components/hooks/useEditor';
 import { Screen } from '@/components/Screen';
 import { Button, Choice, Field, TextField } from '@/components/ui';
 import { workplaceOption } from '@/components/WorkplaceFilter';
-import { draftOf, newDraft, resolveDraft, type EntryDraft } from '@/domain/entries/draft';
+import {
+  draftOf,
+  newDraft,
+  resolveDraft,
+  workplacesFor,
+  type EntryDraft,
+} from '@/domain/entries/draft';
 import type { EntryRefusal } from '@/domain/entries/refusal';
-import { isKept } from '@/domain/records';
 import { describeRule } from '@/lib/i18n/fieldProblems';
 import type { ScreenProps } from '@/navigation/routes';
 import { useApp, useAppState, useMoment } from '@/state/context';
 import { deleteEntry, saveEntry } from '@/state/entries';
-import { confirmDeletion } from '@/state/feedback';
+import { confirmDeletion } from '@/state/questions';
 
 import { DraftOutcome } from '../components/DraftOutcome';
 import { DraftTimes } from '../components/DraftTimes';
@@ -52,12 +57,10 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
     return (await confirmDeletion(app, 'entries')) && (await deleteEntry(app, id)).ok;
   }
 
-  const isNoteRefused = refusal?.kind === 'noteTooLong';
-  const savedRefusal = isNoteRefused ? undefined : refusal;
-  const timesRefusal = fields.ok ? savedRefusal : fields.refusal;
-  const choices = workplaces.filter(
-    (workplace) => isKept(workplace) || workplace.id === entry?.workplaceId,
-  );
+  const shownRefusal = fields.ok ? refusal : fields.refusal;
+  const isNoteRefused = shownRefusal?.kind === 'noteTooLong';
+  const timesRefusal = isNoteRefused ? undefined : shownRefusal;
+  const choices = workplacesFor(entry, workplaces);
 
   return (
     <Screen

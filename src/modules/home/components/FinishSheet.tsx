@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ClockChangeNotice } from '@/components/ClockChangeNotice';
 import { EdgeField } from '@/components/EdgeField';
 import { Sheet } from '@/components/Sheet';
 import { ErrorNotice, Field, Text } from '@/components/ui';
@@ -24,7 +25,8 @@ export function FinishSheet({ running, ending }: { running: Entry; ending: Endin
   const { t, zone } = state;
   const usualEnds = possibleEnds(running, state.templates, zone);
   const [picked, setPicked] = useState(() => pickedAt(usualEnds[0] ?? running.start + DAY, zone));
-  const pickedEnd = resolveFinish(picked, { start: running.start, end: ending.end }, zone);
+  const ran = { start: running.start, end: ending.end };
+  const pickedEnd = resolveFinish(picked, ran, zone);
 
   const finishAt = (end: Instant) => answerFinish(app, { ...ending, end, isConfirmed: true });
   const lengthUntil = (end: Instant) =>
@@ -39,6 +41,7 @@ export function FinishSheet({ running, ending }: { running: Entry; ending: Endin
           time: formatDayAndTime(t, running.start, state),
         })}
       </Text>
+      <ClockChangeNotice span={ran} zone={zone} />
       {usualEnds.length > 0 && (
         <Field label={t('work.usualEnds')}>
           {usualEnds.map((end) => (

@@ -79,6 +79,17 @@ it('lands on the lock after a tap on the notification', async () => {
   expect(isLocked()).toBe(true);
 });
 
+it('does not offer the morning’s Undo after unlocking in the afternoon', async () => {
+  const phone = await openAppOn(await aPhoneWithPin(), '2026-10-05T07:30');
+  await enterPin(PIN);
+  await tap('Start Ward A now');
+
+  await leaveUntil(phone, '2026-10-05T15:05');
+  await enterPin(PIN);
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 describe('over a half-filled editor', () => {
   async function lockOverEditor() {
     const phone = await unlocked();

@@ -1,27 +1,6 @@
 import type { Question } from '@/lib/device/dialogs';
 
 import { waitForUser, type App } from './app';
-import type { Destination, Toast } from './appState';
-
-export function showToast(app: App, toast: Toast): void {
-  app.store.setState({ toast });
-}
-
-export function showError(app: App, text: string): void {
-  showToast(app, { text, isError: true });
-}
-
-export function hideToast(app: App): void {
-  app.store.setState({ toast: null });
-}
-
-export function goTo(app: App, destination: Destination): void {
-  app.store.setState({ destination, sheet: null });
-}
-
-export function markArrived(app: App): void {
-  app.store.setState({ destination: null });
-}
 
 /** The system draws its dialogs above the lock, so none opens there, and no yes counts from there. */
 export async function confirm(app: App, question: Question): Promise<boolean> {
