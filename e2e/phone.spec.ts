@@ -30,6 +30,18 @@ test('a ward day survives a reload between Start and Stop', async ({ page }) => 
   await expect(page.getByTestId('month-total')).toHaveText('7 h 35 min / 320 h');
 });
 
+test('a double tap does not reach the next screen’s button', async ({ page }) => {
+  await passGuide(page);
+  await page.getByTestId('settings').click();
+  await page.getByRole('button', { name: 'Workplaces' }).click();
+
+  // Save takes this button's place, and would complain about the empty name.
+  await page.getByRole('button', { name: 'Add a workplace' }).dblclick({ delay: 60 });
+
+  await expect(page.getByTestId('workplace-name')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test.describe('on a small Polish phone', () => {
   test.use({ locale: 'pl-PL', viewport: { width: 320, height: 568 } });
 

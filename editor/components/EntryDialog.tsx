@@ -6,6 +6,7 @@ import {
   resolveDraft,
   withStart,
   withTemplate,
+  withWorkplace,
   workplacesFor,
   type EntryDraft,
 } from '@/domain/entries/draft';
@@ -61,7 +62,9 @@ export function EntryDialog({ entry, initial, copy, onChange, onClose }: Props) 
       <WorkplaceSelect
         workplaces={workplacesFor(entry, workplaces)}
         value={draft.workplaceId}
-        onChange={(workplaceId) => setDraft({ ...draft, workplaceId })}
+        onChange={(workplaceId) =>
+          setDraft(withWorkplace(draft, workplaceId, entry, templates, zone))
+        }
       />
       <div className="row wrap" role="group" aria-label={t('entries.templates')}>
         {templatesAt(draft.workplaceId, templates).map((template) => (

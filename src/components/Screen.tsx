@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
 
+import { TapShield } from './TapShield';
 import { ToastView } from './ToastView';
 import { makeStyles } from './ui';
 
@@ -37,6 +38,7 @@ export function ScreenFrame({ header, footer, children }: Props) {
         </View>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
+      {!hasTabBar && <TapShield />}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import List from 'lucide-react-native/icons/list';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TapShield } from '@/components/TapShield';
 import { Icon, Layer, useColors, type Glyph } from '@/components/ui';
 import { CalendarTab } from '@/modules/calendar/screens/CalendarTab';
 import { LogTab } from '@/modules/entries/screens/LogTab';
@@ -73,6 +74,7 @@ export function Tabs() {
             options={tab(t('report.tab'), FileText, 'tab-reports')}
           />
         </Tab.Navigator>
+        <TapShield />
       </Layer>
       <WorkSheets />
     </>

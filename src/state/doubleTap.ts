@@ -4,7 +4,7 @@ import type { App } from './app';
 // each, taps are taken for the second half of a double tap.
 
 const AFTER_WORK_MS = 600;
-const AFTER_OPENING_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 export async function onWorkTap(app: App, action: () => Promise<void>): Promise<void> {
   if (!isHeld(app)) await holdingTaps(app, action);
@@ -22,7 +22,7 @@ export async function holdingTaps(app: App, action: () => Promise<void>): Promis
 export function onSheetTap(app: App, open: () => void): void {
   if (isHeld(app)) return;
   changeHolds(app, +1);
-  setTimeout(() => changeHolds(app, -1), AFTER_OPENING_MS);
+  setTimeout(() => changeHolds(app, -1), DOUBLE_TAP_MS);
   open();
 }
 

@@ -5,7 +5,7 @@ import { minutesIn } from '@/domain/time/instant';
 import type { EndQuestion } from '@/domain/work/ending';
 import type { StartRequest } from '@/domain/work/starting';
 import { formatDayAndTime, formatTime } from '@/lib/i18n/dates';
-import { formatDuration } from '@/lib/i18n/durations';
+import { formatUnbrokenDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 
 import { attempt, type App } from './app';
@@ -44,7 +44,7 @@ export function announceEnd(app: App, ending: Ending, result: Result<WorkEnded, 
   });
   if (minutes === 0) return announceDone(app, { text: t('work.nothingKept') });
   announceDone(app, {
-    text: t('work.stopped', { duration: formatDuration(minutes) }),
+    text: t('work.stopped', { duration: formatUnbrokenDuration(minutes) }),
     undo: result.value,
   });
 }

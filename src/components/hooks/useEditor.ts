@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 
 import { useApp, useTranslate } from '@/state/context';
 import { confirm } from '@/state/questions';
+import { hideToast } from '@/state/toast';
 
 import { useTask } from './useTask';
 
@@ -30,7 +31,10 @@ export function useEditor<Draft>(firstDraft: () => Draft) {
   /** Saves or deletes, once, and closes the screen if that worked. */
   function finish(work: () => Promise<boolean>): Promise<void> {
     return task.run(async () => {
-      if (isFinished.current || !(await work())) return;
+      if (isFinished.current) return;
+      // An earlier "saved" must not stand beside this try's refusal.
+      hideToast(app);
+      if (!(await work())) return;
       isFinished.current = true;
       if (navigation.isFocused()) navigation.goBack();
     });

@@ -4,8 +4,6 @@ import type { Repository } from '@/lib/storage/repository';
 import { attempt } from '@/state/app';
 import { useApp, useAppState } from '@/state/context';
 
-import { useIsCovered } from '../ui';
-
 type Read<Data> = (repository: Repository) => Promise<Data>;
 
 export interface Query<Data> {
@@ -15,14 +13,13 @@ export interface Query<Data> {
   retry: () => void;
 }
 
-/** Runs a memoised read, and again after each write. A covered screen waits until it is shown. */
+/** Runs a memoised read, and again after each write. */
 export function useQuery<Data extends object>(read: Read<Data>): Query<Data> {
   const app = useApp();
   const { revision } = useAppState('revision');
-  const isCovered = useIsCovered();
   const [answer, setAnswer] = useState<{ read: Read<Data>; revision: number; data?: Data }>();
   const current = answer?.read === read ? answer : undefined;
-  const isDue = !isCovered && current?.revision !== revision;
+  const isDue = current?.revision !== revision;
 
   useEffect(() => {
     if (!isDue) return;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import {
   readWorkplaceForm,
@@ -17,7 +17,11 @@ export function useWorkplaceSaving(workplaceId: string | null, form: WorkplaceFo
   const t = useTranslate();
   const [hasTried, setHasTried] = useState(false);
   const details = readWorkplaceForm(form, (hours) => defaultLabel(t, hours));
-  const problems: WorkplaceProblems = hasTried && !details.ok ? details.refusal : {};
+  const isRefused = hasTried && !details.ok;
+  const problems: WorkplaceProblems = isRefused ? details.refusal : {};
+
+  // The toast about the problems goes when they, or the form, do.
+  useEffect(() => (isRefused ? () => hideToast(app) : undefined), [app, isRefused]);
 
   async function save(): Promise<boolean> {
     setHasTried(true);
@@ -26,7 +30,6 @@ export function useWorkplaceSaving(workplaceId: string | null, form: WorkplaceFo
       showError(app, t('common.checkFields'));
       return false;
     }
-    hideToast(app);
     return (await saveWorkplace(app, workplaceId, details.value)).ok;
   }
 

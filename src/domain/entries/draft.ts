@@ -56,7 +56,7 @@ export function newDraft(
   templates: Template[],
   { now, zone }: Moment,
 ): EntryDraft {
-  const hours = templatesAt(workplaceId, templates)[0] ?? OFFICE_HOURS;
+  const hours = firstHoursAt(workplaceId, templates);
   const today = dayAt(now, zone);
   const lastStarted = shiftOn(today, hours, zone).start <= now ? today : addDays(today, -1);
   return { workplaceId, note: '', ...timesOn(day ?? lastStarted, hours, zone) };
@@ -80,6 +80,20 @@ export function withTemplate(draft: EntryDraft, hours: TemplateHours, zone: Zone
   const { start, end } = timesOn(draft.start.day, hours, zone);
   // A template corrects the start of running work without stopping it.
   return { ...draft, start, end: draft.end && end };
+}
+
+/** A new entry that still has one workplace's first hours takes the next workplace's. */
+export function withWorkplace(
+  draft: EntryDraft,
+  workplaceId: string,
+  stored: Entry | undefined,
+  templates: Template[],
+  zone: Zone,
+): EntryDraft {
+  const moved = { ...draft, workplaceId };
+  const isUntouched =
+    !stored && followsTemplate(draft, firstHoursAt(draft.workplaceId, templates), zone);
+  return isUntouched ? withTemplate(moved, firstHoursAt(workplaceId, templates), zone) : moved;
 }
 
 /** In a new entry, another start date takes the end along, so the shift keeps its shape. */
@@ -142,6 +156,10 @@ export function edgeAtFault(
     case 'alreadyDeleted':
       return null;
   }
+}
+
+function firstHoursAt(workplaceId: string, templates: Template[]): TemplateHours {
+  return templatesAt(workplaceId, templates)[0] ?? OFFICE_HOURS;
 }
 
 function timesOn(day: Day, hours: TemplateHours, zone: Zone) {

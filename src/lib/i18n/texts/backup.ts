@@ -22,7 +22,7 @@ export const pl: Polish<typeof en> = {
   last: 'Ostatnia kopia: %{date}',
   why: 'Twoje godziny są tylko w tym telefonie i nie trafiają do jego kopii w chmurze. Trzymaj plik w innym miejscu, aby przetrwał utratę telefonu.',
   contents:
-    'Plik zawiera miejsca pracy, wpisy, notatki i Twoje dane, ale nigdy PIN. Może go odczytać każdy, kto go ma.',
+    'Plik zawiera miejsca pracy, wpisy, notatki i Twoje dane, ale nie zawiera PIN-u. Może go odczytać każdy, kto go ma.',
   sentTitle: 'Czy plik został zapisany lub wysłany?',
   sentMessage: 'Doba nie wie, co stało się w oknie udostępniania.',
   sentYes: 'Tak',

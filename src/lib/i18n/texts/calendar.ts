@@ -5,6 +5,7 @@ export const en = {
   today: 'today',
   noWorkOnDay: 'No work on this day',
   shareOf: 'of %{duration}',
+  dayToCome: 'You can add an entry here once this day has begun.',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -12,4 +13,5 @@ export const pl: Polish<typeof en> = {
   today: 'dzisiaj',
   noWorkOnDay: 'Brak pracy w tym dniu',
   shareOf: 'z %{duration}',
+  dayToCome: 'Wpis dodasz tu dopiero wtedy, gdy ten dzień się zacznie.',
 };

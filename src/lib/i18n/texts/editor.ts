@@ -29,10 +29,9 @@ export const en = {
 } as const;
 
 export const pl: Polish<typeof en> = {
-  title: 'Edytor kopii Doby',
+  title: 'Doba – edytor kopii zapasowych',
   welcome: 'Popraw kopię zapasową na tym komputerze',
-  stepExport:
-    'W telefonie otwórz Ustawienia, potem Kopię zapasową, i przenieś plik na ten komputer.',
+  stepExport: 'W telefonie otwórz Ustawienia → Kopia zapasowa i przenieś plik na ten komputer.',
   stepCorrect: 'Otwórz go tutaj, popraw wpisy i zapisz.',
   stepRestore: 'W telefonie wybierz Przywróć kopię, a potem Scal.',
   open: 'Otwórz kopię',

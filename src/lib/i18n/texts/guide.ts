@@ -33,7 +33,7 @@ export const pl: Polish<typeof en> = {
   getStarted: 'Zaczynamy',
   whereWork: 'Gdzie pracujesz?',
   moreHoursLater: 'Kolejne godziny dodasz później.',
-  notificationTitle: 'Miej trwającą pracę na oku',
+  notificationTitle: 'Powiadomienie w czasie pracy',
   notificationText:
     'W czasie pracy widać ciche powiadomienie, z którego możesz ją zakończyć. Telefon zapyta o zgodę.',
   example: 'Przykład powiadomienia',

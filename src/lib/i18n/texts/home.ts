@@ -19,5 +19,5 @@ export const pl: Polish<typeof en> = {
   reached: 'Twój limit %{limit} został osiągnięty.',
   over: 'Twój limit %{limit} został przekroczony o %{duration}.',
   lastTwoWeeks: 'Ostatnie 14 dni: %{duration}',
-  noWorkplace: 'Doba potrzebuje miejsca pracy, aby zapisywać godziny.',
+  noWorkplace: 'Dodaj miejsce pracy, aby zapisywać godziny.',
 };

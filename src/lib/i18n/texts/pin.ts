@@ -46,7 +46,7 @@ export const pl: Polish<typeof en> = {
   enterCurrent: 'Wpisz obecny PIN',
   choose: 'Wybierz PIN: od 4 do 6 cyfr',
   repeat: 'Powtórz nowy PIN',
-  mismatch: 'PIN-y się różnią. Wybierz go ponownie.',
+  mismatch: 'Kody PIN się różnią. Ustaw PIN od nowa.',
   wrong: 'Błędny PIN. Spróbuj ponownie.',
   wait: 'Zbyt wiele błędnych prób. Poczekaj %{seconds} s.',
   unreadable: 'Nie można odczytać bezpiecznej pamięci telefonu, więc nie da się sprawdzić PIN-u.',
@@ -66,6 +66,6 @@ export const pl: Polish<typeof en> = {
   devicePrompt: 'Potwierdź, że to Ty',
   noDeviceLock: 'Ten telefon nie ma blokady ekranu, która potwierdziłaby, że to Ty.',
   requestReset: 'Zresetuj za 24 godziny',
-  resetPending: 'PIN zostanie usunięty: %{time}. Poprawny PIN to anuluje.',
+  resetPending: 'PIN zostanie usunięty: %{time}. Wpisanie poprawnego PIN-u anuluje reset.',
   stillSet: 'Nie udało się, PIN jest nadal ustawiony. Spróbuj ponownie.',
 };

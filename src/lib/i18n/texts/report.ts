@@ -39,7 +39,7 @@ export const pl: Polish<typeof en> = {
   rate: 'Stawka godzinowa',
   earnings: 'Wynagrodzenie',
   total: 'Razem',
-  continues: 'c.d. nazajutrz',
+  continues: 'c.d. następnego dnia',
   noWork: 'Brak pracy w tym miesiącu',
-  estimate: 'Wynagrodzenie jest szacunkiem według dzisiejszej stawki godzinowej.',
+  estimate: 'Wynagrodzenie oszacowano według aktualnej stawki godzinowej.',
 };

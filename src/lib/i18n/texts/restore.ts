@@ -32,7 +32,7 @@ export const en = {
 
 export const pl: Polish<typeof en> = {
   title: 'Przywróć kopię',
-  hint: 'Ze starego telefonu albo poprawioną w edytorze na komputerze. Najpierw zobaczysz, co się zmieni.',
+  hint: 'Wczytaj kopię ze starego telefonu albo z edytora na komputerze. Najpierw zobaczysz, co się zmieni.',
   madeOn: 'Kopia z %{date}',
   mode: 'Sposób przywracania',
   merge: 'Scal',

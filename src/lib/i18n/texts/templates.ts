@@ -19,19 +19,19 @@ export const en = {
 } as const;
 
 export const pl: Polish<typeof en> = {
-  usualHours: 'Zwykłe godziny',
+  usualHours: 'Stałe godziny',
   day: 'Dzień',
   nightDuty: 'Dyżur nocny',
   fullDuty: 'Dyżur 24 h',
   from: 'Od',
   to: 'Do',
   ends: 'Koniec',
-  sameDay: 'Tego dnia',
-  nextDay: 'Nazajutrz',
+  sameDay: 'Tego samego dnia',
+  nextDay: 'Następnego dnia',
   dayAfterNext: 'Dwa dni później',
   add: 'Dodaj szablon',
   label: 'Nazwa szablonu',
   done: 'Gotowe',
   delete: 'Usuń szablon',
-  hint: 'Szablony to Twoje zwykłe godziny. Pozwalają cofnąć spóźniony Start i wypełnić wpis.',
+  hint: 'Szablony to Twoje stałe godziny pracy. Pozwalają zacząć od wcześniejszej godziny i szybko wypełnić wpis.',
 };

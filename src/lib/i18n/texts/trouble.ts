@@ -16,7 +16,7 @@ export const pl: Polish<typeof en> = {
   unreadableTitle: 'Doba nie może otworzyć Twoich danych',
   unreadableText:
     'Nic nie zostało usunięte. Sprawdź, czy w telefonie jest wolne miejsce, i spróbuj ponownie. Nie odinstalowuj Doby: to usunęłoby Twoje godziny.',
-  fromNewerVersionTitle: 'Twoje dane pochodzą z nowszej Doby',
+  fromNewerVersionTitle: 'Dane pochodzą z nowszej wersji aplikacji',
   fromNewerVersionText:
     'Zaktualizuj Dobę, aby je otworzyć. Nic nie zostało zmienione ani usunięte.',
   crashTitle: 'Coś poszło nie tak',

@@ -8,9 +8,9 @@ import { useAddEntry } from '@/components/hooks/useAddEntry';
 import { useEntriesDuring } from '@/components/hooks/useEntriesDuring';
 import { ReadFailure } from '@/components/ReadFailure';
 import { Screen } from '@/components/Screen';
-import { Button, Column, EmptyState, SplitRow, Text } from '@/components/ui';
+import { Button, Column, EmptyState, Notice, SplitRow, Text } from '@/components/ui';
 import { countDays, type DayCount } from '@/domain/counting';
-import { spanOfDay } from '@/domain/time/zone';
+import { dayAt, spanOfDay } from '@/domain/time/zone';
 import { capitalize, formatDay } from '@/lib/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { useMoment, useTranslate } from '@/state/context';
@@ -22,11 +22,14 @@ export function DayDetail({ route }: ScreenProps<'Day'>) {
   const query = useEntriesDuring(spanOfDay(day, moment.zone));
   const count = query.data && countDays(query.data, [day], moment)[0];
   const add = useAddEntry({ day });
+  const isToCome = day > dayAt(moment.now, moment.zone);
 
   return (
     <Screen
       header={<BackHeader title={capitalize(formatDay(t, day, 'long'))} />}
-      footer={<Button glyph={Plus} {...add} />}
+      footer={
+        isToCome ? <Notice text={t('calendar.dayToCome')} /> : <Button glyph={Plus} {...add} />
+      }
     >
       <ReadFailure query={query} />
       {count && <DayEntries {...count} />}

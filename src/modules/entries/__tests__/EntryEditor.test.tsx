@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { anEntry, at, CLINIC, FULL_DUTY, WARD } from '@test/builders';
+import { anEntry, at, aTemplate, CLINIC, FULL_DUTY, WARD } from '@test/builders';
 import {
   control,
   enter,
@@ -166,6 +166,31 @@ it('gives a running entry an end', async () => {
   await tap('Save');
 
   expect(await phone.entries()).toMatchObject([{ end: at('2026-11-03T10:00') }]);
+});
+
+it('proposes the template’s end for work that was left running overnight', async () => {
+  await editing(anEntry({ start: '2026-11-02T07:30' }));
+
+  await tap('Set an end');
+
+  expect(duration()).toHaveTextContent('7 h 35 min');
+});
+
+it('gives a new entry the usual hours of the workplace that is chosen', async () => {
+  await adding({ templates: [FULL_DUTY, aTemplate({ workplaceId: CLINIC.id, durationMin: 180 })] });
+
+  await tap('Clinic');
+
+  expect(duration()).toHaveTextContent('3 h');
+});
+
+it('keeps picked times when another workplace is chosen', async () => {
+  await adding();
+  enter('End time', '12:30');
+
+  await tap('Clinic');
+
+  expect(duration()).toHaveTextContent('5 h');
 });
 
 it('keeps an entry at its deleted workplace', async () => {

@@ -13,6 +13,7 @@ import type { Entry } from '@/domain/records';
 import { templatesAt } from '@/domain/templates';
 import { floorToMinute } from '@/domain/time/instant';
 import type { Zone } from '@/domain/time/zone';
+import { likelyEnd } from '@/domain/work/forgottenStop';
 import { nameTemplate } from '@/lib/i18n/names';
 import { useAppState } from '@/state/context';
 
@@ -29,9 +30,14 @@ interface Props extends DraftProps {
 }
 
 export function DraftTimes({ draft, entry, zone, refusal, onChange }: Props) {
-  const { t, now } = useAppState('t', 'now');
+  const { t, now, templates } = useAppState('t', 'now', 'templates');
   const atFault = refusal && edgeAtFault(refusal, draft, zone);
   const setEnd = (end: EntryDraft['end']) => onChange({ ...draft, end });
+
+  function proposeEnd() {
+    const usualEnd = entry && likelyEnd(entry, templates, { now, zone });
+    setEnd(pickedAt(usualEnd ?? floorToMinute(now), zone));
+  }
 
   return (
     <>
@@ -59,7 +65,7 @@ export function DraftTimes({ draft, entry, zone, refusal, onChange }: Props) {
               variant="tinted"
               size="small"
               label={t('entries.setEnd')}
-              onPress={() => setEnd(pickedAt(floorToMinute(now), zone))}
+              onPress={proposeEnd}
             />
           </SplitRow>
         </Field>

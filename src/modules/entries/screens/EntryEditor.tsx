@@ -11,6 +11,7 @@ import {
   draftOf,
   newDraft,
   resolveDraft,
+  withWorkplace,
   workplacesFor,
   type EntryDraft,
 } from '@/domain/entries/draft';
@@ -73,7 +74,9 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
           label={t('entries.workplace')}
           options={choices.map((workplace) => workplaceOption(t, workplace))}
           value={draft.workplaceId}
-          onChange={(workplaceId) => change({ ...draft, workplaceId })}
+          onChange={(workplaceId) =>
+            change(withWorkplace(draft, workplaceId, entry, templates, zone))
+          }
         />
       </Field>
       <DraftTimes

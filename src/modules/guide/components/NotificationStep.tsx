@@ -24,16 +24,15 @@ export function NotificationStep({ header, form }: { header: ReactNode; form: Wo
       await finishGuide(app);
     });
 
-  // "Not now" keeps clear of where Continue was, so that a double tap does not skip the question.
   const footer = (
     <>
-      <Button variant="plain" label={t('guide.notNow')} onPress={() => finishGuide(app)} />
       <Button
         testID="guide-next"
         label={t('notifications.allow')}
         isBusy={isBusy}
         onPress={allow}
       />
+      <Button variant="plain" label={t('guide.notNow')} onPress={() => finishGuide(app)} />
     </>
   );
 

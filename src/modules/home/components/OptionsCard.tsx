@@ -5,7 +5,7 @@ import { Column, Icon, makeStyles, Row, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
 import type { StartOptions } from '@/domain/work/startOptions';
 import { useTranslate } from '@/state/context';
-import { radius, spacing } from '@/theme';
+import { radius, spacing, textScale } from '@/theme';
 
 import { OptionButton, type StartAction } from './OptionButton';
 
@@ -33,9 +33,14 @@ export function SuggestedCard({ options }: { options: StartOptions }) {
   return (
     <Column testID="suggested-workplace" fill style={[styles.card, styles.suggested]}>
       <Row gap="xs">
-        <WorkplaceName workplace={options.workplace} numberOfLines={1} />
+        <WorkplaceName workplace={options.workplace} numberOfLines={1} ellipsizeMode="middle" />
         <Icon glyph={MapPin} color="primary" size={16} />
-        <Text variant="small" color="primary" numberOfLines={1}>
+        <Text
+          variant="small"
+          color="primary"
+          maxFontSizeMultiplier={textScale.tight}
+          style={styles.here}
+        >
           {t('location.here')}
         </Text>
       </Row>
@@ -65,5 +70,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.card,
   },
   suggested: { justifyContent: 'center', borderColor: colors.primary },
+  here: { flexShrink: 0 },
   line: { flexGrow: 0 },
 }));

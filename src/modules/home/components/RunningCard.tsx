@@ -27,7 +27,7 @@ export function RunningCard({ entry }: { entry: Entry }) {
     <>
       <Card edge={workplace.color} isWashed style={styles.card}>
         <Row style={styles.top}>
-          <WorkplaceName workplace={workplace} variant="subheading" numberOfLines={3} />
+          <WorkplaceName workplace={workplace} />
           <IconButton
             glyph={Pencil}
             label={t('entries.edit')}

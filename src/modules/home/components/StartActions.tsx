@@ -15,6 +15,8 @@ import { useStartOptions } from './useStartOptions';
 import { WorkButton } from './WorkButton';
 
 const ONE_TAP_WORKPLACES = 3;
+/** A longer name gets a line of its own. Two wards of one hospital differ only at the end. */
+const SHORT_NAME = 24;
 
 export function StartActions() {
   const app = useApp();
@@ -47,11 +49,12 @@ export function StartActions() {
 }
 
 function OneTapRow({ workplace, oneTapFrom }: StartOptions) {
+  const isLong = workplace.name.length > SHORT_NAME;
   return (
     <Card style={styles.row}>
       <SplitRow>
-        <Row fill style={styles.name}>
-          <WorkplaceName workplace={workplace} numberOfLines={2} />
+        <Row style={isLong ? styles.longName : styles.name}>
+          <WorkplaceName workplace={workplace} variant={isLong ? 'label' : 'strong'} />
         </Row>
         <Row wrap style={styles.options}>
           {oneTapFrom !== undefined && (
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   listContent: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
   row: { padding: spacing.sm, paddingLeft: spacing.lg },
-  name: { minWidth: 112 },
+  name: { flex: 1, minWidth: 112 },
+  longName: { width: '100%' },
   options: { flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
 });

@@ -36,7 +36,11 @@ export function PinSettings({ navigation }: ScreenProps<'Pin'>) {
   );
 
   return (
-    <Screen header={<BackHeader title={t('pin.title')} />} footer={step === 'menu' && menu}>
+    <Screen
+      key={step}
+      header={<BackHeader title={t('pin.title')} />}
+      footer={step === 'menu' && menu}
+    >
       {step === 'menu' && <EmptyState glyph={Lock} text={t('pin.about')} />}
       {step === 'checkToChange' && (
         <PinCheck prompt={t('pin.enterCurrent')} onPassed={() => setStep('choose')} />
