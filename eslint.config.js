@@ -56,6 +56,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@(test)?/' },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

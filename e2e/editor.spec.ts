@@ -110,6 +110,16 @@ test('keeps unsaved changes when the user declines to open another file', async 
   await expect(page.getByTestId('month-total')).toHaveText('100 h');
 });
 
+test('asks before the page closes on unsaved changes', async ({ page }) => {
+  await open(page);
+  await deleteMonday(page);
+
+  const question = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+
+  expect((await question).type()).toBe('beforeunload');
+});
+
 test('shows running work as read-only', async ({ page }) => {
   await open(
     page,

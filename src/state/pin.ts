@@ -84,8 +84,9 @@ export async function coverAppSwitcher(app: App): Promise<void> {
 
 /** The database says whether a PIN is set. The iOS keychain can hold one from an earlier install. */
 export async function followPinSetting(app: App): Promise<void> {
-  if (!app.store.getState().settings.pinSet)
+  if (!app.store.getState().settings.pinSet) {
     await attempt(app, () => app.services.pinVault.clear());
+  }
   await coverAppSwitcher(app);
 }
 

@@ -25,6 +25,7 @@ export function withdrawUndo(app: App): void {
 export function hideToastIfOverdue(app: App): void {
   const { toast, isLocked } = app.store.getState();
   if (!toast || isLocked) return;
-  if (Math.abs(app.services.clock.now() - toast.postedAt) > millisecondsShown(toast))
+  if (Math.abs(app.services.clock.now() - toast.postedAt) > millisecondsShown(toast)) {
     hideToast(app);
+  }
 }

@@ -43,8 +43,9 @@ export async function deleteWorkplace(app: App, workplaceId: string): Promise<bo
 
   const result = await write(app, async (repository, { now }) => {
     const latest = await repository.entries.latest();
-    if (latest?.workplaceId === workplaceId && isRunning(latest))
+    if (latest?.workplaceId === workplaceId && isRunning(latest)) {
       return refuse({ kind: 'workRuns' });
+    }
 
     const workplace = workplaceOf({ workplaceId }, await repository.workplaces.all());
     return accept(await repository.workplaces.save([tombstone(workplace, now)]));

@@ -38,8 +38,9 @@ export class FakeFiles implements Files {
 
   async saveToFolder(file: ExportedFile, beforeWriting?: () => Promise<void>) {
     await beforeWriting?.();
-    if (this.choosesFolder)
+    if (this.choosesFolder) {
       this.saved.push({ name: file.name, text: String(await this.read(file)) });
+    }
     return this.choosesFolder;
   }
 

@@ -90,8 +90,9 @@ function findUnknownWorkplace(records: Records): BackupRefusal | null {
   for (const list of ['templates', 'entries'] as const) {
     const index = records[list].findIndex(({ workplaceId }) => !known.has(workplaceId));
     const record = records[list][index];
-    if (record)
+    if (record) {
       return { kind: 'unknownWorkplace', place: { list, position: index + 1, id: record.id } };
+    }
   }
   return null;
 }

@@ -25,8 +25,9 @@ export function endWork(
 ): Result<Entry[], EndQuestion> {
   if (end < running.start) return refuse({ kind: 'clockSetBack', running });
   if (end === running.start) return accept([tombstone(running, stamper.now)]);
-  if (end - running.start > LONGEST_ENTRY && !isConfirmed)
+  if (end - running.start > LONGEST_ENTRY && !isConfirmed) {
     return refuse({ kind: 'whenFinished', running });
+  }
 
   const { workplaceId } = running;
   const origin = end < askedAt ? 'edited' : running.origin;

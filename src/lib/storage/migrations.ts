@@ -64,8 +64,9 @@ export class NewerDatabaseError extends Error {}
 
 export async function migrate(connection: Connection): Promise<void> {
   const version = (await selectValue<number>(connection, 'PRAGMA user_version')) ?? 0;
-  if (version > MIGRATIONS.length)
+  if (version > MIGRATIONS.length) {
     throw new NewerDatabaseError(`The database has version ${version}`);
+  }
 
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < version) continue;

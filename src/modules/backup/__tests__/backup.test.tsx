@@ -150,8 +150,9 @@ describe('a restore', () => {
         'Done',
         'Back',
         'Back',
-      ])
+      ]) {
         await tap(button);
+      }
       await openTab(tab);
 
       expect(screen.queryAllByLabelText('3 hours')).not.toEqual([]);

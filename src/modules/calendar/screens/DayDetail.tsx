@@ -39,8 +39,9 @@ export function DayDetail({ route }: ScreenProps<'Day'>) {
 
 function DayEntries({ minutes, parts }: DayCount) {
   const t = useTranslate();
-  if (parts.length === 0)
+  if (parts.length === 0) {
     return <EmptyState glyph={CalendarDays} text={t('calendar.noWorkOnDay')} />;
+  }
   return (
     <>
       <SplitRow accessible>

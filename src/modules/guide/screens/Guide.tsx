@@ -45,8 +45,9 @@ export function Guide() {
   const header = (
     <GuideProgress step={step} onBack={goBack} onSkip={workplace ? () => finishGuide(app) : null} />
   );
-  if (step === 1)
+  if (step === 1) {
     return <WelcomeStep header={header} onNext={() => setReached(2)} onRestored={goToLastStep} />;
+  }
   if (step === 3) return <NotificationStep header={header} form={form} />;
   return (
     <WorkplaceStep
