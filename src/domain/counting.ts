@@ -1,4 +1,5 @@
-import { isKept, type Entry } from './records';
+import { timelineOf } from './entries/timeline';
+import type { Entry } from './records';
 import { addDays, daysFromTo, daysOf, type Day, type Month } from './time/calendar';
 import { floorToMinute, minutesIn, type Instant, type Span } from './time/instant';
 import { dayAt, startOfDay, type Moment, type Zone } from './time/zone';
@@ -44,11 +45,13 @@ export function minutesWorked(entry: Pick<Entry, 'start' | 'end'>, now: Instant)
 /** Splits entries at the local midnights of consecutive days. Work outside them is left out. */
 export function countDays(entries: Entry[], days: Day[], { now, zone }: Moment): DayCount[] {
   const counts = emptyDays(days, zone);
-  for (const entry of entries.filter(isKept).sort((a, b) => a.start - b.start)) {
+  const ahead = [...counts];
+  for (const entry of timelineOf(entries)) {
     const worked = workedSpan(entry, now);
-    for (const count of counts) {
+    while (ahead[0] && ahead[0].end <= worked.start) ahead.shift();
+    for (const count of ahead) {
       if (count.start >= worked.end) break;
-      if (count.end > worked.start) addPart(count, entry, worked);
+      addPart(count, entry, worked);
     }
   }
   return counts;

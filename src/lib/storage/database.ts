@@ -3,6 +3,9 @@ import { inTransaction, type Connection } from './connection';
 import { migrate } from './migrations';
 import { createRepository, type Repository } from './repository';
 
+// The cache may grow to 32 MB, which only a restore of decades of entries uses.
+const PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000';
+
 type Job<T> = (repository: Repository) => Promise<T>;
 
 export interface Database {
@@ -23,7 +26,7 @@ export function createDatabase(open: () => Promise<Connection>): Database {
   async function connect() {
     connection ??= await open();
     if (!repository) {
-      await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL');
+      await connection.execAsync(PRAGMAS);
       await migrate(connection);
       repository = createRepository(connection);
     }
