@@ -2,7 +2,7 @@ import { backupReminderTimes } from './backup/reminder';
 import { blockedSpan } from './entries/overlap';
 import type { Entry, Template } from './records';
 import type { Settings } from './settings';
-import { addDays, daysFromTo, weekdayOf, type WallClock } from './time/calendar';
+import { addDays, daysFromTo, weekdayOf } from './time/calendar';
 import { contains, floorToMinute, type Instant, type Span } from './time/instant';
 import { dayAt, rosterInstant, startOfDay, wallClockAt, type Moment } from './time/zone';
 import { OVERRUN, shiftsFor } from './work/forgottenStop';
@@ -59,7 +59,8 @@ function startReminderTimes(facts: NotificationFacts, moment: Moment): Instant[]
   const today = dayAt(moment.now, moment.zone);
   return daysFromTo(today, addDays(today, DAYS_AHEAD - 1))
     .flatMap((day) => {
-      const sameWeekday = firstStarts.filter((start) => weekdayOf(start.day) === weekdayOf(day));
+      const weekday = weekdayOf(day);
+      const sameWeekday = firstStarts.filter((start) => start.weekday === weekday);
       const time = mostFrequent(sameWeekday.map((start) => start.time));
       return time ? [rosterInstant({ day, time }, moment.zone)] : [];
     })
@@ -67,12 +68,13 @@ function startReminderTimes(facts: NotificationFacts, moment: Moment): Instant[]
 }
 
 /** Newest first. */
-function firstStartOfEachDay(entries: Entry[], moment: Moment): WallClock[] {
+function firstStartOfEachDay(entries: Entry[], moment: Moment) {
   const span = habitSpan(moment);
   return entries
     .filter((entry) => contains(span, entry.start))
     .map((entry) => wallClockAt(entry.start, moment.zone))
     .filter((start, index, starts) => start.day !== starts[index - 1]?.day)
+    .map(({ day, time }) => ({ weekday: weekdayOf(day), time }))
     .reverse();
 }
 

@@ -13,13 +13,16 @@ export interface Query<Data> {
   retry: () => void;
 }
 
-/** Runs a memoised read, and again after each write. */
-export function useQuery<Data extends object>(read: Read<Data>): Query<Data> {
+/** Runs a memoised read, and again after each write. While paused, it keeps its last answer. */
+export function useQuery<Data extends object>(
+  read: Read<Data>,
+  { isPaused = false } = {},
+): Query<Data> {
   const app = useApp();
   const { revision } = useAppState('revision');
   const [answer, setAnswer] = useState<{ read: Read<Data>; revision: number; data?: Data }>();
   const current = answer?.read === read ? answer : undefined;
-  const isDue = current?.revision !== revision;
+  const isDue = !isPaused && current?.revision !== revision;
 
   useEffect(() => {
     if (!isDue) return;

@@ -43,7 +43,8 @@ export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): Res
   const base = mode === 'merge' ? phone : NOTHING;
   const { taken, skipped } = fitEntries(base.entries, winners(base.entries, file.entries));
 
-  const running = withRecords(base.entries, taken).find(isRunning);
+  const entriesAfter = withRecords(base.entries, taken);
+  const running = entriesAfter.find(isRunning);
   const workplaces = winners(base.workplaces, file.workplaces);
   const isDeletedByFile = (id: string) =>
     workplaces.some((each) => each.id === id && !isKept(each));
@@ -56,8 +57,12 @@ export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): Res
     templates: winners(base.templates, file.templates),
     entries: taken,
   };
-  const tallyOf = (list: keyof Records) =>
-    tally(phone[list], withRecords<StoredRecord>(base[list], writes[list]), file[list]);
+  const after = {
+    workplaces: withRecords(base.workplaces, writes.workplaces),
+    templates: withRecords(base.templates, writes.templates),
+    entries: entriesAfter,
+  };
+  const tallyOf = (list: keyof Records) => tally(phone[list], after[list], file[list]);
   const idsInFile = new Set(file.entries.map(({ id }) => id));
 
   return {
@@ -69,7 +74,7 @@ export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): Res
       entries: tallyOf('entries'),
       skipped,
       spared,
-      allWorkplaces: withRecords(base.workplaces, writes.workplaces),
+      allWorkplaces: after.workplaces,
       entriesOnlyOnPhone: phone.entries.filter((own) => isKept(own) && !idsInFile.has(own.id))
         .length,
     },

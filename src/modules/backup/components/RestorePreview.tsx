@@ -30,7 +30,8 @@ export function RestorePreview({ backup }: { backup: BackupFile }) {
       planRestore(await repository.everything(), backup, mode).summary,
     [backup, mode],
   );
-  const { data: summary, ...query } = useQuery(plan);
+  // The restore's own write would otherwise have the whole file planned once more.
+  const { data: summary, ...query } = useQuery(plan, { isPaused: isBusy });
   const isMerge = mode === 'merge';
 
   const restore = () =>
