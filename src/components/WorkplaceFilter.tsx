@@ -30,7 +30,7 @@ export function WorkplaceFilter({ value, onChange }: Props) {
   );
 }
 
-/** Falls back to all workplaces when the chosen one is gone, as after a restore. */
+/** Falls back to all workplaces when the chosen one is no longer on offer. */
 export function useWorkplaceFilter(): [Workplace | null, Props['onChange']] {
   const [chosenId, choose] = useState<string | null>(null);
   return [useFilterableWorkplaces().find(({ id }) => id === chosenId) ?? null, choose];

@@ -1,6 +1,7 @@
 import { radius, spacing, TOUCH_TARGET } from '@/theme';
 
 import { Dot } from './Dot';
+import { Field } from './Field';
 import { Row } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -47,6 +48,18 @@ export function Choice<Value extends string | number | null>({
         );
       })}
     </Row>
+  );
+}
+
+/** A choice under its own label. */
+export function ChoiceField<Value extends string | number | null>({
+  hint,
+  ...choice
+}: Props<Value> & { hint?: string }) {
+  return (
+    <Field label={choice.label} hint={hint}>
+      <Choice {...choice} />
+    </Field>
   );
 }
 

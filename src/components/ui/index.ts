@@ -1,6 +1,6 @@
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
-export { Choice, type Option } from './Choice';
+export { Choice, ChoiceField, type Option } from './Choice';
 export { Dot } from './Dot';
 export { EmptyState } from './EmptyState';
 export { Field, TextField, ValueBox } from './Field';

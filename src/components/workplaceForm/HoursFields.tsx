@@ -8,7 +8,7 @@ import { explainProblem } from '@/lib/i18n/fieldProblems';
 import { useTranslate } from '@/state/context';
 
 import { PickerField } from '../PickerField';
-import { Choice, Column, ErrorNotice, Field, Notice, Row } from '../ui';
+import { ChoiceField, Column, ErrorNotice, Field, Notice, Row } from '../ui';
 import { PRESET_NAMES, presetMatching, PRESETS } from './presets';
 
 const END_DAYS = ['sameDay', 'nextDay', 'dayAfterNext'] as const;
@@ -24,14 +24,12 @@ export function HoursFields({
   const minutes = checkField('durationMin', asTemplateHours(hours).durationMin);
   return (
     <>
-      <Field label={t('templates.usualHours')}>
-        <Choice
-          label={t('templates.usualHours')}
-          options={PRESET_NAMES.map((name) => ({ value: name, label: t(`templates.${name}`) }))}
-          value={presetMatching(hours)}
-          onChange={(name) => onChange(PRESETS[name])}
-        />
-      </Field>
+      <ChoiceField
+        label={t('templates.usualHours')}
+        options={PRESET_NAMES.map((name) => ({ value: name, label: t(`templates.${name}`) }))}
+        value={presetMatching(hours)}
+        onChange={(name) => onChange(PRESETS[name])}
+      />
       <Row wrap>
         {(['from', 'to'] as const).map((edge) => (
           <Column key={edge} style={styles.edge}>
@@ -46,14 +44,12 @@ export function HoursFields({
           </Column>
         ))}
       </Row>
-      <Field label={t('templates.ends')}>
-        <Choice
-          label={t('templates.ends')}
-          options={END_DAYS.map((name, value) => ({ value, label: t(`templates.${name}`) }))}
-          value={hours.daysLater}
-          onChange={(daysLater) => onChange({ ...hours, daysLater })}
-        />
-      </Field>
+      <ChoiceField
+        label={t('templates.ends')}
+        options={END_DAYS.map((name, value) => ({ value, label: t(`templates.${name}`) }))}
+        value={hours.daysLater}
+        onChange={(daysLater) => onChange({ ...hours, daysLater })}
+      />
       {minutes.ok ? (
         <Notice glyph={Clock} text={formatDuration(minutes.value)} />
       ) : (

@@ -1,3 +1,4 @@
+import { checkField } from '../forms/typed';
 import { LIMITS } from '../limits';
 import { differences, isKept, revise, type Entry, type Stamper } from '../records';
 import { accept, refuse, type Result } from '../result';
@@ -58,5 +59,5 @@ function checkTimes({ start, end }: EntryFields, now: Instant): EntryRefusal | n
 }
 
 function checkNote(note: string): EntryRefusal | null {
-  return note.length > LIMITS.noteLength ? { kind: 'noteTooLong' } : null;
+  return checkField('note', note).ok ? null : { kind: 'noteTooLong' };
 }

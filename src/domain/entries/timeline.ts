@@ -1,5 +1,5 @@
 import { isKept, type Entry } from '../records';
-import { blockedSpan } from './overlap';
+import { blockedSpan, findOverlap } from './overlap';
 import { overlaps } from '../time/instant';
 
 // Overlap among thousands of entries, where comparing each with each would take too long.
@@ -26,7 +26,7 @@ export function firstOverlap(entries: Entry[]): { entry: Entry; other: Entry } |
   const timeline = timelineOf(entries);
   for (const [index, entry] of timeline.entries()) {
     const other = timeline[index - 1];
-    if (other && overlaps(blockedSpan(entry), blockedSpan(other))) return { entry, other };
+    if (other && findOverlap(entry, [other])) return { entry, other };
   }
   return undefined;
 }

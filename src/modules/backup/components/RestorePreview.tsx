@@ -6,7 +6,7 @@ import { useQuery } from '@/components/hooks/useQuery';
 import { useTask } from '@/components/hooks/useTask';
 import { ReadFailure } from '@/components/ReadFailure';
 import { Screen } from '@/components/Screen';
-import { Button, Choice, Field, Notice, Text, useColors } from '@/components/ui';
+import { Button, ChoiceField, Notice, Text, useColors } from '@/components/ui';
 import type { BackupFile } from '@/domain/backup/read';
 import { planRestore, type RestoreMode } from '@/domain/backup/restore';
 import { dayAt } from '@/domain/time/zone';
@@ -54,14 +54,13 @@ export function RestorePreview({ backup }: { backup: BackupFile }) {
       <Text variant="subheading">
         {t('restore.madeOn', { date: formatDay(t, dayAt(backup.exportedAt, zone), 'date') })}
       </Text>
-      <Field label={t('restore.mode')} hint={t(`restore.${mode}Hint`)}>
-        <Choice
-          label={t('restore.mode')}
-          options={MODES.map((value) => ({ value, label: t(`restore.${value}`) }))}
-          value={mode}
-          onChange={setMode}
-        />
-      </Field>
+      <ChoiceField
+        label={t('restore.mode')}
+        hint={t(`restore.${mode}Hint`)}
+        options={MODES.map((value) => ({ value, label: t(`restore.${value}`) }))}
+        value={mode}
+        onChange={setMode}
+      />
       <ReadFailure query={query} />
       {!summary && !query.hasFailed && <ActivityIndicator size="large" color={colors.primary} />}
       {summary && !isMerge && summary.entriesOnlyOnPhone > 0 && (

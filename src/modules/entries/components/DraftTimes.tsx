@@ -1,5 +1,5 @@
 import { EdgeField } from '@/components/EdgeField';
-import { Button, Choice, Field, SplitRow, Text } from '@/components/ui';
+import { Button, ChoiceField, Field, SplitRow, Text } from '@/components/ui';
 import {
   edgeAtFault,
   followsTemplate,
@@ -93,13 +93,11 @@ function TemplateChips({ draft, zone, onChange }: DraftProps) {
   }
 
   return (
-    <Field label={t('entries.templates')}>
-      <Choice
-        label={t('entries.templates')}
-        options={own.map((template) => ({ value: template.id, label: nameTemplate(template) }))}
-        value={own.find((template) => followsTemplate(draft, template, zone))?.id}
-        onChange={fillFrom}
-      />
-    </Field>
+    <ChoiceField
+      label={t('entries.templates')}
+      options={own.map((template) => ({ value: template.id, label: nameTemplate(template) }))}
+      value={own.find((template) => followsTemplate(draft, template, zone))?.id}
+      onChange={fillFrom}
+    />
   );
 }

@@ -5,7 +5,7 @@ import type { ScrollView } from 'react-native';
 import { BackHeader } from '@/components/Header';
 import { useEditor } from '@/components/hooks/useEditor';
 import { Screen } from '@/components/Screen';
-import { Button, Choice, Field, TextField } from '@/components/ui';
+import { Button, ChoiceField, TextField } from '@/components/ui';
 import { workplaceOption } from '@/components/WorkplaceFilter';
 import {
   draftOf,
@@ -69,16 +69,14 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
       header={<BackHeader title={t(entry ? 'entries.edit' : 'entries.add')} />}
       footer={<Button testID="save" label={t('common.save')} onPress={() => finish(save)} />}
     >
-      <Field label={t('entries.workplace')}>
-        <Choice
-          label={t('entries.workplace')}
-          options={choices.map((workplace) => workplaceOption(t, workplace))}
-          value={draft.workplaceId}
-          onChange={(workplaceId) =>
-            change(withWorkplace(draft, workplaceId, entry, templates, zone))
-          }
-        />
-      </Field>
+      <ChoiceField
+        label={t('entries.workplace')}
+        options={choices.map((workplace) => workplaceOption(t, workplace))}
+        value={draft.workplaceId}
+        onChange={(workplaceId) =>
+          change(withWorkplace(draft, workplaceId, entry, templates, zone))
+        }
+      />
       <DraftTimes
         draft={draft}
         entry={entry}

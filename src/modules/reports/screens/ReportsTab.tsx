@@ -7,7 +7,7 @@ import { useEntriesDuring } from '@/components/hooks/useEntriesDuring';
 import { useMonthInView } from '@/components/hooks/useMonthInView';
 import { ReadFailure } from '@/components/ReadFailure';
 import { Screen } from '@/components/Screen';
-import { Choice, Field } from '@/components/ui';
+import { ChoiceField, Field } from '@/components/ui';
 import { useWorkplaceFilter, WorkplaceFilter } from '@/components/WorkplaceFilter';
 import { isComplete, profileOf } from '@/domain/forms/profileForm';
 import { buildReport } from '@/domain/report';
@@ -47,14 +47,12 @@ export function ReportsTab() {
       <Field label={t('entries.workplace')}>
         <WorkplaceFilter value={workplace} onChange={setWorkplaceId} />
       </Field>
-      <Field label={t('report.format')}>
-        <Choice
-          label={t('report.format')}
-          options={REPORT_FORMATS.map((value) => ({ value, label: value.toUpperCase() }))}
-          value={format}
-          onChange={setFormat}
-        />
-      </Field>
+      <ChoiceField
+        label={t('report.format')}
+        options={REPORT_FORMATS.map((value) => ({ value, label: value.toUpperCase() }))}
+        value={format}
+        onChange={setFormat}
+      />
       <ReadFailure query={query} />
       {report && <ReportTotals report={report} />}
     </Screen>
