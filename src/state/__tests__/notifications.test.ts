@@ -92,6 +92,16 @@ describe('its Stop action', () => {
     expect(state().running).toMatchObject({ workplaceId: CLINIC.id });
   });
 
+  it('ignores a Start that follows as closely as a double tap', async () => {
+    const { app, phone, state } = await onWard();
+
+    phone.notifier.respond(stopActionOn(phone));
+    await wait(300);
+    await startWork(app, WARD.id);
+
+    expect(state().running).toBeNull();
+  });
+
   it('stops its entry when it launches the app', async () => {
     const { phone, kill } = await onWard();
     kill();

@@ -63,3 +63,12 @@ it('shows an added entry on going back to the month', async () => {
 
   expect(screen.getByTestId('hours-2026-10-12')).toHaveTextContent('7 h 35');
 });
+
+it('offers no Add on a day that has not begun', async () => {
+  await openCalendar('2026-10-28T12:00', []);
+
+  await tap(/Thursday 29 October/);
+
+  expect(screen.getByText(/once this day has begun/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add entry' })).toBeNull();
+});

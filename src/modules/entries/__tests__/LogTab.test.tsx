@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { daysFromTo } from '@/domain/time/calendar';
 import { anEntry, CLINIC } from '@test/builders';
-import { openApp, openTab, tap, wait } from '@test/screens';
+import { control, field, openApp, openTab, tap, wait } from '@test/screens';
 
 const entries = [
   anEntry({ start: '2026-10-05T07:30', end: '2026-10-05T15:05' }),
@@ -40,6 +40,18 @@ it('filters by workplace', async () => {
   await wait();
 
   expect(shownTimes()).toEqual(['Mon 5 Oct 07:30–15:05']);
+});
+
+it('shows the entry that it will change when two rows are tapped at once', async () => {
+  await openLog({ entries });
+  // A tap that was queued behind the first still reaches its row after the editor has opened.
+  const queuedTap = control(/Tue 6 Oct/).props.onClick;
+
+  await tap(/Mon 5 Oct/);
+  act(() => queuedTap({}));
+  await wait();
+
+  expect(field('Start time')).toHaveDisplayValue('20:00');
 });
 
 it('reads one page when it opens', async () => {
