@@ -7,6 +7,7 @@ import {
   withAndroidManifest,
   withDangerousMod,
   withEntitlementsPlist,
+  withInfoPlist,
   withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
@@ -62,17 +63,27 @@ const withDataExtractionRules: ConfigPlugin = (config) => {
   });
 };
 
-/**
- * expo-notifications adds the entitlement, which local notifications do not need. The plugin that
- * app.json lists first runs last, so this one has to stay first.
- */
+/** expo-notifications adds the push entitlement, which local notifications do not need. */
 const withoutPush: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (mod) => {
     delete mod.modResults['aps-environment'];
     return mod;
   });
 
+/** expo-task-manager adds background fetch, but Doba runs a task only on Android. */
+const withoutBackgroundModes: ConfigPlugin = (config) =>
+  withInfoPlist(config, (mod) => {
+    delete mod.modResults.UIBackgroundModes;
+    return mod;
+  });
+
+/** It removes what other plugins add, so it must run last: keep it first in app.json's list. */
 const withPrivacy: ConfigPlugin = (config) =>
-  withPlugins(config, [withoutInternetInRelease, withDataExtractionRules, withoutPush]);
+  withPlugins(config, [
+    withoutInternetInRelease,
+    withDataExtractionRules,
+    withoutPush,
+    withoutBackgroundModes,
+  ]);
 
 export default withPrivacy;

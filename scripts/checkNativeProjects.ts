@@ -1,5 +1,5 @@
-/** Generates the Android and iOS projects, and checks them against docs/privacy.md. */
-import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
+/** Generates the Android and iOS projects, and checks what launching, the stores and privacy need. */
+import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { check } from './check';
@@ -64,6 +64,10 @@ function checkAndroidManifests(): void {
     permissionIn(main, 'android.permission.RECEIVE_BOOT_COMPLETED') !== 'removed',
   );
   check(
+    'Android: reminders may use exact alarms',
+    permissionIn(main, 'android.permission.SCHEDULE_EXACT_ALARM') === 'asked',
+  );
+  check(
     'Android: the back button reaches BackHandler',
     main.includes('android:enableOnBackInvokedCallback="false"'),
   );
@@ -90,6 +94,10 @@ function checkIosCapabilities(): void {
   const plist = read('ios/Doba/Info.plist');
   const entitlements = read('ios/Doba/Doba.entitlements');
 
+  check(
+    'iOS: the app uses scenes, without which an Xcode 27 build stops at launch',
+    /UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s.test(plist),
+  );
   check('iOS: no entitlements, so no push and no iCloud', entitlements.includes('<dict/>'));
   check('iOS: no "Always" location text', !plist.includes('NSLocationAlways'));
   check('iOS: no background modes', !plist.includes('UIBackgroundModes'));
@@ -113,15 +121,68 @@ function checkIosPermissionTexts(): void {
   }
 }
 
-function checkModuleLinks(): void {
-  const linked = (platform: string) =>
-    runExpoTool('autolinking', ['resolve', '--platform', platform, '--json'], copy);
+function autolinking(command: 'resolve' | 'react-native-config', platform: string): string {
+  return runExpoTool('autolinking', [command, '--platform', platform, '--json'], copy);
+}
 
+/** The folders of React Native, and of every library that is linked into the iOS app. */
+function linkedIosFolders(): string[] {
+  const expo = JSON.parse(autolinking('resolve', 'apple')) as {
+    modules: { pods: { podspecDir: string }[] }[];
+  };
+  const reactNative = JSON.parse(autolinking('react-native-config', 'ios')) as {
+    reactNativePath: string;
+    dependencies: Record<string, { root: string }>;
+  };
+  return [
+    reactNative.reactNativePath,
+    ...Object.values(reactNative.dependencies).map(({ root }) => root),
+    ...expo.modules.flatMap(({ pods }) => pods.map(({ podspecDir }) => podspecDir)),
+  ];
+}
+
+/** Each API and reason that a privacy manifest declares, such as "UserDefaults CA92.1". */
+function reasonsIn(manifest: string): string[] {
+  return manifest.split('<dict>').flatMap((dict) => {
+    const api = capture(dict, 'NSPrivacyAccessedAPICategory(\\w+)');
+    return [...dict.matchAll(/<string>(\w{4}\.\d+)</g)].map(([, reason]) => `${api} ${reason}`);
+  });
+}
+
+function checkIosPrivacyManifest(): void {
+  const manifest = read('ios/Doba/PrivacyInfo.xcprivacy');
+  const declared = reasonsIn(manifest);
+  const needed = new Set(
+    linkedIosFolders().flatMap((folder) =>
+      readdirSync(folder, { recursive: true, encoding: 'utf8' })
+        .filter((path) => path.endsWith('.xcprivacy'))
+        .flatMap((path) => reasonsIn(readFileSync(join(folder, path), 'utf8'))),
+    ),
+  );
+
+  for (const reason of needed) {
+    check(`iOS: the privacy manifest declares ${reason}`, declared.includes(reason));
+  }
+  check(
+    'iOS: the privacy manifest declares only what a linked library does',
+    declared.every((reason) => needed.has(reason)),
+  );
+  check(
+    'iOS: the privacy manifest says that nothing is collected or tracked',
+    /NSPrivacyCollectedDataTypes<\/key>\s*<array\/>/.test(manifest) &&
+      /NSPrivacyTracking<\/key>\s*<false\/>/.test(manifest),
+  );
+}
+
+function checkModuleLinks(): void {
   check(
     'Android: the privacy module links',
-    linked('android').includes('"app.doba.privacy.DobaPrivacyModule"'),
+    autolinking('resolve', 'android').includes('"app.doba.privacy.DobaPrivacyModule"'),
   );
-  check('iOS: the privacy module links', linked('apple').includes('"DobaPrivacyModule"'));
+  check(
+    'iOS: the privacy module links',
+    autolinking('resolve', 'apple').includes('"DobaPrivacyModule"'),
+  );
 }
 
 generateProjects();
@@ -129,4 +190,5 @@ checkAndroidManifests();
 checkAndroidExtractionRules();
 checkIosCapabilities();
 checkIosPermissionTexts();
+checkIosPrivacyManifest();
 checkModuleLinks();
