@@ -2,7 +2,7 @@ import { BackHandler } from 'react-native';
 
 /** Android's back button or gesture. */
 export interface BackButton {
-  /** The latest listener takes the press, and nothing else gets it. The result unsubscribes. */
+  /** Only the latest listener gets the press. Returns a function that unsubscribes. */
   intercept(listener: () => void): () => void;
   leaveApp(): void;
 }

@@ -7,7 +7,7 @@ export interface Display {
   /** Makes the system's own parts follow the app's theme: pickers, alerts and the keyboard. */
   setTheme(theme: ThemeChoice): void;
   hideSplash(): void;
-  /** Has a screen reader speak the text, after what it is already saying. */
+  /** Queues the text for the screen reader. */
   announce(text: string): void;
 }
 

@@ -26,11 +26,11 @@ export interface Files {
   read(file: { uri: string }): Promise<Uint8Array>;
   /** Resolves the same whether the user sent the file or cancelled. */
   share(file: ExportedFile): Promise<void>;
-  /** Takes the file from under a share sheet that is still open. */
+  /** Deletes the shared file on iOS, so that a share sheet left open above the lock cannot send it. */
   withdrawShared(): Promise<void>;
-  /** False if the user cancels. A name that the folder already has gets a number. */
+  /** Returns false if the user cancels. A file name that is taken gets a number. */
   saveToFolder(file: ExportedFile, beforeWriting?: () => Promise<void>): Promise<boolean>;
-  /** Null if the user cancels. */
+  /** Returns null if the user cancels. */
   pick(): Promise<PickedFile | null>;
   /** Removes exported files, and the copies that picking and printing leave. */
   clearCache(): Promise<void>;
@@ -53,7 +53,7 @@ const A4_IN_POINTS = {
 export const expoFiles: Files = {
   async writeText(name, mimeType, text) {
     const file = fileInCache(CACHE_FOLDERS.exported, name);
-    // Bytes reach the disk as they are. Conversion to a native string can drop a leading BOM.
+    // Written as bytes, because conversion to a native string can drop the CSV's leading BOM.
     file.write(new TextEncoder().encode(text));
     return { uri: file.uri, name, mimeType };
   },
@@ -87,7 +87,7 @@ export const expoFiles: Files = {
     try {
       saved.write(content);
     } catch (error) {
-      // Half a file would pass for a backup until the day it is needed.
+      // Delete a partly written file, so that the user does not mistake it for a backup.
       saved.delete();
       throw error;
     }
@@ -145,6 +145,10 @@ function freeName(folder: Directory, wanted: string): string {
 
 function isTaken(folder: Directory, name: string): boolean {
   const notYetDownloadedFromICloud = new File(folder, `.${name}.icloud`);
-  const holders = [new File(folder, name), new Directory(folder, name), notYetDownloadedFromICloud];
-  return holders.some((holder) => holder.exists);
+  const candidates = [
+    new File(folder, name),
+    new Directory(folder, name),
+    notYetDownloadedFromICloud,
+  ];
+  return candidates.some((candidate) => candidate.exists);
 }

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type { Position } from '@/domain/recognition';
 import { accept, refuse, type Result } from '@/domain/result';
 
-/** Neither method throws, and each gives up 10 s after permission is settled. */
+/** Neither method throws, and each times out 10 s after the permission prompt is answered. */
 export interface Locator {
   /** Takes one fix, asking for permission if it is missing. */
   currentPosition(): Promise<Result<Position, 'denied' | 'noFix'>>;
@@ -12,13 +12,13 @@ export interface Locator {
   findAddress(address: string): Promise<Result<Position, 'denied' | 'notFound'>>;
 }
 
-const TIME_LIMIT_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 
 export const expoLocator: Locator = {
   async currentPosition() {
     try {
-      if (!(await obtainPermission())) return refuse('denied');
-      const { coords } = await withinTimeLimit(
+      if (!(await ensurePermission())) return refuse('denied');
+      const { coords } = await withTimeout(
         Location.getCurrentPositionAsync({
           // About 100 m is enough for a workplace, and comes quickly indoors, where GPS does not.
           accuracy: Location.Accuracy.Balanced,
@@ -34,8 +34,8 @@ export const expoLocator: Locator = {
   async findAddress(address) {
     try {
       // Only Android's geocoder needs the permission.
-      if (Platform.OS === 'android' && !(await obtainPermission())) return refuse('denied');
-      const [match] = await withinTimeLimit(Location.geocodeAsync(address));
+      if (Platform.OS === 'android' && !(await ensurePermission())) return refuse('denied');
+      const [match] = await withTimeout(Location.geocodeAsync(address));
       return match ? accept({ lat: match.latitude, lon: match.longitude }) : refuse('notFound');
     } catch {
       return refuse('notFound');
@@ -47,14 +47,14 @@ export const expoLocator: Locator = {
  * Leaves it to the system whether to show a prompt. On Android `canAskAgain` remembers the last
  * answer, so it stays false after the user chooses "Ask every time" in the phone's settings.
  */
-async function obtainPermission(): Promise<boolean> {
+async function ensurePermission(): Promise<boolean> {
   if ((await Location.getForegroundPermissionsAsync()).granted) return true;
   return (await Location.requestForegroundPermissionsAsync()).granted;
 }
 
-function withinTimeLimit<Value>(work: Promise<Value>): Promise<Value> {
+function withTimeout<Value>(work: Promise<Value>): Promise<Value> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('Out of time')), TIME_LIMIT_MS);
+    const timer = setTimeout(() => reject(new Error('Timed out')), TIMEOUT_MS);
     work.finally(() => clearTimeout(timer)).then(resolve, reject);
   });
 }

@@ -8,7 +8,7 @@ import { palettes, PRESSED_OPACITY, radius, TOUCH_TARGET, type Scheme } from '@/
 import type { Language } from '../i18n/translate';
 
 export interface PickerProps {
-  /** Which half of the value it picks. */
+  /** Whether it picks the day or the time. */
   part: keyof WallClock;
   value: WallClock;
   /** Gets the picked day or time. */
@@ -19,7 +19,7 @@ export interface PickerProps {
   isInvalid?: boolean;
   language: Language;
   scheme: Scheme;
-  /** The closed field, for a platform whose picker has none of its own. */
+  /** What Android shows while the picker is closed. iOS draws its own field. */
   children: ReactNode;
 }
 
@@ -29,9 +29,9 @@ const IOS_LOCALES = { en: 'en_GB', pl: 'pl_PL' };
 
 /**
  * In the phone's zone, a picker would move a missing 02:30 and guess at a repeated one. In UTC it
- * hands back the plain reading, and the app's own rules decide what that means.
+ * returns exactly what was picked, and the app's own rules turn that into an instant.
  */
-function inUtc({ part, value, onPick }: PickerProps) {
+function utcPickerProps({ part, value, onPick }: PickerProps) {
   return {
     mode: part === 'day' ? 'date' : 'time',
     timeZoneName: 'UTC',
@@ -43,7 +43,11 @@ function inUtc({ part, value, onPick }: PickerProps) {
 function AndroidPicker(props: PickerProps) {
   function open() {
     Keyboard.dismiss();
-    DateTimePickerAndroid.open({ ...inUtc(props), is24Hour: true, firstDayOfWeek: MONDAY });
+    DateTimePickerAndroid.open({
+      ...utcPickerProps(props),
+      is24Hour: true,
+      firstDayOfWeek: MONDAY,
+    });
   }
 
   return (
@@ -64,7 +68,7 @@ function IosPicker(props: PickerProps) {
   return (
     <View style={[styles.compact, props.isInvalid && { borderColor: danger }]}>
       <DateTimePicker
-        {...inUtc(props)}
+        {...utcPickerProps(props)}
         display="compact"
         accessibilityLabel={props.label}
         locale={IOS_LOCALES[props.language]}

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
 export interface Presence {
-  /** Tells when the app leaves the foreground and when it returns. The result unsubscribes. */
+  /** Reports leaving and entering the foreground. Returns a function that unsubscribes. */
   subscribe(listener: (isInFront: boolean) => void): () => void;
 }
 
