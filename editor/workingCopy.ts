@@ -61,7 +61,8 @@ export function textOf({ json }: WorkingCopy): string {
 }
 
 function withEntry({ backup, json }: WorkingCopy, entry: Entry): WorkingCopy {
-  const record = { ...json.entries.find(({ id }) => id === entry.id), ...entryAsJson(entry) };
+  const original = json.entries.find(({ id }) => id === entry.id);
+  const record = { ...original, ...entryAsJson(entry), id: entry.id };
   return {
     backup: { ...backup, entries: withRecords(backup.entries, [entry]) },
     json: { ...json, entries: withRecords(json.entries, [record]) },

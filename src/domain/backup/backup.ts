@@ -10,6 +10,9 @@ export interface Records {
   entries: Entry[];
 }
 
+/** An entry's keys in the file. */
+export type EntryKey = Exclude<keyof Entry, 'start' | 'end'> | 'startUtc' | 'endUtc';
+
 export type BackupSettings = Pick<Settings, 'monthlyLimitH' | 'fullName' | 'licenseNo' | 'theme'>;
 
 /** All that a backup holds, tombstones included. */

@@ -2,9 +2,9 @@ import * as v from 'valibot';
 
 import { checkLength } from '../entries/editing';
 import { fields } from '../fields';
-import { ORIGINS, type Entry } from '../records';
+import { ORIGINS, type Entry, type Template, type Workplace } from '../records';
 import { THEME_CHOICES } from '../settings';
-import { BACKUP_FORMAT, BACKUP_VERSION } from './backup';
+import { BACKUP_FORMAT, BACKUP_VERSION, type BackupSettings, type EntryKey } from './backup';
 import { readTimestamp } from './timestamp';
 import { floorToMinute } from '../time/instant';
 
@@ -24,7 +24,7 @@ const workplace = v.object({
   radiusM: fields.radiusM,
   createdAt: timestamp,
   ...stamps,
-});
+} satisfies Record<keyof Workplace, unknown>);
 
 const template = v.object({
   id,
@@ -33,7 +33,7 @@ const template = v.object({
   startTime: fields.startTime,
   durationMin: fields.durationMin,
   ...stamps,
-});
+} satisfies Record<keyof Template, unknown>);
 
 const entry = v.pipe(
   v.object({
@@ -45,7 +45,7 @@ const entry = v.pipe(
     note: fields.note,
     createdAt: timestamp,
     ...stamps,
-  }),
+  } satisfies Record<EntryKey, unknown>),
   v.forward(
     // No rule about times applies to a tombstone, or to work that is still running.
     v.check(
@@ -87,5 +87,5 @@ export const backupSchema = v.object({
     fullName: v.nullable(v.pipe(fields.fullName, nullIfEmpty)),
     licenseNo: v.nullable(v.pipe(fields.licenseNo, nullIfEmpty)),
     theme: v.picklist(THEME_CHOICES),
-  }),
+  } satisfies Record<keyof BackupSettings, unknown>),
 });

@@ -1,16 +1,22 @@
 import type { Entry, StoredRecord, Template, Workplace } from '../records';
-import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from './backup';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  type Backup,
+  type BackupSettings,
+  type EntryKey,
+} from './backup';
 import { writeTimestamp } from './timestamp';
 import type { Instant } from '../time/instant';
 import { dayAt, type Moment } from '../time/zone';
 
 // Each field is named here, so nothing else that the app stores can slip into a backup.
+// The return types name every field of a record, so one that is left out does not compile.
 
 export function writeBackup(
   { workplaces, templates, entries, settings }: Backup,
   now: Instant,
 ): string {
-  const { monthlyLimitH, fullName, licenseNo, theme } = settings;
   return writeJson({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
@@ -18,7 +24,7 @@ export function writeBackup(
     workplaces: workplaces.map(workplaceAsJson),
     templates: templates.map(templateAsJson),
     entries: entries.map(entryAsJson),
-    settings: { monthlyLimitH, fullName, licenseNo, theme },
+    settings: settingsAsJson(settings),
   });
 }
 
@@ -30,7 +36,7 @@ export function backupFileName({ now, zone }: Moment): string {
   return `doba-backup-${dayAt(now, zone)}.json`;
 }
 
-export function entryAsJson(entry: Entry) {
+export function entryAsJson(entry: Entry): Record<EntryKey, unknown> {
   return {
     id: entry.id,
     workplaceId: entry.workplaceId,
@@ -43,15 +49,20 @@ export function entryAsJson(entry: Entry) {
   };
 }
 
-function workplaceAsJson(workplace: Workplace) {
+function workplaceAsJson(workplace: Workplace): Record<keyof Workplace, unknown> {
   const { id, name, color, hourlyRate, lat, lon, radiusM } = workplace;
   const createdAt = writeTimestamp(workplace.createdAt);
   return { id, name, color, hourlyRate, lat, lon, radiusM, createdAt, ...stampsAsJson(workplace) };
 }
 
-function templateAsJson(template: Template) {
+function templateAsJson(template: Template): Record<keyof Template, unknown> {
   const { id, workplaceId, label, startTime, durationMin } = template;
   return { id, workplaceId, label, startTime, durationMin, ...stampsAsJson(template) };
+}
+
+function settingsAsJson(settings: BackupSettings): Record<keyof BackupSettings, unknown> {
+  const { monthlyLimitH, fullName, licenseNo, theme } = settings;
+  return { monthlyLimitH, fullName, licenseNo, theme };
 }
 
 function stampsAsJson({ updatedAt, deletedAt }: StoredRecord) {

@@ -1,22 +1,21 @@
 import { runningLast, type Entry } from '@/domain/records';
 import { HOUR, type Instant, type Span } from '@/domain/time/instant';
 
-import { selectValue, type Connection, type SqlValue } from './connection';
-import { listColumns, recordTable } from './table';
+import { selectValue, type Connection } from './connection';
+import { recordTable, type Columns } from './table';
 
-const COLUMNS = [
-  'id',
-  'workplaceId',
-  'start',
-  'end',
-  'origin',
-  'note',
-  'createdAt',
-  'updatedAt',
-  'deletedAt',
-] as const;
-const SELECT = `SELECT ${listColumns(COLUMNS)}`;
-const KEPT = 'FROM entries WHERE deletedAt IS NULL';
+const COLUMNS: Columns<Entry> = {
+  id: true,
+  workplaceId: true,
+  start: true,
+  end: true,
+  origin: true,
+  note: true,
+  createdAt: true,
+  updatedAt: true,
+  deletedAt: true,
+};
+
 const HOURS_PER_WEEK = 168;
 const NO_LIMIT = -1;
 
@@ -30,26 +29,28 @@ export const AFTER_EVERYTHING = Number.MAX_SAFE_INTEGER;
 
 /** Apart from `all` and `byId`, these queries leave tombstones out. Each one runs on an index. */
 export function entryTable(connection: Connection) {
-  const table = recordTable<Entry>(connection, 'entries', COLUMNS);
-  const select = (sql: string, values: SqlValue[]) =>
-    connection.getAllAsync<Entry>(`${SELECT} ${sql}`, values);
+  const { select, all, save } = recordTable<Entry>(connection, 'entries', COLUMNS);
 
   function page({ before, limit }: Page, workplaceId: string | null): Promise<Entry[]> {
     const newest = 'AND start < ? ORDER BY start DESC LIMIT ?';
     return workplaceId === null
-      ? select(`${KEPT} ${newest}`, [before, limit])
-      : select(`${KEPT} AND workplaceId = ? ${newest}`, [workplaceId, before, limit]);
+      ? select(`WHERE deletedAt IS NULL ${newest}`, [before, limit])
+      : select(`WHERE deletedAt IS NULL AND workplaceId = ? ${newest}`, [
+          workplaceId,
+          before,
+          limit,
+        ]);
   }
 
   return {
-    all: table.all,
+    all,
     page,
 
     /** The running entry goes last, because the schema allows only one even for a moment. */
-    save: (entries: Entry[]) => table.save(runningLast(entries)),
+    save: (entries: Entry[]) => save(runningLast(entries)),
 
     async byId(id: string): Promise<Entry | null> {
-      return (await select('FROM entries WHERE id = ?', [id]))[0] ?? null;
+      return (await select('WHERE id = ?', [id]))[0] ?? null;
     },
 
     /** A running entry blocks everything after its start, so if there is one, this is it. */
@@ -57,12 +58,13 @@ export function entryTable(connection: Connection) {
       return (await page({ before: AFTER_EVERYTHING, limit: 1 }, null))[0] ?? null;
     },
 
-    firstStart: () => selectValue<Instant>(connection, `SELECT MIN(start) ${KEPT}`),
+    firstStart: () =>
+      selectValue<Instant>(connection, `SELECT MIN(start) FROM entries WHERE deletedAt IS NULL`),
 
     /** Earliest first. Entries never overlap, so only one that starts before the span can reach in. */
     during: ({ start, end }: Span, limit = NO_LIMIT) =>
       select(
-        `${KEPT} AND start >= COALESCE((SELECT MAX(start) ${KEPT} AND start <= ?1), ?1)
+        `WHERE deletedAt IS NULL AND start >= COALESCE((SELECT MAX(start) FROM entries WHERE deletedAt IS NULL AND start <= ?1), ?1)
          AND start < ?2 AND ("end" IS NULL OR "end" > ?1) ORDER BY start LIMIT ?3`,
         [start, end, limit],
       ),
@@ -71,7 +73,7 @@ export function entryTable(connection: Connection) {
     lastStarts: () =>
       connection.getAllAsync<{ workplaceId: string; lastStart: Instant }>(
         `SELECT id AS workplaceId,
-           (SELECT MAX(start) ${KEPT} AND entries.workplaceId = workplaces.id) AS lastStart
+           (SELECT MAX(start) FROM entries WHERE deletedAt IS NULL AND entries.workplaceId = workplaces.id) AS lastStart
          FROM workplaces WHERE lastStart IS NOT NULL`,
         [],
       ),
@@ -96,7 +98,7 @@ export function entryTable(connection: Connection) {
 
     /** The median length of a workplace's finished entries, in milliseconds. */
     medianLength(workplaceId: string): Promise<number | null> {
-      const finished = `${KEPT} AND "end" IS NOT NULL AND workplaceId = ?1`;
+      const finished = `FROM entries WHERE deletedAt IS NULL AND "end" IS NOT NULL AND workplaceId = ?1`;
       return selectValue<number>(
         connection,
         `WITH size (n) AS MATERIALIZED (SELECT COUNT(*) ${finished})

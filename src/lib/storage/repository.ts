@@ -4,29 +4,29 @@ import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 
 import { selectValue, type Connection } from './connection';
 import { entryTable } from './entryTable';
-import { recordTable } from './table';
+import { recordTable, type Columns } from './table';
 
-const WORKPLACE_COLUMNS = [
-  'id',
-  'name',
-  'color',
-  'hourlyRate',
-  'lat',
-  'lon',
-  'radiusM',
-  'createdAt',
-  'updatedAt',
-  'deletedAt',
-] as const;
-const TEMPLATE_COLUMNS = [
-  'id',
-  'workplaceId',
-  'label',
-  'startTime',
-  'durationMin',
-  'updatedAt',
-  'deletedAt',
-] as const;
+const WORKPLACE_COLUMNS: Columns<Workplace> = {
+  id: true,
+  name: true,
+  color: true,
+  hourlyRate: true,
+  lat: true,
+  lon: true,
+  radiusM: true,
+  createdAt: true,
+  updatedAt: true,
+  deletedAt: true,
+};
+const TEMPLATE_COLUMNS: Columns<Template> = {
+  id: true,
+  workplaceId: true,
+  label: true,
+  startTime: true,
+  durationMin: true,
+  updatedAt: true,
+  deletedAt: true,
+};
 
 export type Repository = ReturnType<typeof createRepository>;
 
