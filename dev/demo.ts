@@ -2,7 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Services } from '@/lib/device/services';
 import { createDatabase } from '@/lib/storage/database';
-import { readMoment } from '@/state/app';
+import { readMoment } from '@/state/store/runtime';
 
 import { demoRecords } from './demoRecords';
 

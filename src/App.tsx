@@ -8,16 +8,16 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CrashBoundary } from '@/components/CrashBoundary';
-import { DatabaseTrouble } from '@/components/DatabaseTrouble';
+import { DatabaseTrouble } from '@/components/DatabaseErrorScreen';
+import { CrashBoundary } from '@/components/ErrorBoundary';
 import { ToastTimer } from '@/components/ToastView';
 import { SchemeContext } from '@/components/ui';
 import type { Services } from '@/lib/device/services';
 import { PinGate } from '@/modules/pin/screens/PinGate';
 import { Navigation } from '@/navigation/Navigation';
-import { createApp } from '@/state/app';
-import { AppContext, useApp, useAppState } from '@/state/context';
-import { runApp } from '@/state/lifecycle';
+import { AppContext, useApp, useAppState } from '@/state/hooks';
+import { runApp } from '@/state/store/lifecycle';
+import { createApp } from '@/state/store/runtime';
 
 export function App({ services }: { services: Services }) {
   const [app] = useState(() => createApp(services));

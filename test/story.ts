@@ -1,5 +1,5 @@
-import { createApp } from '@/state/app';
-import { runApp } from '@/state/lifecycle';
+import { runApp } from '@/state/store/lifecycle';
+import { createApp } from '@/state/store/runtime';
 
 import { at } from './builders';
 import { aPhone, type FakePhone, type PhoneContents } from './fakes/phone';

@@ -1,6 +1,6 @@
 import { readBackup } from '@/domain/backup/read';
 import { MINUTE } from '@/domain/time/instant';
-import { restoreBackup } from '@/state/restore';
+import { restoreBackup } from '@/state/actions/restore';
 import { OCTOBER, OCTOBER_TEXT } from '@test/backups';
 import { anEntry, at, inWarsawAt, newId } from '@test/builders';
 import { launchAt } from '@test/story';

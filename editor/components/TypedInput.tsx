@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { readClockTime } from '@/domain/forms/typed';
+import { readClockTime } from '@/domain/forms/parse';
 
 import { t } from '../browser/locale';
 

@@ -3,7 +3,7 @@ import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { Span } from '@/domain/time/instant';
 import { clockChangeIn, type Zone } from '@/domain/time/zone';
 import { explainClockChange } from '@/lib/i18n/durations';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 
 import { Notice } from './ui';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { formatDuration, speakDuration } from '@/lib/i18n/durations';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 
 import { Text } from './ui';
 

@@ -8,7 +8,7 @@ import { minutesIn } from '@/domain/time/instant';
 import { clockChangeIn } from '@/domain/time/zone';
 import { formatEntryTimes } from '@/lib/i18n/dates';
 import { formatDuration, labelClockChange } from '@/lib/i18n/durations';
-import { useAppState, useMoment } from '@/state/context';
+import { useAppState, useMoment } from '@/state/hooks';
 import { radius, spacing } from '@/theme';
 
 import { Duration } from './Duration';

@@ -1,8 +1,8 @@
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share2 from 'lucide-react-native/icons/share-2';
 
-import type { Delivery } from '@/state/appState';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
+import type { Delivery } from '@/state/store/state';
 
 import { Button } from './ui';
 

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { addMonths, type Month } from '@/domain/time/calendar';
 import { formatMonth } from '@/lib/i18n/dates';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 import { spacing, textScale } from '@/theme';
 
 import { IconButton, makeStyles, Text } from './ui';

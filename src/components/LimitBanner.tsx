@@ -1,5 +1,5 @@
 import { limitWarning } from '@/lib/i18n/limit';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 
 import { Notice } from './ui';
 

@@ -1,6 +1,6 @@
 import type { WallClock } from '@/domain/time/calendar';
 import { formatNearDay } from '@/lib/i18n/dates';
-import { useApp, useMoment, useTranslate } from '@/state/context';
+import { useApp, useMoment, useTranslate } from '@/state/hooks';
 
 import { useScheme, ValueBox } from './ui';
 

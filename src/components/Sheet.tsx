@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 import { radius, spacing } from '@/theme';
 
 import { useBackButton } from './hooks/useBackButton';

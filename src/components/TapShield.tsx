@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DOUBLE_TAP_MS } from '@/state/doubleTap';
+import { DOUBLE_TAP_MS } from '@/state/actions/doubleTap';
 
 import { useIsCovered } from './ui';
 

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import type { Toast } from '@/state/appState';
-import { useApp, useAppState, useTranslate } from '@/state/context';
-import { goTo } from '@/state/destination';
-import { hideToast, millisecondsShown } from '@/state/toast';
-import { undoWork } from '@/state/work';
+import { undoWork } from '@/state/actions/work';
+import { useApp, useAppState, useTranslate } from '@/state/hooks';
+import { goTo } from '@/state/store/pendingScreen';
+import type { Toast } from '@/state/store/state';
+import { hideToast, millisecondsShown } from '@/state/store/toast';
 import { radius, spacing, textScale } from '@/theme';
 
 import { useAnnouncement } from './hooks/useAnnouncement';

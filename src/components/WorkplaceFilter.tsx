@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { isKept, type Workplace } from '@/domain/records';
 import { nameWorkplace } from '@/lib/i18n/names';
 import type { Translate } from '@/lib/i18n/translate';
-import { useAppState, useTranslate } from '@/state/context';
+import { useAppState, useTranslate } from '@/state/hooks';
 
 import { Choice, type Option } from './ui';
 

@@ -19,8 +19,8 @@ import { ProfileEditor } from '@/modules/settings/screens/ProfileEditor';
 import { SettingsMenu } from '@/modules/settings/screens/SettingsMenu';
 import { WorkplaceEditor } from '@/modules/workplaces/screens/WorkplaceEditor';
 import { WorkplaceList } from '@/modules/workplaces/screens/WorkplaceList';
-import { useApp, useAppState } from '@/state/context';
-import { markArrived } from '@/state/destination';
+import { useApp, useAppState } from '@/state/hooks';
+import { markArrived } from '@/state/store/pendingScreen';
 
 import type { StackRoutes } from './routes';
 import { screenLayout } from './screenLayout';

@@ -16,7 +16,7 @@ import { LogTab } from '@/modules/entries/screens/LogTab';
 import { HomeTab } from '@/modules/home/screens/HomeTab';
 import { WorkSheets } from '@/modules/home/screens/WorkSheets';
 import { ReportsTab } from '@/modules/reports/screens/ReportsTab';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 import { fontFamily, fontSize } from '@/theme';
 
 import type { TabRoutes } from './routes';

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Entry } from '@/domain/records';
 import type { Day } from '@/domain/time/calendar';
-import type { ReportOrder } from '@/state/reports';
+import type { ReportOrder } from '@/state/actions/reports';
 
 export type TabRoutes = {
   Home: undefined;

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Layer } from '@/components/ui';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 
 function FocusLayer({ children }: { children: ReactNode }) {
   return <Layer isCovered={!useIsFocused()}>{children}</Layer>;

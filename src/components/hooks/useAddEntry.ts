@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { isKept } from '@/domain/records';
 import type { Day } from '@/domain/time/calendar';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 
 /** The label and action of an Add button. With no workplace to add an entry at, it adds one of those. */
 export function useAddEntry({ day, workplaceId }: { day?: Day; workplaceId?: string }) {

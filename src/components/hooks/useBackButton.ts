@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useApp } from '@/state/context';
+import { useApp } from '@/state/hooks';
 
 import { useIsCovered } from '../ui';
 

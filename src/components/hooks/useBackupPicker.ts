@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import type { BackupFile, BackupRefusal } from '@/domain/backup/read';
 import { explainBackupRefusal } from '@/lib/i18n/backupRefusals';
-import { useApp, useTranslate } from '@/state/context';
-import { pickBackup } from '@/state/restore';
+import { pickBackup } from '@/state/actions/restore';
+import { useApp, useTranslate } from '@/state/hooks';
 
-import { useTask } from './useTask';
+import { useTask } from './useAsyncTask';
 
 /** Picks a backup file. A good one goes to `onPicked`, and a refused one becomes `error`. */
 export function useBackupPicker(onPicked: (backup: BackupFile) => Promise<void> | void) {

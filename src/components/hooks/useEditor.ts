@@ -1,11 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-import { useApp, useTranslate } from '@/state/context';
-import { confirm } from '@/state/questions';
-import { hideToast } from '@/state/toast';
+import { confirm } from '@/state/actions/confirm';
+import { useApp, useTranslate } from '@/state/hooks';
+import { hideToast } from '@/state/store/toast';
 
-import { useTask } from './useTask';
+import { useTask } from './useAsyncTask';
 
 /** The draft of a screen with a Save button. Leaving with unsaved changes asks first. */
 export function useEditor<Draft>(firstDraft: () => Draft) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Month } from '@/domain/time/calendar';
 import { monthAt } from '@/domain/time/zone';
-import { useMoment } from '@/state/context';
+import { useMoment } from '@/state/hooks';
 
 /** Follows the present month, also past its end, unless the user has turned to another. */
 export function useMonthInView(): [Month, (month: Month) => void] {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import type { Repository } from '@/lib/storage/repository';
-import { attempt } from '@/state/app';
-import { useApp, useAppState } from '@/state/context';
+import { useApp, useAppState } from '@/state/hooks';
+import { attempt } from '@/state/store/runtime';
 
 type Read<Data> = (repository: Repository) => Promise<Data>;
 

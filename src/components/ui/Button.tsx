@@ -3,9 +3,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, spacing, TOUCH_TARGET, type ColorName } from '@/theme';
 
 import { Icon, type Glyph } from './Icon';
-import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import { makeStyles, useColors } from './theme';
+import { Tappable, type TappableProps } from './Touchable';
 
 const INK = {
   primary: 'onPrimary',

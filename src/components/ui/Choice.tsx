@@ -3,9 +3,9 @@ import { radius, spacing, TOUCH_TARGET } from '@/theme';
 import { Dot } from './Dot';
 import { Field } from './Field';
 import { Row } from './layout';
-import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { makeStyles } from './theme';
+import { Tappable } from './Touchable';
 
 export interface Option<Value> {
   value: Value;

@@ -10,6 +10,6 @@ export { Column, Row, SplitRow } from './layout';
 export { ErrorNotice, Notice } from './Notice';
 export { LinkRow, SwitchRow } from './rows';
 export { RowGroup, Section } from './Section';
-export { Tappable } from './Tappable';
+export { Tappable } from './Touchable';
 export { Text } from './Text';
 export { makeStyles, SchemeContext, useColors, useScheme } from './theme';

@@ -5,9 +5,9 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useColors } from './theme';
+import { Tappable } from './Touchable';
 
 interface Wording {
   label: string;

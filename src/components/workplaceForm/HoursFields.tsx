@@ -1,11 +1,11 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet } from 'react-native';
 
-import { checkField } from '@/domain/forms/typed';
+import { checkField } from '@/domain/forms/parse';
 import { ANY_DAY, asTemplateHours, withTime, type FromTo } from '@/domain/templates';
 import { formatDuration } from '@/lib/i18n/durations';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 
 import { PickerField } from '../PickerField';
 import { ChoiceField, Column, ErrorNotice, Field, Notice, Row } from '../ui';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { WorkplaceForm, WorkplaceProblems } from '@/domain/forms/workplaceForm';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 import { radius, TOUCH_TARGET, workplaceColors } from '@/theme';
 
 import { Field, Icon, Row, Tappable, TextField } from '../ui';

@@ -1,4 +1,4 @@
-import { checkField } from '../forms/typed';
+import { checkField } from '../forms/parse';
 import { LIMITS } from '../limits';
 import { differences, isKept, revise, type Entry, type Stamper } from '../records';
 import { accept, refuse, type Result } from '../result';

@@ -1,6 +1,6 @@
 import { accept, refuse, type Result } from '../result';
 import type { Settings } from '../settings';
-import { checkField, problemOf, readRequiredText, type FieldProblem } from './typed';
+import { checkField, problemOf, readRequiredText, type FieldProblem } from './parse';
 
 /** The user's details in the header of a report. */
 export interface Profile {

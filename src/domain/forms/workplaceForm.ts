@@ -11,7 +11,7 @@ import {
   readRequiredText,
   type FieldProblem,
   type Typed,
-} from './typed';
+} from './parse';
 
 export interface TemplateForm {
   /** Null until the template is saved. */

@@ -1,6 +1,6 @@
 import type { BackupRefusal, RecordPlace } from '@/domain/backup/read';
 import { fields } from '@/domain/fields';
-import type { FieldName } from '@/domain/forms/typed';
+import type { FieldName } from '@/domain/forms/parse';
 import { LIMITS } from '@/domain/limits';
 import { ORIGINS } from '@/domain/records';
 import { THEME_CHOICES } from '@/domain/settings';

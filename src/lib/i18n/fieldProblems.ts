@@ -1,4 +1,4 @@
-import type { FieldName, FieldProblem } from '@/domain/forms/typed';
+import type { FieldName, FieldProblem } from '@/domain/forms/parse';
 import { LIMITS } from '@/domain/limits';
 
 import type { Translate } from './translate';

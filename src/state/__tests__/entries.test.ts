@@ -1,8 +1,8 @@
 import { anEntry, at } from '@test/builders';
 import { launchAt } from '@test/story';
 
-import { saveEntry } from '../entries';
-import { stopWork } from '../work';
+import { saveEntry } from '../actions/entries';
+import { stopWork } from '../actions/work';
 
 const day = anEntry({ start: '2026-10-05T07:30', end: '2026-10-05T15:05' });
 const duty = anEntry({ start: '2026-10-05T15:05' });

@@ -1,8 +1,8 @@
 import { aPhoneWithPin } from '@test/pin';
 import { launchOn, setClock, wait } from '@test/story';
 
-import { exportBackup } from '../backup';
-import { unlock } from '../pin';
+import { exportBackup } from '../actions/backup';
+import { unlock } from '../actions/pin';
 
 /** Starts a backup, and lets its `slowStep` go on only once the app has locked. */
 async function lockedDuring(slowStep, delivery) {

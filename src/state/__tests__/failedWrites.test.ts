@@ -2,9 +2,9 @@ import { OCTOBER } from '@test/backups';
 import { anEntry, at, CLINIC, WARD } from '@test/builders';
 import { launchAt, wait } from '@test/story';
 
-import { saveEntry } from '../entries';
-import { restoreBackup } from '../restore';
-import { startWork, stopWork, switchWork } from '../work';
+import { saveEntry } from '../actions/entries';
+import { restoreBackup } from '../actions/restore';
+import { startWork, stopWork, switchWork } from '../actions/work';
 
 const NOW = '2026-11-05T15:20';
 const running = anEntry({ start: '2026-11-05T07:30' });

@@ -3,7 +3,7 @@ import { anEntry, WARD } from '@test/builders';
 import { aPhone } from '@test/fakes/phone';
 import { launchOn, setClock, wait } from '@test/story';
 
-import { startWork, stopWork } from '../work';
+import { startWork, stopWork } from '../actions/work';
 
 it('never scans the entries to launch, start, stop or page through the Log', async () => {
   const entries = [anEntry({ start: '2026-09-28T07:30', end: '2026-09-28T15:05' })];

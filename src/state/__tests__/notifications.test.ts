@@ -3,10 +3,10 @@ import { anEntry, at, CLINIC, WARD } from '@test/builders';
 import { aPhone } from '@test/fakes/phone';
 import { launchAt, launchOn, setClock, wait } from '@test/story';
 
-import { deleteEntry, saveEntry } from '../entries';
-import { restoreBackup } from '../restore';
-import { changeSettings } from '../settings';
-import { startWork, stopWork, switchWork, undoWork } from '../work';
+import { deleteEntry, saveEntry } from '../actions/entries';
+import { restoreBackup } from '../actions/restore';
+import { changeSettings } from '../actions/settings';
+import { startWork, stopWork, switchWork, undoWork } from '../actions/work';
 
 const running = anEntry({ start: '2026-10-05T07:30' });
 const onWard = (settings) => launchAt('2026-10-05T15:05', { entries: [running], settings });

@@ -2,8 +2,8 @@ import { at } from '@test/builders';
 import { aPhoneWithPin, PIN } from '@test/pin';
 import { launchOn, setClock, wait } from '@test/story';
 
-import { checkPin, requestPinReset, setPin, unlock } from '../pin';
-import { confirmDeletion } from '../questions';
+import { confirmDeletion } from '../actions/confirm';
+import { checkPin, requestPinReset, setPin, unlock } from '../actions/pin';
 
 const NOW = '2026-10-05T12:00';
 const locked = async (settings) => launchOn(await aPhoneWithPin({ settings }), NOW);

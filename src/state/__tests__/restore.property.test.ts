@@ -8,8 +8,8 @@ import { aBackup } from '@test/backups';
 import { anEntry, at } from '@test/builders';
 import { launchAt } from '@test/story';
 
-import { exportBackup } from '../backup';
-import { restoreBackup } from '../restore';
+import { exportBackup } from '../actions/backup';
+import { restoreBackup } from '../actions/restore';
 
 const NOW = '2026-10-20T12:00';
 

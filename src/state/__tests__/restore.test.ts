@@ -2,7 +2,7 @@ import { aBackup } from '@test/backups';
 import { aPhoneWithPin } from '@test/pin';
 import { launchOn } from '@test/story';
 
-import { restoreBackup } from '../restore';
+import { restoreBackup } from '../actions/restore';
 
 it('stores the file’s settings in a replace, and leaves the PIN', async () => {
   const { app, phone } = await launchOn(await aPhoneWithPin(), '2026-10-05T12:00');

@@ -6,9 +6,9 @@ import { floorToMinute, HOUR, SECOND } from '@/domain/time/instant';
 import { CLINIC, WARD } from '@test/builders';
 import { launchAt, wait } from '@test/story';
 
-import { deleteEntry, saveEntry } from '../entries';
-import { ongoingKey } from '../notifications';
-import { answerFinish, startWork, stopWork, switchWork, undoWork } from '../work';
+import { deleteEntry, saveEntry } from '../actions/entries';
+import { answerFinish, startWork, stopWork, switchWork, undoWork } from '../actions/work';
+import { ongoingKey } from '../store/notifications';
 
 const ago = (hours) => floorToMinute(Date.now()) - hours * HOUR;
 

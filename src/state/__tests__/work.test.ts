@@ -3,10 +3,10 @@ import { aBackup } from '@test/backups';
 import { anEntry, at, CLINIC, WARD } from '@test/builders';
 import { launchAt, setClock, wait } from '@test/story';
 
-import { saveEntry } from '../entries';
-import { restoreBackup } from '../restore';
-import { answerFinish, startWork, stopWork, switchWork, undoWork } from '../work';
-import { deleteWorkplace } from '../workplaces';
+import { saveEntry } from '../actions/entries';
+import { restoreBackup } from '../actions/restore';
+import { answerFinish, startWork, stopWork, switchWork, undoWork } from '../actions/work';
+import { deleteWorkplace } from '../actions/workplaces';
 
 const wardDay = anEntry({ start: '2026-10-05T07:30' });
 const onWardAt = (time) => launchAt(time, { entries: [wardDay] });

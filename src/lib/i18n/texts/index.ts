@@ -4,6 +4,7 @@ import * as calendar from './calendar';
 import * as common from './common';
 import * as editor from './editor';
 import * as entries from './entries';
+import * as trouble from './errors';
 import * as fields from './fields';
 import * as guide from './guide';
 import * as home from './home';
@@ -17,7 +18,6 @@ import * as restore from './restore';
 import * as settings from './settings';
 import * as templates from './templates';
 import * as time from './time';
-import * as trouble from './trouble';
 import * as work from './work';
 import * as workplaces from './workplaces';
 

@@ -2,9 +2,9 @@ import { useCallback, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { BackHeader } from '@/components/Header';
+import { useTask } from '@/components/hooks/useAsyncTask';
 import { useQuery } from '@/components/hooks/useQuery';
-import { useTask } from '@/components/hooks/useTask';
-import { ReadFailure } from '@/components/ReadFailure';
+import { ReadFailure } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { Button, ChoiceField, Notice, Text, useColors } from '@/components/ui';
 import type { BackupFile } from '@/domain/backup/read';
@@ -12,8 +12,8 @@ import { planRestore, type RestoreMode } from '@/domain/backup/restore';
 import { dayAt } from '@/domain/time/zone';
 import { formatDay } from '@/lib/i18n/dates';
 import type { Repository } from '@/lib/storage/repository';
-import { useApp, useAppState } from '@/state/context';
-import { holdRestore, restoreBackup } from '@/state/restore';
+import { holdRestore, restoreBackup } from '@/state/actions/restore';
+import { useApp, useAppState } from '@/state/hooks';
 
 import { SummaryCards } from './SummaryCards';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button, Card, Section, SplitRow, Text } from '@/components/ui';
 import type { RestoreSummary, Tally } from '@/domain/backup/restore';
 import { explainEntryRefusal, nameEntry } from '@/lib/i18n/entryRefusals';
-import { useMoment, useTranslate } from '@/state/context';
+import { useMoment, useTranslate } from '@/state/hooks';
 
 const OUTCOMES = ['added', 'changed', 'deleted', 'keptAsNewer', 'skipped'] as const;
 const SKIPPED_AT_A_TIME = 50;

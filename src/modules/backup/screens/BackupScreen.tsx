@@ -7,9 +7,9 @@ import { Screen } from '@/components/Screen';
 import { Button, Card, ErrorNotice, Text } from '@/components/ui';
 import { describeLastBackup } from '@/lib/i18n/names';
 import type { ScreenProps } from '@/navigation/routes';
-import { exportBackup } from '@/state/backup';
-import { useApp, useAppState } from '@/state/context';
-import { holdRestore } from '@/state/restore';
+import { exportBackup } from '@/state/actions/backup';
+import { holdRestore } from '@/state/actions/restore';
+import { useApp, useAppState } from '@/state/hooks';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const app = useApp();

@@ -5,8 +5,8 @@ import { BackHeader } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Button, Notice } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/routes';
-import { useApp, useAppState } from '@/state/context';
-import { holdRestore } from '@/state/restore';
+import { holdRestore } from '@/state/actions/restore';
+import { useApp, useAppState } from '@/state/hooks';
 
 import { RestorePreview } from '../components/RestorePreview';
 import { SummaryCards } from '../components/SummaryCards';

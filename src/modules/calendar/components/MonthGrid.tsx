@@ -8,7 +8,7 @@ import { dayOfMonth, weeksOf, type Day, type Month } from '@/domain/time/calenda
 import { dayAt } from '@/domain/time/zone';
 import { formatDay, weekdayNames } from '@/lib/i18n/dates';
 import { formatShortDuration, speakDuration } from '@/lib/i18n/durations';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
 
 /** Seven columns leave no room to grow, so large text shrinks to fit and Sunday stays on screen. */

@@ -5,7 +5,7 @@ import { MonthHeader } from '@/components/Header';
 import { useEntriesDuring } from '@/components/hooks/useEntriesDuring';
 import { useMonthInView } from '@/components/hooks/useMonthInView';
 import { LimitBanner } from '@/components/LimitBanner';
-import { ReadFailure } from '@/components/ReadFailure';
+import { ReadFailure } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { Card, SplitRow, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
@@ -13,7 +13,7 @@ import { countMonth, type Share } from '@/domain/counting';
 import { workplaceOf } from '@/domain/records';
 import { spanOfMonth } from '@/domain/time/zone';
 import { formatDuration } from '@/lib/i18n/durations';
-import { useAppState, useMoment } from '@/state/context';
+import { useAppState, useMoment } from '@/state/hooks';
 
 import { MonthGrid } from '../components/MonthGrid';
 

@@ -6,14 +6,14 @@ import { EntryCard } from '@/components/EntryCard';
 import { BackHeader } from '@/components/Header';
 import { useAddEntry } from '@/components/hooks/useAddEntry';
 import { useEntriesDuring } from '@/components/hooks/useEntriesDuring';
-import { ReadFailure } from '@/components/ReadFailure';
+import { ReadFailure } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { Button, Column, EmptyState, Notice, SplitRow, Text } from '@/components/ui';
 import { countDays, type DayCount } from '@/domain/counting';
 import { dayAt, spanOfDay } from '@/domain/time/zone';
 import { capitalize, formatDay } from '@/lib/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
-import { useMoment, useTranslate } from '@/state/context';
+import { useMoment, useTranslate } from '@/state/hooks';
 
 export function DayDetail({ route }: ScreenProps<'Day'>) {
   const { day } = route.params;

@@ -6,7 +6,7 @@ import { endsInFuture, type EntryFields } from '@/domain/entries/editing';
 import type { EntryRefusal } from '@/domain/entries/refusal';
 import type { Zone } from '@/domain/time/zone';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 
 interface Props {
   /** Undefined while the times do not make an entry. */

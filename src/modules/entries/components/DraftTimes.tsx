@@ -1,4 +1,4 @@
-import { EdgeField } from '@/components/EdgeField';
+import { EdgeField } from '@/components/DateTimeField';
 import { Button, ChoiceField, Field, SplitRow, Text } from '@/components/ui';
 import {
   edgeAtFault,
@@ -15,7 +15,7 @@ import { floorToMinute } from '@/domain/time/instant';
 import type { Zone } from '@/domain/time/zone';
 import { likelyEnd } from '@/domain/work/forgottenStop';
 import { nameTemplate } from '@/lib/i18n/names';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 
 interface DraftProps {
   draft: EntryDraft;

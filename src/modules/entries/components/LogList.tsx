@@ -2,15 +2,15 @@ import List from 'lucide-react-native/icons/list';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { EntryCard } from '@/components/EntryCard';
-import { ReadFailure } from '@/components/ReadFailure';
+import { ReadFailure } from '@/components/QueryError';
 import { EmptyState, Text } from '@/components/ui';
 import type { Entry } from '@/domain/records';
 import { monthAt } from '@/domain/time/zone';
 import { formatMonth } from '@/lib/i18n/dates';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 import { spacing } from '@/theme';
 
-import { useLogPages } from '../services/useLogPages';
+import { useLogPages } from '../hooks/useLogPages';
 
 export function LogList({ workplaceId }: { workplaceId: string | null }) {
   const { t, zone } = useAppState('t', 'zone');

@@ -18,9 +18,9 @@ import {
 import type { EntryRefusal } from '@/domain/entries/refusal';
 import { describeRule } from '@/lib/i18n/fieldProblems';
 import type { ScreenProps } from '@/navigation/routes';
-import { useApp, useAppState, useMoment } from '@/state/context';
-import { deleteEntry, saveEntry } from '@/state/entries';
-import { confirmDeletion } from '@/state/questions';
+import { confirmDeletion } from '@/state/actions/confirm';
+import { deleteEntry, saveEntry } from '@/state/actions/entries';
+import { useApp, useAppState, useMoment } from '@/state/hooks';
 
 import { DraftOutcome } from '../components/DraftOutcome';
 import { DraftTimes } from '../components/DraftTimes';

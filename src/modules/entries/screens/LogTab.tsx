@@ -6,7 +6,7 @@ import { useAddEntry } from '@/components/hooks/useAddEntry';
 import { ScreenFrame } from '@/components/Screen';
 import { IconButton } from '@/components/ui';
 import { useWorkplaceFilter, WorkplaceFilter } from '@/components/WorkplaceFilter';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { LogList } from '../components/LogList';

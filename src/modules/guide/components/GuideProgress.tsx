@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { Button, IconButton, makeStyles, Row, Text } from '@/components/ui';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 import { radius, spacing, TOUCH_TARGET } from '@/theme';
 
 const STEPS = [1, 2, 3];

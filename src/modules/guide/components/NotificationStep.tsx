@@ -1,15 +1,15 @@
 import Clock8 from 'lucide-react-native/icons/clock-8';
 import type { ReactNode } from 'react';
 
-import { useTask } from '@/components/hooks/useTask';
+import { useTask } from '@/components/hooks/useAsyncTask';
 import { Screen } from '@/components/Screen';
 import { Button, Card, Icon, Row, RowGroup, Section, SwitchRow, Text } from '@/components/ui';
 import type { WorkplaceForm } from '@/domain/forms/workplaceForm';
 import { wallClockAt } from '@/domain/time/zone';
 import { formatDay } from '@/lib/i18n/dates';
-import { useApp, useAppState } from '@/state/context';
-import { requestNotificationAccess } from '@/state/notifications';
-import { changeSettings, finishGuide } from '@/state/settings';
+import { changeSettings, finishGuide } from '@/state/actions/settings';
+import { useApp, useAppState } from '@/state/hooks';
+import { requestNotificationAccess } from '@/state/store/notifications';
 
 const REMINDERS = ['remindStart', 'remindStop'] as const;
 

@@ -9,9 +9,9 @@ import { StyleSheet, View } from 'react-native';
 import { useBackupPicker } from '@/components/hooks/useBackupPicker';
 import { Screen } from '@/components/Screen';
 import { Button, Emblem, ErrorNotice, Icon, Row, Text } from '@/components/ui';
-import type { Restore } from '@/state/appState';
-import { useApp, useAppState } from '@/state/context';
-import { holdRestore, restoreBackup } from '@/state/restore';
+import { holdRestore, restoreBackup } from '@/state/actions/restore';
+import { useApp, useAppState } from '@/state/hooks';
+import type { Restore } from '@/state/store/state';
 
 const PROMISES = [
   { name: 'private', glyph: Smartphone },

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { useTask } from '@/components/hooks/useTask';
+import { useTask } from '@/components/hooks/useAsyncTask';
+import { useWorkplaceSaving } from '@/components/hooks/useSaveWorkplace';
 import { Screen } from '@/components/Screen';
 import { Button, Text } from '@/components/ui';
 import { HoursFields } from '@/components/workplaceForm/HoursFields';
 import { NameAndColorFields } from '@/components/workplaceForm/NameAndColorFields';
 import { withHours } from '@/components/workplaceForm/presets';
-import { useWorkplaceSaving } from '@/components/workplaceForm/useWorkplaceSaving';
 import type { WorkplaceForm } from '@/domain/forms/workplaceForm';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 
 interface Props {
   header: ReactNode;

@@ -8,8 +8,8 @@ import {
   type WorkplaceForm,
 } from '@/domain/forms/workplaceForm';
 import { isKept } from '@/domain/records';
-import { useApp, useAppState } from '@/state/context';
-import { finishGuide } from '@/state/settings';
+import { finishGuide } from '@/state/actions/settings';
+import { useApp, useAppState } from '@/state/hooks';
 import { workplaceColors } from '@/theme';
 
 import { GuideProgress } from '../components/GuideProgress';

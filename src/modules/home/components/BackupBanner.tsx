@@ -3,8 +3,8 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 
 import { Button, Notice } from '@/components/ui';
 import { isBackupDue } from '@/domain/backup/reminder';
-import { dismissBackupBanner } from '@/state/backup';
-import { useApp, useAppState, useMoment, useTranslate } from '@/state/context';
+import { dismissBackupBanner } from '@/state/actions/backup';
+import { useApp, useAppState, useMoment, useTranslate } from '@/state/hooks';
 
 export function BackupBanner() {
   const app = useApp();

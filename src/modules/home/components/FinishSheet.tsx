@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ClockChangeNotice } from '@/components/ClockChangeNotice';
-import { EdgeField } from '@/components/EdgeField';
+import { EdgeField } from '@/components/DateTimeField';
 import { Sheet } from '@/components/Sheet';
 import { ErrorNotice, Field, Text } from '@/components/ui';
 import { pickedAt } from '@/domain/entries/draft';
@@ -12,9 +12,9 @@ import { possibleEnds, resolveFinish } from '@/domain/work/forgottenStop';
 import { formatDayAndTime } from '@/lib/i18n/dates';
 import { formatUnbrokenDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
-import type { Ending } from '@/state/appState';
-import { useApp, useAppState } from '@/state/context';
-import { answerFinish, closeSheet } from '@/state/work';
+import { answerFinish, closeSheet } from '@/state/actions/work';
+import { useApp, useAppState } from '@/state/hooks';
+import type { Ending } from '@/state/store/state';
 
 import { WorkButton } from './WorkButton';
 

@@ -7,7 +7,7 @@ import { standingAgainstLimit } from '@/domain/monthlyLimit';
 import { workplaceOf } from '@/domain/records';
 import { formatMonthName } from '@/lib/i18n/dates';
 import { formatDuration, speakDuration } from '@/lib/i18n/durations';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
 
 export function MonthCard({ count, children }: { count: MonthCount; children: ReactNode }) {

@@ -4,8 +4,8 @@ import type { Instant } from '@/domain/time/instant';
 import { dayAt, type Moment } from '@/domain/time/zone';
 import { formatTime } from '@/lib/i18n/dates';
 import type { Translate } from '@/lib/i18n/translate';
-import { useApp, useMoment, useTranslate } from '@/state/context';
-import { startWork, switchWork } from '@/state/work';
+import { startWork, switchWork } from '@/state/actions/work';
+import { useApp, useMoment, useTranslate } from '@/state/hooks';
 
 import { WorkButton } from './WorkButton';
 

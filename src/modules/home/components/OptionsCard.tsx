@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { Column, Icon, makeStyles, Row, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
 import type { StartOptions } from '@/domain/work/startOptions';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
 
 import { OptionButton, type StartAction } from './OptionButton';

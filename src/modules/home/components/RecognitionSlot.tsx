@@ -5,8 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { Icon, makeStyles, Row, Text } from '@/components/ui';
 import type { StartOptions } from '@/domain/work/startOptions';
-import { useApp, useTranslate } from '@/state/context';
-import { recogniseWorkplace, type Recognition } from '@/state/recognition';
+import { recogniseWorkplace, type Recognition } from '@/state/actions/location';
+import { useApp, useTranslate } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
 
 import { SuggestedCard } from './OptionsCard';

@@ -10,8 +10,8 @@ import { workplaceOf, type Entry } from '@/domain/records';
 import { dayAt } from '@/domain/time/zone';
 import { likelyEnd } from '@/domain/work/forgottenStop';
 import { formatDay, formatDayAndTime, formatNearDay, formatTime } from '@/lib/i18n/dates';
-import { useApp, useAppState, useMoment, useTranslate } from '@/state/context';
-import { stopWork } from '@/state/work';
+import { stopWork } from '@/state/actions/work';
+import { useApp, useAppState, useMoment, useTranslate } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { WorkButton } from './WorkButton';

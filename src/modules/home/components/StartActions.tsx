@@ -6,13 +6,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Card, Row, Section, SplitRow, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
 import type { StartOptions } from '@/domain/work/startOptions';
-import { useApp, useTranslate } from '@/state/context';
-import { openSheet } from '@/state/work';
+import { openSheet } from '@/state/actions/work';
+import { useApp, useTranslate } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { OptionButton } from './OptionButton';
-import { useStartOptions } from './useStartOptions';
 import { WorkButton } from './WorkButton';
+import { useStartOptions } from '../hooks/useStartOptions';
 
 const ONE_TAP_WORKPLACES = 3;
 /** A longer name gets a line of its own. Two wards of one hospital differ only at the end. */

@@ -1,11 +1,11 @@
 import { Sheet } from '@/components/Sheet';
-import { useApp, useAppState } from '@/state/context';
-import { closeSheet } from '@/state/work';
+import { closeSheet } from '@/state/actions/work';
+import { useApp, useAppState } from '@/state/hooks';
 
 import type { StartAction } from './OptionButton';
 import { OptionsCard } from './OptionsCard';
 import { RecognitionSlot } from './RecognitionSlot';
-import { useStartOptions } from './useStartOptions';
+import { useStartOptions } from '../hooks/useStartOptions';
 
 export function StartSheet({ action }: { action: StartAction }) {
   const app = useApp();

@@ -1,8 +1,8 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Square from 'lucide-react-native/icons/square';
 
-import { useApp, useTranslate } from '@/state/context';
-import { openSheet, stopWork } from '@/state/work';
+import { openSheet, stopWork } from '@/state/actions/work';
+import { useApp, useTranslate } from '@/state/hooks';
 
 import { WorkButton } from './WorkButton';
 

@@ -6,8 +6,8 @@ import { workplaceOf } from '@/domain/records';
 import { dayOfMonth } from '@/domain/time/calendar';
 import { dayAt } from '@/domain/time/zone';
 import { speakDuration } from '@/lib/i18n/durations';
-import { useAppState, useMoment } from '@/state/context';
-import { lastTwoWeeks } from '@/state/overview';
+import { useAppState, useMoment } from '@/state/hooks';
+import { lastTwoWeeks } from '@/state/store/overview';
 import { spacing } from '@/theme';
 
 const TALLEST_BAR = 56;

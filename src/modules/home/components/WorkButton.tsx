@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { Button } from '@/components/ui';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 
 /** A button that starts or ends work. It does not light up for a tap that would be ignored. */
 export function WorkButton(props: ComponentProps<typeof Button>) {

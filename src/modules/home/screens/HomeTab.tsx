@@ -9,7 +9,7 @@ import { countMonth } from '@/domain/counting';
 import { monthOf } from '@/domain/time/calendar';
 import { dayAt } from '@/domain/time/zone';
 import { formatDay } from '@/lib/i18n/dates';
-import { useAppState, useMoment } from '@/state/context';
+import { useAppState, useMoment } from '@/state/hooks';
 
 import { BackupBanner } from '../components/BackupBanner';
 import { MonthCard } from '../components/MonthCard';

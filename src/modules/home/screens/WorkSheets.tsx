@@ -1,4 +1,4 @@
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 
 import { FinishSheet } from '../components/FinishSheet';
 import { StartSheet } from '../components/StartSheet';

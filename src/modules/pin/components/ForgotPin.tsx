@@ -1,12 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState } from 'react';
 
-import { useTask } from '@/components/hooks/useTask';
+import { useTask } from '@/components/hooks/useAsyncTask';
 import { Screen } from '@/components/Screen';
 import { Button, EmptyState, ErrorNotice, Notice } from '@/components/ui';
-import type { App } from '@/state/app';
-import { useApp, useAppState } from '@/state/context';
-import { removePinWithDevice, requestPinReset } from '@/state/pin';
+import { removePinWithDevice, requestPinReset } from '@/state/actions/pin';
+import { useApp, useAppState } from '@/state/hooks';
+import type { App } from '@/state/store/runtime';
 
 import { PendingReset } from './PendingReset';
 

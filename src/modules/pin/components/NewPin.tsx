@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 
 import { PinPad } from './PinPad';
 

@@ -1,7 +1,7 @@
 import { Notice } from '@/components/ui';
 import { pinResetAt } from '@/domain/pin';
 import { formatDayAndTime } from '@/lib/i18n/dates';
-import { useAppState, useMoment } from '@/state/context';
+import { useAppState, useMoment } from '@/state/hooks';
 
 export function PendingReset() {
   const { t, settings } = useAppState('t', 'settings');

@@ -3,8 +3,8 @@ import { useCallback, useState, useSyncExternalStore } from 'react';
 import { Button } from '@/components/ui';
 import { secondsUntilNextTry } from '@/domain/pin';
 import { SECOND } from '@/domain/time/instant';
-import { useApp, useAppState, useTranslate } from '@/state/context';
-import { checkPin, passWithDevice, type PinVerdict } from '@/state/pin';
+import { checkPin, passWithDevice, type PinVerdict } from '@/state/actions/pin';
+import { useApp, useAppState, useTranslate } from '@/state/hooks';
 
 import { PinPad } from './PinPad';
 

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
-import { useTask } from '@/components/hooks/useTask';
+import { useTask } from '@/components/hooks/useAsyncTask';
 import { Button, Column, IconButton, makeStyles, Row, Tappable, Text } from '@/components/ui';
 import { PIN_LENGTH } from '@/domain/pin';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 import { radius, spacing } from '@/theme';
 
 const DIGIT_ROWS = ['123', '456', '789'];

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, Layer, makeStyles } from '@/components/ui';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 
 import { PinLock } from './PinLock';
 

@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native';
 import { useBackButton } from '@/components/hooks/useBackButton';
 import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui';
-import { useApp, useTranslate } from '@/state/context';
-import { unlock } from '@/state/pin';
+import { unlock } from '@/state/actions/pin';
+import { useApp, useTranslate } from '@/state/hooks';
 
 import { ForgotPin } from '../components/ForgotPin';
 import { PendingReset } from '../components/PendingReset';

@@ -5,8 +5,8 @@ import { BackHeader } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Button, EmptyState } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/routes';
-import { useApp, useAppState } from '@/state/context';
-import { removePin, setPin } from '@/state/pin';
+import { removePin, setPin } from '@/state/actions/pin';
+import { useApp, useAppState } from '@/state/hooks';
 
 import { NewPin } from '../components/NewPin';
 import { PinCheck } from '../components/PinCheck';

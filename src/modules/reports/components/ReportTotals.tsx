@@ -5,7 +5,7 @@ import { Card, Field, makeStyles, SplitRow, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
 import type { Report } from '@/domain/report';
 import { formatMoney } from '@/lib/i18n/money';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 export function ReportTotals({ report }: { report: Report }) {

@@ -5,16 +5,16 @@ import { ExportButtons } from '@/components/ExportButtons';
 import { MonthHeader } from '@/components/Header';
 import { useEntriesDuring } from '@/components/hooks/useEntriesDuring';
 import { useMonthInView } from '@/components/hooks/useMonthInView';
-import { ReadFailure } from '@/components/ReadFailure';
+import { ReadFailure } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { ChoiceField, Field } from '@/components/ui';
 import { useWorkplaceFilter, WorkplaceFilter } from '@/components/WorkplaceFilter';
 import { isComplete, profileOf } from '@/domain/forms/profileForm';
 import { buildReport } from '@/domain/report';
 import { spanOfMonth } from '@/domain/time/zone';
-import type { Delivery } from '@/state/appState';
-import { useApp, useAppState, useMoment } from '@/state/context';
-import { exportReport, REPORT_FORMATS, type ReportOrder } from '@/state/reports';
+import { exportReport, REPORT_FORMATS, type ReportOrder } from '@/state/actions/reports';
+import { useApp, useAppState, useMoment } from '@/state/hooks';
+import type { Delivery } from '@/state/store/state';
 
 import { ReportTotals } from '../components/ReportTotals';
 

@@ -1,7 +1,7 @@
 import { Button, Notice, RowGroup, Section, SwitchRow } from '@/components/ui';
-import { useApp, useAppState } from '@/state/context';
-import { openNotificationSettings, requestNotificationAccess } from '@/state/notifications';
-import { changeSettings } from '@/state/settings';
+import { changeSettings } from '@/state/actions/settings';
+import { useApp, useAppState } from '@/state/hooks';
+import { openNotificationSettings, requestNotificationAccess } from '@/state/store/notifications';
 
 const SWITCHES = ['notifyRunning', 'remindStart', 'remindStop', 'remindBackup'] as const;
 

@@ -4,10 +4,10 @@ import { BackHeader } from '@/components/Header';
 import { useEditor } from '@/components/hooks/useEditor';
 import { Screen } from '@/components/Screen';
 import { Button, Text, TextField } from '@/components/ui';
-import { problemOf, readNumber } from '@/domain/forms/typed';
+import { problemOf, readNumber } from '@/domain/forms/parse';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
-import { useApp, useAppState } from '@/state/context';
-import { changeSettings } from '@/state/settings';
+import { changeSettings } from '@/state/actions/settings';
+import { useApp, useAppState } from '@/state/hooks';
 
 export function LimitEditor() {
   const app = useApp();

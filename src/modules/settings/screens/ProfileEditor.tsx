@@ -7,9 +7,9 @@ import { Button, Text, TextField } from '@/components/ui';
 import { profileOf, readProfileForm } from '@/domain/forms/profileForm';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
 import type { ScreenProps } from '@/navigation/routes';
-import { useApp, useAppState } from '@/state/context';
-import { exportReport } from '@/state/reports';
-import { saveProfile } from '@/state/settings';
+import { exportReport } from '@/state/actions/reports';
+import { saveProfile } from '@/state/actions/settings';
+import { useApp, useAppState } from '@/state/hooks';
 
 export function ProfileEditor({ route }: ScreenProps<'Profile'>) {
   const { thenExport } = route.params;

@@ -11,8 +11,8 @@ import { THEME_CHOICES } from '@/domain/settings';
 import { formatDuration } from '@/lib/i18n/durations';
 import { describeLastBackup } from '@/lib/i18n/names';
 import type { ScreenProps } from '@/navigation/routes';
-import { useApp, useAppState } from '@/state/context';
-import { changeSettings } from '@/state/settings';
+import { changeSettings } from '@/state/actions/settings';
+import { useApp, useAppState } from '@/state/hooks';
 
 import { NotificationSwitches } from '../components/NotificationSwitches';
 

@@ -2,14 +2,14 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 
-import { useTask } from '@/components/hooks/useTask';
+import { useTask } from '@/components/hooks/useAsyncTask';
 import { Button, Card, Column, ErrorNotice, Field, Text, TextField } from '@/components/ui';
 import type { FormPartProps } from '@/components/workplaceForm/NameAndColorFields';
 import { writeCoordinates } from '@/domain/forms/workplaceForm';
 import type { Position } from '@/domain/recognition';
 import type { Result } from '@/domain/result';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
-import { useApp, useAppState, useTranslate } from '@/state/context';
+import { useApp, useAppState, useTranslate } from '@/state/hooks';
 
 type Miss = 'denied' | 'noFix' | 'notFound';
 

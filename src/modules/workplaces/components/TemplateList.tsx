@@ -11,13 +11,13 @@ import {
   PRESETS,
   withHours,
 } from '@/components/workplaceForm/presets';
-import { checkField, problemOf } from '@/domain/forms/typed';
+import { checkField, problemOf } from '@/domain/forms/parse';
 import { readTemplateForm, type TemplateForm } from '@/domain/forms/workplaceForm';
 import { asTemplateHours } from '@/domain/templates';
 import { formatHours } from '@/lib/i18n/dates';
 import { formatDuration } from '@/lib/i18n/durations';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
-import { useTranslate } from '@/state/context';
+import { useTranslate } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 interface Props {

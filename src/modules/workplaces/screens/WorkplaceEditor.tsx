@@ -2,10 +2,10 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { BackHeader } from '@/components/Header';
 import { useEditor } from '@/components/hooks/useEditor';
+import { useWorkplaceSaving } from '@/components/hooks/useSaveWorkplace';
 import { Screen } from '@/components/Screen';
 import { Button, TextField } from '@/components/ui';
 import { NameAndColorFields } from '@/components/workplaceForm/NameAndColorFields';
-import { useWorkplaceSaving } from '@/components/workplaceForm/useWorkplaceSaving';
 import {
   emptyWorkplaceForm,
   workplaceFormOf,
@@ -14,8 +14,8 @@ import {
 import { isKept, workplaceOf, type Workplace } from '@/domain/records';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
 import type { ScreenProps } from '@/navigation/routes';
-import { useApp, useAppState } from '@/state/context';
-import { deleteWorkplace } from '@/state/workplaces';
+import { deleteWorkplace } from '@/state/actions/workplaces';
+import { useApp, useAppState } from '@/state/hooks';
 import { workplaceColors } from '@/theme';
 
 import { LocationFields } from '../components/LocationFields';

@@ -9,7 +9,7 @@ import { rateInGrosze } from '@/domain/report';
 import { templatesAt } from '@/domain/templates';
 import { formatMoney } from '@/lib/i18n/money';
 import type { ScreenProps } from '@/navigation/routes';
-import { useAppState } from '@/state/context';
+import { useAppState } from '@/state/hooks';
 
 export function WorkplaceList({ navigation }: ScreenProps<'Workplaces'>) {
   const { t, workplaces, templates } = useAppState('t', 'workplaces', 'templates');

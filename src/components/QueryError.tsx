@@ -1,0 +1,19 @@
+import { useTranslate } from '@/state/hooks';
+
+import type { Query } from './hooks/useQuery';
+import { Button, Notice } from './ui';
+
+export function ReadFailure({ query }: { query: Omit<Query<unknown>, 'data'> }) {
+  const t = useTranslate();
+  if (!query.hasFailed) return null;
+  return (
+    <Notice variant="danger" text={t('common.notRead')}>
+      <Button
+        variant="plainDanger"
+        size="small"
+        label={t('common.tryAgain')}
+        onPress={query.retry}
+      />
+    </Notice>
+  );
+}

@@ -1,6 +1,0 @@
-import { startOptions, type StartOptions } from '@/domain/work/startOptions';
-import { useAppState, useMoment } from '@/state/context';
-
-export function useStartOptions(): StartOptions[] {
-  return startOptions(useAppState('workplaces', 'templates', 'histories', 'latest'), useMoment());
-}
