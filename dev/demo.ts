@@ -2,7 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Services } from '@/lib/device/services';
 import { createDatabase } from '@/lib/storage/database';
-import { readMoment } from '@/state/store/runtime';
+import { readZonedNow } from '@/state/store/runtime';
 
 import { demoRecords } from './demoRecords';
 
@@ -13,7 +13,7 @@ export function withDemoData(services: Services): Services {
     await createDatabase(() => Promise.resolve(connection)).transaction(async (repository) => {
       if ((await repository.workplaces.all()).length > 0) return;
       await repository.saveRecords(
-        demoRecords({ ...readMoment(services), newId: services.crypto.newId }),
+        demoRecords({ ...readZonedNow(services), newId: services.crypto.newId }),
       );
     });
     return connection;

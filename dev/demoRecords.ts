@@ -1,16 +1,21 @@
 import type { Records } from '@/domain/backup/backup';
 import { newEntry } from '@/domain/entries/editing';
-import { DEFAULT_RADIUS_M, type Stamper, type Template, type Workplace } from '@/domain/records';
+import {
+  DEFAULT_RADIUS_M,
+  type Template,
+  type Workplace,
+  type WriteContext,
+} from '@/domain/records';
 import { shiftOn } from '@/domain/templates';
 import { addDays, daysFromTo, weekdayOf } from '@/domain/time/calendar';
-import { dayAt, type Moment } from '@/domain/time/zone';
+import { dayAt, type ZonedNow } from '@/domain/time/zone';
 import { addWorkplace } from '@/domain/workplaces';
 import { workplaceColors } from '@/theme';
 
 import { PREVIEW_POSITION } from './standIns/basics';
 
 /** Ten weeks of a made-up roster at three workplaces, up to now. */
-export function demoRecords(present: Moment & Stamper): Records {
+export function demoRecords(present: ZonedNow & WriteContext): Records {
   const { now, zone, newId } = present;
   const workplace = (name: string, color: string, hourlyRate: number | null) =>
     addWorkplace(

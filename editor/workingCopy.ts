@@ -4,7 +4,7 @@ import { addEntry, editEntry, type EntryFields } from '@/domain/entries/editing'
 import { findOverlap } from '@/domain/entries/overlap';
 import type { EntryRefusal } from '@/domain/entries/refusal';
 import type { Profile } from '@/domain/forms/profileForm';
-import { tombstone, withRecords, type Entry, type Stamper } from '@/domain/records';
+import { tombstone, withRecords, type Entry, type WriteContext } from '@/domain/records';
 import { accept, refuse, type Result } from '@/domain/result';
 import type { Instant } from '@/domain/time/instant';
 
@@ -35,9 +35,9 @@ export function saveEntry(
   copy: WorkingCopy,
   fields: EntryFields,
   opened: Entry | undefined,
-  stamper: Stamper,
+  context: WriteContext,
 ): Result<WorkingCopy, EntryRefusal> {
-  const entry = opened ? editEntry(opened, fields, stamper.now) : addEntry(fields, stamper);
+  const entry = opened ? editEntry(opened, fields, context.now) : addEntry(fields, context);
   if (!entry.ok) return entry;
   if (entry.value === opened) return accept(copy);
 

@@ -8,36 +8,36 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DatabaseTrouble } from '@/components/DatabaseErrorScreen';
-import { CrashBoundary } from '@/components/ErrorBoundary';
+import { DatabaseErrorScreen } from '@/components/DatabaseErrorScreen';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastTimer } from '@/components/ToastView';
 import { SchemeContext } from '@/components/ui';
 import type { Services } from '@/lib/device/services';
 import { PinGate } from '@/modules/pin/screens/PinGate';
 import { Navigation } from '@/navigation/Navigation';
-import { AppContext, useApp, useAppState } from '@/state/hooks';
-import { runApp } from '@/state/store/lifecycle';
-import { createApp } from '@/state/store/runtime';
+import { RuntimeContext, useRuntime, useStoreState } from '@/state/hooks';
+import { startLifecycle } from '@/state/store/lifecycle';
+import { createRuntime } from '@/state/store/runtime';
 
 export function App({ services }: { services: Services }) {
-  const [app] = useState(() => createApp(services));
-  useEffect(() => runApp(app), [app]);
+  const [runtime] = useState(() => createRuntime(services));
+  useEffect(() => startLifecycle(runtime), [runtime]);
 
   return (
-    <AppContext value={app}>
+    <RuntimeContext value={runtime}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Themed>
           <Content />
           <ToastTimer />
         </Themed>
       </SafeAreaProvider>
-    </AppContext>
+    </RuntimeContext>
   );
 }
 
 function Themed({ children }: { children: ReactNode }) {
-  const { display } = useApp().services;
-  const { theme } = useAppState('settings').settings;
+  const { display } = useRuntime().services;
+  const { theme } = useStoreState('settings').settings;
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const barIcons = scheme === 'dark' ? 'light' : 'dark';
@@ -54,8 +54,8 @@ function Themed({ children }: { children: ReactNode }) {
 }
 
 function Content() {
-  const { display } = useApp().services;
-  const { status } = useAppState('status');
+  const { display } = useRuntime().services;
+  const { status } = useStoreState('status');
   const [hasFonts, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
   const isLoading = status === 'opening' || !(hasFonts || fontError);
 
@@ -64,12 +64,12 @@ function Content() {
   }, [display, isLoading]);
 
   if (isLoading) return null;
-  if (status !== 'ready') return <DatabaseTrouble cause={status} />;
+  if (status !== 'ready') return <DatabaseErrorScreen cause={status} />;
   return (
-    <CrashBoundary>
+    <ErrorBoundary>
       <PinGate>
         <Navigation />
       </PinGate>
-    </CrashBoundary>
+    </ErrorBoundary>
   );
 }

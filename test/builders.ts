@@ -1,5 +1,5 @@
 import type { Entry, Template, Workplace } from '@/domain/records';
-import { rosterInstant } from '@/domain/time/zone';
+import { wallClockToInstant } from '@/domain/time/zone';
 
 export const WARSAW = 'Europe/Warsaw';
 
@@ -7,7 +7,7 @@ export const WARSAW = 'Europe/Warsaw';
 export function at(text: string): number {
   if (/(Z|[+-]\d\d:\d\d)$/.test(text)) return Date.parse(text);
   const clock = { day: text.slice(0, 10), time: text.slice(11, 16) };
-  return rosterInstant(clock, WARSAW) + Number(text.slice(17)) * 1000;
+  return wallClockToInstant(clock, WARSAW) + Number(text.slice(17)) * 1000;
 }
 
 let lastId = 0;
@@ -17,7 +17,7 @@ export function newId(): string {
   return `00000000-0000-4000-8000-${String(lastId).padStart(12, '0')}`;
 }
 
-/** What the rules take as the present: it serves as a `Moment` and as a `Stamper`. */
+/** What the rules take as the present: it serves as a `ZonedNow` and as a `WriteContext`. */
 export function inWarsawAt(text: string) {
   return { now: at(text), zone: WARSAW, newId };
 }

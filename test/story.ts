@@ -1,5 +1,5 @@
-import { runApp } from '@/state/store/lifecycle';
-import { createApp } from '@/state/store/runtime';
+import { startLifecycle } from '@/state/store/lifecycle';
+import { createRuntime } from '@/state/store/runtime';
 
 import { at } from './builders';
 import { aPhone, type FakePhone, type PhoneContents } from './fakes/phone';
@@ -18,10 +18,10 @@ export async function setClock(time: string) {
 
 export async function launchOn(phone: FakePhone, time: string) {
   jest.useFakeTimers({ now: at(time) });
-  const app = createApp(phone.services);
-  const kill = runApp(app);
+  const runtime = createRuntime(phone.services);
+  const kill = startLifecycle(runtime);
   await wait();
-  return { app, phone, kill, state: app.store.getState };
+  return { runtime, phone, kill, state: runtime.store.getState };
 }
 
 export async function launchAt(time: string, contents?: PhoneContents) {

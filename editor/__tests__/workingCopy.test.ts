@@ -54,7 +54,7 @@ it.each([0, 10])(
       note: '',
     };
     const newWork = anEntry({ workplaceId: WARD_ID, start: '2026-11-04T07:30' });
-    const { app, phone } = await launchAt('2026-11-04T12:00', {
+    const { runtime, phone } = await launchAt('2026-11-04T12:00', {
       ...copy.backup,
       entries: [...copy.backup.entries, newWork],
     });
@@ -63,7 +63,7 @@ it.each([0, 10])(
     corrected = saveEntry(corrected, { ...day, end: BOUNDARY }, day, computer).value;
     corrected = saveEntry(corrected, added, undefined, computer).value;
     corrected = deleteEntry(corrected, monday, computer.now);
-    await restoreBackup(app, readBackup(Buffer.from(textOf(corrected))).value, 'merge');
+    await restoreBackup(runtime, readBackup(Buffer.from(textOf(corrected))).value, 'merge');
 
     const expected = [
       { id: day.id, end: BOUNDARY },

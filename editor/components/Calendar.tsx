@@ -1,7 +1,7 @@
 import { useRef, type KeyboardEvent, type Ref } from 'react';
 import { flushSync } from 'react-dom';
 
-import { sharesOf, type DayCount, type MonthCount } from '@/domain/counting';
+import { totalsByWorkplace, type DayCount, type MonthCount } from '@/domain/counting';
 import { workplaceOf, type Workplace } from '@/domain/records';
 import {
   addDays,
@@ -95,7 +95,7 @@ interface DayButtonProps {
 }
 
 function DayButton({
-  count: { day, minutes, parts },
+  count: { day, minutes, segments },
   workplaces,
   isChosen,
   ...button
@@ -112,8 +112,11 @@ function DayButton({
       <span className="muted">{dayOfMonth(day)}</span>
       {minutes > 0 && <span data-testid={`hours-${day}`}>{formatShortDuration(minutes)}</span>}
       <span className="dots">
-        {sharesOf(parts).map((share) => (
-          <Dot key={share.workplaceId} color={workplaceOf(share, workplaces).color} />
+        {totalsByWorkplace(segments).map((workplaceTotal) => (
+          <Dot
+            key={workplaceTotal.workplaceId}
+            color={workplaceOf(workplaceTotal, workplaces).color}
+          />
         ))}
       </span>
     </button>

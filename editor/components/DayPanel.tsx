@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import type { BackupFile } from '@/domain/backup/read';
-import { minutesWorked, workedSpan, type DayCount, type Part } from '@/domain/counting';
+import { minutesWorked, workedSpan, type DayCount, type EntrySegment } from '@/domain/counting';
 import { draftOf, newDraft, type EntryDraft } from '@/domain/entries/draft';
-import { isKept, isRunning, workplaceOf, type Entry } from '@/domain/records';
+import { isRunning, withoutDeleted, workplaceOf, type Entry } from '@/domain/records';
 import { clockChangeIn } from '@/domain/time/zone';
 import { capitalize, formatDay, formatEntryTimes } from '@/lib/i18n/dates';
 import { formatDuration, labelClockChange } from '@/lib/i18n/durations';
@@ -13,13 +13,13 @@ import { deleteEntry, type CopyProps } from '../workingCopy';
 import { EntryDialog } from './EntryDialog';
 
 export function DayPanel({
-  count: { day, minutes, parts },
+  count: { day, minutes, segments },
   copy,
   onChange,
 }: CopyProps & { count: DayCount }) {
   const { backup } = copy;
   const [editing, setEditing] = useState<{ entry?: Entry; initial: EntryDraft }>();
-  const firstWorkplace = backup.workplaces.find(isKept);
+  const firstWorkplace = withoutDeleted(backup.workplaces)[0];
 
   function add(workplaceId: string) {
     setEditing({
@@ -38,14 +38,14 @@ export function DayPanel({
         <h3 className="fill">{capitalize(formatDay(t, day, 'long'))}</h3>
         <strong>{formatDuration(minutes)}</strong>
       </div>
-      {parts.length === 0 && <p className="muted">{t('calendar.noWorkOnDay')}</p>}
-      {parts.map((part) => (
+      {segments.length === 0 && <p className="muted">{t('calendar.noWorkOnDay')}</p>}
+      {segments.map((segment) => (
         <EntryItem
-          key={part.entry.id}
-          part={part}
+          key={segment.entry.id}
+          segment={segment}
           backup={backup}
-          onEdit={() => setEditing({ entry: part.entry, initial: draftOf(part.entry, zone) })}
-          onDelete={() => remove(part.entry)}
+          onEdit={() => setEditing({ entry: segment.entry, initial: draftOf(segment.entry, zone) })}
+          onDelete={() => remove(segment.entry)}
         />
       ))}
       {firstWorkplace ? (
@@ -68,14 +68,14 @@ export function DayPanel({
 }
 
 interface ItemProps {
-  part: Part;
+  segment: EntrySegment;
   backup: BackupFile;
   onEdit: () => void;
   onDelete: () => void;
 }
 
 function EntryItem({
-  part: { entry, minutes },
+  segment: { entry, minutes },
   backup: { workplaces, exportedAt },
   onEdit,
   onDelete,

@@ -1,6 +1,6 @@
 import { repick, type PickedTime } from '@/domain/entries/draft';
 import type { EntryEdge } from '@/domain/entries/refusal';
-import { instantsShowing } from '@/domain/time/zone';
+import { possibleInstants } from '@/domain/time/zone';
 import { formatTime } from '@/lib/i18n/dates';
 
 import { DayInput, TimeInput } from './TypedInput';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function EdgeInputs({ edge, value, onChange }: Props) {
-  const instants = instantsShowing(value, zone);
+  const instants = possibleInstants(value, zone);
   return (
     <fieldset>
       <legend>{t(`entries.${edge}`)}</legend>

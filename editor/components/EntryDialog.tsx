@@ -4,10 +4,10 @@ import { minutesWorked, workedSpan } from '@/domain/counting';
 import {
   followsTemplate,
   resolveDraft,
+  selectableWorkplaces,
   withStart,
   withTemplate,
   withWorkplace,
-  workplacesFor,
   type EntryDraft,
 } from '@/domain/entries/draft';
 import { endsInFuture, type EntryFields } from '@/domain/entries/editing';
@@ -60,7 +60,7 @@ export function EntryDialog({ entry, initial, copy, onChange, onClose }: Props) 
       onCancel={() => mayDiscard() && onClose()}
     >
       <WorkplaceSelect
-        workplaces={workplacesFor(entry, workplaces)}
+        workplaces={selectableWorkplaces(entry, workplaces)}
         value={draft.workplaceId}
         onChange={(workplaceId) =>
           setDraft(withWorkplace(draft, workplaceId, entry, templates, zone))

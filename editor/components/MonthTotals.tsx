@@ -24,13 +24,13 @@ export function MonthTotals({ count, canReport, copy, onChange }: Props) {
         <h3 className="fill">{formatMonthName(t, count.month)}</h3>
         <strong data-testid="month-total">{formatDuration(count.minutes)}</strong>
       </div>
-      {count.shares.map((share) => {
-        const { id, name, color } = workplaceOf(share, copy.backup.workplaces);
+      {count.workplaceTotals.map((workplaceTotal) => {
+        const { id, name, color } = workplaceOf(workplaceTotal, copy.backup.workplaces);
         return (
           <p key={id} className="row">
             <Dot color={color} />
             <span className="fill">{name}</span>
-            {formatDuration(share.minutes)}
+            {formatDuration(workplaceTotal.minutes)}
           </p>
         );
       })}

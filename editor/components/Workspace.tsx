@@ -4,7 +4,7 @@ import type { BackupFile } from '@/domain/backup/read';
 import { countMonth } from '@/domain/counting';
 import { blockedSpan } from '@/domain/entries/overlap';
 import { firstOverlap } from '@/domain/entries/timeline';
-import { isKept, type Entry } from '@/domain/records';
+import { withoutDeleted, type Entry } from '@/domain/records';
 import { dayOfMonth, monthOf, type Day, type Month } from '@/domain/time/calendar';
 import { overlaps } from '@/domain/time/instant';
 import { dayAt, spanOfMonth } from '@/domain/time/zone';
@@ -25,8 +25,8 @@ export function Workspace({ copy, onChange }: CopyProps) {
   const entries = useMemo(() => entriesIn(month, backup.entries), [month, backup.entries]);
 
   // The file knows nothing after its export, so running work is counted until then.
-  const around = { now: backup.exportedAt, zone, workplaces: backup.workplaces };
-  const count = countMonth(entries, month, around);
+  const context = { now: backup.exportedAt, zone, workplaces: backup.workplaces };
+  const count = countMonth(entries, month, context);
   const dayCount = count.days[dayOfMonth(day) - 1];
   const warning = limitWarning(t, count.minutes, backup.settings.monthlyLimitH);
   const overlap = firstOverlap(entries);
@@ -37,8 +37,8 @@ export function Workspace({ copy, onChange }: CopyProps) {
         <Notice
           variant="danger"
           text={t('editor.overlapInFile', {
-            entry: nameEntry(t, overlap.entry, around),
-            reason: explainEntryRefusal(t, { kind: 'overlap', other: overlap.other }, around),
+            entry: nameEntry(t, overlap.entry, context),
+            reason: explainEntryRefusal(t, { kind: 'overlap', other: overlap.other }, context),
           })}
         />
       )}
@@ -55,9 +55,10 @@ export function Workspace({ copy, onChange }: CopyProps) {
 }
 
 function lastDayWorked({ entries, exportedAt }: BackupFile): Day {
-  const lastStart = entries
-    .filter(isKept)
-    .reduce((last, { start }) => Math.max(last, start), -Infinity);
+  const lastStart = withoutDeleted(entries).reduce(
+    (last, { start }) => Math.max(last, start),
+    -Infinity,
+  );
   return dayAt(Number.isFinite(lastStart) ? lastStart : exportedAt, zone);
 }
 

@@ -3,12 +3,12 @@ import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { Span } from '@/domain/time/instant';
 import { clockChangeIn, type Zone } from '@/domain/time/zone';
 import { explainClockChange } from '@/lib/i18n/durations';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 import { Notice } from './ui';
 
 export function ClockChangeNotice({ span, zone }: { span: Span; zone: Zone }) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const change = clockChangeIn(span, zone);
-  return change && <Notice glyph={RotateCcwClock} text={explainClockChange(t, change)} />;
+  return change && <Notice icon={RotateCcwClock} text={explainClockChange(t, change)} />;
 }

@@ -1,25 +1,29 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
-import { useApp, useTranslate } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 import { launch } from '@/state/store/launch';
 
-import { useTask } from './hooks/useAsyncTask';
+import { useAsyncTask } from './hooks/useAsyncTask';
 import { Screen } from './Screen';
 import { Button, EmptyState } from './ui';
 
-export function DatabaseTrouble({ cause }: { cause: 'unreadable' | 'fromNewerVersion' }) {
-  const app = useApp();
-  const t = useTranslate();
-  const { run, isBusy } = useTask();
+export function DatabaseErrorScreen({ cause }: { cause: 'unreadable' | 'fromNewerVersion' }) {
+  const runtime = useRuntime();
+  const { t } = useStoreState('t');
+  const { run, isBusy } = useAsyncTask();
   const retry = (
-    <Button label={t('common.tryAgain')} isBusy={isBusy} onPress={() => run(() => launch(app))} />
+    <Button
+      label={t('common.tryAgain')}
+      isBusy={isBusy}
+      onPress={() => run(() => launch(runtime))}
+    />
   );
   return (
     <Screen footer={cause === 'unreadable' && retry}>
       <EmptyState
-        glyph={CircleAlert}
-        title={t(`trouble.${cause}Title`)}
-        text={t(`trouble.${cause}Text`)}
+        icon={CircleAlert}
+        title={t(`errors.${cause}Title`)}
+        text={t(`errors.${cause}Text`)}
       />
     </Screen>
   );

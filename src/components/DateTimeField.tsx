@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { repick, type PickedTime } from '@/domain/entries/draft';
 import type { EntryEdge } from '@/domain/entries/refusal';
-import { instantsShowing, type Zone } from '@/domain/time/zone';
+import { possibleInstants, type Zone } from '@/domain/time/zone';
 import { formatTime } from '@/lib/i18n/dates';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 import { PickerField } from './PickerField';
 import { Choice, Field, Row } from './ui';
@@ -19,9 +19,9 @@ interface Props {
 }
 
 /** The start or the end of an entry. A time that happens twice gets a choice between the two. */
-export function EdgeField({ edge, label, value, zone, onChange, isInvalid }: Props) {
-  const t = useTranslate();
-  const instants = instantsShowing(value, zone);
+export function DateTimeField({ edge, label, value, zone, onChange, isInvalid }: Props) {
+  const { t } = useStoreState('t');
+  const instants = possibleInstants(value, zone);
   return (
     <Field label={label ?? t(`entries.${edge}`)}>
       <Row wrap>

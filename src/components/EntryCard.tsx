@@ -8,37 +8,37 @@ import { minutesIn } from '@/domain/time/instant';
 import { clockChangeIn } from '@/domain/time/zone';
 import { formatEntryTimes } from '@/lib/i18n/dates';
 import { formatDuration, labelClockChange } from '@/lib/i18n/durations';
-import { useAppState, useMoment } from '@/state/hooks';
+import { useStoreState, useZonedNow } from '@/state/hooks';
 import { radius, spacing } from '@/theme';
 
 import { Duration } from './Duration';
-import { Card, makeStyles, Row, SplitRow, Tappable, Text } from './ui';
+import { Card, makeStyles, Row, SplitRow, Text, Touchable } from './ui';
 
 interface Props {
   entry: Entry;
   /** The entry's minutes on the day in view. */
-  share?: number;
+  minutesOnDay?: number;
 }
 
-export const EntryCard = memo(function EntryCard({ entry, share }: Props) {
-  const { t, workplaces } = useAppState('t', 'workplaces');
-  const moment = useMoment();
+export const EntryCard = memo(function EntryCard({ entry, minutesOnDay }: Props) {
+  const { t, workplaces } = useStoreState('t', 'workplaces');
+  const zonedNow = useZonedNow();
   const navigation = useNavigation();
   const styles = useStyles();
 
   const workplace = workplaceOf(entry, workplaces);
-  const span = workedSpan(entry, moment.now);
+  const span = workedSpan(entry, zonedNow.now);
   const minutes = minutesIn(span);
-  const clockChange = clockChangeIn(span, moment.zone);
+  const clockChange = clockChangeIn(span, zonedNow.zone);
 
   return (
-    <Tappable onPress={() => navigation.navigate('Entry', { entry })}>
-      <Card edge={workplace.color} style={styles.card}>
+    <Touchable onPress={() => navigation.navigate('Entry', { entry })}>
+      <Card accentColor={workplace.color} style={styles.card}>
         <SplitRow>
           <Text variant="strong">{workplace.name}</Text>
           <Row gap="xs" wrap>
-            <Duration minutes={share ?? minutes} />
-            {share !== undefined && share < minutes && (
+            <Duration minutes={minutesOnDay ?? minutes} />
+            {minutesOnDay !== undefined && minutesOnDay < minutes && (
               <Text variant="small" color="muted">
                 {t('calendar.shareOf', { duration: formatDuration(minutes) })}
               </Text>
@@ -47,7 +47,7 @@ export const EntryCard = memo(function EntryCard({ entry, share }: Props) {
         </SplitRow>
         <Row>
           <Text variant="small" color="muted" fill>
-            {formatEntryTimes(t, entry, moment)}
+            {formatEntryTimes(t, entry, zonedNow)}
           </Text>
           <View style={styles.marker}>
             <Text variant="caption" color="muted">
@@ -66,7 +66,7 @@ export const EntryCard = memo(function EntryCard({ entry, share }: Props) {
           </Text>
         )}
       </Card>
-    </Tappable>
+    </Touchable>
   );
 });
 

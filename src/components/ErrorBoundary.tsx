@@ -1,14 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
 
-import { useApp, useTranslate } from '@/state/hooks';
-import { goTo } from '@/state/store/pendingScreen';
+import { useRuntime, useStoreState } from '@/state/hooks';
+import { requestScreen } from '@/state/store/pendingScreen';
 
 import { Screen } from './Screen';
 import { Button, EmptyState } from './ui';
 
 /** Catches a render error, and offers to build the screens anew from Home. */
-export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
   override state = { hasCrashed: false };
 
   static getDerivedStateFromError() {
@@ -22,21 +22,17 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrash
 }
 
 function CrashScreen({ onRecover }: { onRecover: () => void }) {
-  const app = useApp();
-  const t = useTranslate();
+  const runtime = useRuntime();
+  const { t } = useStoreState('t');
 
   function goHome() {
-    goTo(app, { screen: 'Home' });
+    requestScreen(runtime, { screen: 'Home' });
     onRecover();
   }
 
   return (
-    <Screen footer={<Button label={t('trouble.backHome')} onPress={goHome} />}>
-      <EmptyState
-        glyph={CircleAlert}
-        title={t('trouble.crashTitle')}
-        text={t('trouble.crashText')}
-      />
+    <Screen footer={<Button label={t('errors.backHome')} onPress={goHome} />}>
+      <EmptyState icon={CircleAlert} title={t('errors.crashTitle')} text={t('errors.crashText')} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { addMonths, type Month } from '@/domain/time/calendar';
 import { formatMonth } from '@/lib/i18n/dates';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { spacing, textScale } from '@/theme';
 
 import { IconButton, makeStyles, Text } from './ui';
@@ -48,18 +48,18 @@ interface MonthHeaderProps {
 }
 
 export function MonthHeader({ overline, month, onChange }: MonthHeaderProps) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   return (
     <TabHeader overline={overline} title={formatMonth(t, month)}>
       <IconButton
         testID="previous-month"
-        glyph={ChevronLeft}
+        icon={ChevronLeft}
         label={t('common.previousMonth')}
         onPress={() => onChange(addMonths(month, -1))}
       />
       <IconButton
         testID="next-month"
-        glyph={ChevronRight}
+        icon={ChevronRight}
         label={t('common.nextMonth')}
         onPress={() => onChange(addMonths(month, 1))}
       />
@@ -68,16 +68,12 @@ export function MonthHeader({ overline, month, onChange }: MonthHeaderProps) {
 }
 
 export function BackHeader({ title }: { title: string }) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const navigation = useNavigation();
   const styles = useStyles();
   return (
     <Bar>
-      <IconButton
-        glyph={ChevronLeft}
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
       <Text role="heading" variant="heading" fill style={styles.title}>
         {title}
       </Text>

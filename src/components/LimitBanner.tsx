@@ -1,10 +1,10 @@
 import { limitWarning } from '@/lib/i18n/limit';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 import { Notice } from './ui';
 
 export function LimitBanner({ minutes }: { minutes: number }) {
-  const { t, settings } = useAppState('t', 'settings');
+  const { t, settings } = useStoreState('t', 'settings');
   const warning = limitWarning(t, minutes, settings.monthlyLimitH);
   return warning && <Notice {...warning} />;
 }

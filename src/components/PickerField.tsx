@@ -1,6 +1,6 @@
 import type { WallClock } from '@/domain/time/calendar';
 import { formatNearDay } from '@/lib/i18n/dates';
-import { useApp, useMoment, useTranslate } from '@/state/hooks';
+import { useRuntime, useStoreState, useZonedNow } from '@/state/hooks';
 
 import { useScheme, ValueBox } from './ui';
 
@@ -14,12 +14,12 @@ interface Props {
 
 /** A date or a time that opens the phone's own picker. */
 export function PickerField(picker: Props) {
-  const { Picker } = useApp().services;
-  const t = useTranslate();
-  const moment = useMoment();
+  const { Picker } = useRuntime().services;
+  const { t } = useStoreState('t');
+  const zonedNow = useZonedNow();
   const scheme = useScheme();
   const text =
-    picker.part === 'day' ? formatNearDay(t, picker.value.day, moment) : picker.value.time;
+    picker.part === 'day' ? formatNearDay(t, picker.value.day, zonedNow) : picker.value.time;
   return (
     <Picker {...picker} text={text} language={t.language} scheme={scheme}>
       <ValueBox text={text} isInvalid={picker.isInvalid} />

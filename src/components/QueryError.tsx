@@ -1,10 +1,10 @@
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 import type { Query } from './hooks/useQuery';
 import { Button, Notice } from './ui';
 
-export function ReadFailure({ query }: { query: Omit<Query<unknown>, 'data'> }) {
-  const t = useTranslate();
+export function QueryError({ query }: { query: Omit<Query<unknown>, 'data'> }) {
+  const { t } = useStoreState('t');
   if (!query.hasFailed) return null;
   return (
     <Notice variant="danger" text={t('common.notRead')}>

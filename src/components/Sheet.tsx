@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { radius, spacing } from '@/theme';
 
 import { useBackButton } from './hooks/useBackButton';
@@ -21,7 +21,7 @@ interface Props {
 
 /** Drawn in the app's own tree, because a native modal would show above the lock. */
 export function Sheet({ title, onClose, children }: Props) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [shown] = useState(() => new Animated.Value(0));
@@ -45,7 +45,7 @@ export function Sheet({ title, onClose, children }: Props) {
           <Text role="heading" variant="heading" fill>
             {title}
           </Text>
-          <IconButton glyph={X} label={t('common.close')} onPress={onClose} />
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </Row>
         <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
       </Animated.View>

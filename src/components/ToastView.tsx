@@ -1,32 +1,32 @@
 import { useEffect } from 'react';
 
 import { undoWork } from '@/state/actions/work';
-import { useApp, useAppState, useTranslate } from '@/state/hooks';
-import { goTo } from '@/state/store/pendingScreen';
+import { useRuntime, useStoreState } from '@/state/hooks';
+import { requestScreen } from '@/state/store/pendingScreen';
 import type { Toast } from '@/state/store/state';
 import { hideToast, millisecondsShown } from '@/state/store/toast';
 import { radius, spacing, textScale } from '@/theme';
 
 import { useAnnouncement } from './hooks/useAnnouncement';
-import { makeStyles, Row, Tappable, Text, useIsCovered } from './ui';
+import { makeStyles, Row, Text, Touchable, useIsCovered } from './ui';
 
 /** A toast can name a workplace, so it waits behind the lock. */
 function useVisibleToast(): Toast | null {
-  const { toast, isLocked } = useAppState('toast', 'isLocked');
+  const { toast, isLocked } = useStoreState('toast', 'isLocked');
   return isLocked ? null : toast;
 }
 
 /** Mounted once, at the root, so that a toast's time runs on from screen to screen. */
 export function ToastTimer() {
-  const app = useApp();
+  const runtime = useRuntime();
   const toast = useVisibleToast();
   useAnnouncement(toast?.text);
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => hideToast(app), millisecondsShown(toast));
+    const timer = setTimeout(() => hideToast(runtime), millisecondsShown(toast));
     return () => clearTimeout(timer);
-  }, [app, toast]);
+  }, [runtime, toast]);
 
   return null;
 }
@@ -56,20 +56,19 @@ export function ToastView() {
 }
 
 function ToastAction({ toast: { undo, entry, isError } }: { toast: Toast }) {
-  const app = useApp();
-  const t = useTranslate();
+  const runtime = useRuntime();
   const styles = useStyles();
-  const { tapHolds } = useAppState('tapHolds');
+  const { t, tapHolds } = useStoreState('t', 'tapHolds');
   if (!undo && !entry) return null;
 
   function act() {
-    if (undo) void undoWork(app, undo);
-    if (entry) goTo(app, { screen: 'Entry', entry });
-    hideToast(app);
+    if (undo) void undoWork(runtime, undo);
+    if (entry) requestScreen(runtime, { screen: 'Entry', entry });
+    hideToast(runtime);
   }
 
   return (
-    <Tappable disabled={tapHolds > 0} onPress={act} style={styles.action}>
+    <Touchable disabled={tapHolds > 0} onPress={act} style={styles.action}>
       <Text
         variant="strong"
         maxFontSizeMultiplier={textScale.tight}
@@ -77,7 +76,7 @@ function ToastAction({ toast: { undo, entry, isError } }: { toast: Toast }) {
       >
         {t(undo ? 'work.undo' : 'work.open')}
       </Text>
-    </Tappable>
+    </Touchable>
   );
 }
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { isKept, type Workplace } from '@/domain/records';
+import { isDeleted, type Workplace } from '@/domain/records';
 import { nameWorkplace } from '@/lib/i18n/names';
 import type { Translate } from '@/lib/i18n/translate';
-import { useAppState, useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 import { Choice, type Option } from './ui';
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function WorkplaceFilter({ value, onChange }: Props) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const options = useFilterableWorkplaces().map((workplace) => workplaceOption(t, workplace));
   return (
     <Choice
@@ -38,6 +38,6 @@ export function useWorkplaceFilter(): [Workplace | null, Props['onChange']] {
 
 /** A deleted workplace stays on offer for as long as it has entries. */
 function useFilterableWorkplaces(): Workplace[] {
-  const { workplaces, histories } = useAppState('workplaces', 'histories');
-  return workplaces.filter((workplace) => isKept(workplace) || histories.has(workplace.id));
+  const { workplaces, histories } = useStoreState('workplaces', 'histories');
+  return workplaces.filter((workplace) => !isDeleted(workplace) || histories.has(workplace.id));
 }

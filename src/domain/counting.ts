@@ -2,12 +2,12 @@ import { timelineOf } from './entries/timeline';
 import type { Entry } from './records';
 import { addDays, daysFromTo, daysOf, type Day, type Month } from './time/calendar';
 import { floorToMinute, minutesIn, type Instant, type Span } from './time/instant';
-import { dayAt, startOfDay, type Moment, type Zone } from './time/zone';
+import { dayAt, startOfDay, type Zone, type ZonedNow } from './time/zone';
 
 // The one calculation behind Home, the calendar, reports and the desktop editor.
 
 /** One entry's part of one local day. */
-export interface Part extends Span {
+export interface EntrySegment extends Span {
   entry: Entry;
   minutes: number;
 }
@@ -17,10 +17,10 @@ export interface DayCount extends Span {
   day: Day;
   minutes: number;
   /** Earliest first. */
-  parts: Part[];
+  segments: EntrySegment[];
 }
 
-export interface Share {
+export interface WorkplaceTotal {
   workplaceId: string;
   minutes: number;
 }
@@ -30,7 +30,7 @@ export interface MonthCount {
   minutes: number;
   days: DayCount[];
   /** Largest first. */
-  shares: Share[];
+  workplaceTotals: WorkplaceTotal[];
 }
 
 /** Running work counts up to now, and as nothing while the clock is behind its start. */
@@ -43,7 +43,7 @@ export function minutesWorked(entry: Pick<Entry, 'start' | 'end'>, now: Instant)
 }
 
 /** Splits entries at the local midnights of consecutive days. Work outside them is left out. */
-export function countDays(entries: Entry[], days: Day[], { now, zone }: Moment): DayCount[] {
+export function countDays(entries: Entry[], days: Day[], { now, zone }: ZonedNow): DayCount[] {
   const counts = emptyDays(days, zone);
   const ahead = [...counts];
   for (const entry of timelineOf(entries)) {
@@ -51,29 +51,31 @@ export function countDays(entries: Entry[], days: Day[], { now, zone }: Moment):
     while (ahead[0] && ahead[0].end <= worked.start) ahead.shift();
     for (const count of ahead) {
       if (count.start >= worked.end) break;
-      addPart(count, entry, worked);
+      addSegment(count, entry, worked);
     }
   }
   return counts;
 }
 
-export function countMonth(entries: Entry[], month: Month, moment: Moment): MonthCount {
-  const days = countDays(entries, daysOf(month), moment);
-  const shares = sharesOf(days.flatMap((day) => day.parts)).sort((a, b) => b.minutes - a.minutes);
-  return { month, minutes: totalMinutes(days), days, shares };
+export function countMonth(entries: Entry[], month: Month, zonedNow: ZonedNow): MonthCount {
+  const days = countDays(entries, daysOf(month), zonedNow);
+  const workplaceTotals = totalsByWorkplace(days.flatMap((day) => day.segments)).sort(
+    (a, b) => b.minutes - a.minutes,
+  );
+  return { month, minutes: totalMinutes(days), days, workplaceTotals };
 }
 
 /** The days on which one entry has any minutes. */
-export function countEntry(entry: Entry, moment: Moment): DayCount[] {
-  const { start, end } = workedSpan(entry, moment.now);
-  const days = daysFromTo(dayAt(start, moment.zone), dayAt(end, moment.zone));
-  return countDays([entry], days, moment).filter((day) => day.minutes > 0);
+export function countEntry(entry: Entry, zonedNow: ZonedNow): DayCount[] {
+  const { start, end } = workedSpan(entry, zonedNow.now);
+  const days = daysFromTo(dayAt(start, zonedNow.zone), dayAt(end, zonedNow.zone));
+  return countDays([entry], days, zonedNow).filter((day) => day.minutes > 0);
 }
 
 /** Minutes for each workplace, in the order in which the workplaces first appear. */
-export function sharesOf(parts: Part[]): Share[] {
+export function totalsByWorkplace(segments: EntrySegment[]): WorkplaceTotal[] {
   const sums = new Map<string, number>();
-  for (const { entry, minutes } of parts) {
+  for (const { entry, minutes } of segments) {
     sums.set(entry.workplaceId, (sums.get(entry.workplaceId) ?? 0) + minutes);
   }
   return Array.from(sums, ([workplaceId, minutes]) => ({ workplaceId, minutes }));
@@ -88,16 +90,16 @@ function emptyDays(days: Day[], zone: Zone): DayCount[] {
   for (const [index, day] of days.entries()) {
     const start = counts[index - 1]?.end ?? startOfDay(day, zone);
     const end = startOfDay(days[index + 1] ?? addDays(day, 1), zone);
-    counts.push({ day, start, end, minutes: 0, parts: [] });
+    counts.push({ day, start, end, minutes: 0, segments: [] });
   }
   return counts;
 }
 
-function addPart(count: DayCount, entry: Entry, worked: Span): void {
+function addSegment(count: DayCount, entry: Entry, worked: Span): void {
   const start = Math.max(worked.start, count.start);
   const end = Math.min(worked.end, count.end);
   const minutes = minutesIn({ start, end });
   if (minutes === 0) return;
-  count.parts.push({ entry, start, end, minutes });
+  count.segments.push({ entry, start, end, minutes });
   count.minutes += minutes;
 }

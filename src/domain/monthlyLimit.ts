@@ -1,6 +1,6 @@
 const NEAR_PERCENT = 90;
 
-export interface LimitStanding {
+export interface LimitStatus {
   level: 'below' | 'near' | 'reached' | 'over';
   /** Rounded down, so that 100% is never shown early. */
   percent: number;
@@ -8,7 +8,7 @@ export interface LimitStanding {
   minutesApart: number;
 }
 
-export function standingAgainstLimit(minutes: number, limitHours: number): LimitStanding {
+export function limitStatus(minutes: number, limitHours: number): LimitStatus {
   const limit = limitHours * 60;
   const percent = Math.floor((minutes * 100) / limit);
   const figures = { percent, minutesApart: Math.abs(limit - minutes) };

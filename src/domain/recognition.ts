@@ -1,4 +1,4 @@
-import { isKept, type Workplace } from './records';
+import { withoutDeleted, type Workplace } from './records';
 
 export interface Position {
   lat: number;
@@ -9,7 +9,7 @@ const EARTH_RADIUS_M = 6_371_000;
 
 /** The nearest of the workplaces whose own radius reaches the position. */
 export function workplaceAt(position: Position, workplaces: Workplace[]): Workplace | undefined {
-  const inReach = workplaces.filter(isKept).flatMap((workplace) => {
+  const inReach = withoutDeleted(workplaces).flatMap((workplace) => {
     const { lat, lon, radiusM } = workplace;
     if (lat === null || lon === null) return [];
     const metres = metresBetween(position, { lat, lon });

@@ -41,19 +41,23 @@ export interface Entry extends StoredRecord {
 }
 
 /** What a rule needs from outside in order to make or change records. */
-export interface Stamper {
+export interface WriteContext {
   now: Instant;
   newId: () => string;
 }
 
 export const DEFAULT_RADIUS_M = 300;
 
-export function isKept(record: StoredRecord): boolean {
-  return record.deletedAt === null;
+export function isDeleted(record: StoredRecord): boolean {
+  return record.deletedAt !== null;
+}
+
+export function withoutDeleted<T extends StoredRecord>(records: T[]): T[] {
+  return records.filter((record) => !isDeleted(record));
 }
 
 export function isRunning(entry: Entry): boolean {
-  return entry.end === null && isKept(entry);
+  return entry.end === null && !isDeleted(entry);
 }
 
 export function runningLast(entries: Entry[]): Entry[] {
@@ -61,13 +65,17 @@ export function runningLast(entries: Entry[]): Entry[] {
 }
 
 /** Even on a slow clock, the new stamp beats the copy that was changed. */
-export function revise<T extends StoredRecord>(record: T, changes: Partial<T>, now: Instant): T {
+export function updateRecord<T extends StoredRecord>(
+  record: T,
+  changes: Partial<T>,
+  now: Instant,
+): T {
   return { ...record, ...changes, updatedAt: Math.max(now, record.updatedAt + 1) };
 }
 
 export function tombstone<T extends StoredRecord>(record: T, now: Instant): T {
-  const revised = revise(record, {}, now);
-  return { ...revised, deletedAt: revised.updatedAt };
+  const updated = updateRecord(record, {}, now);
+  return { ...updated, deletedAt: updated.updatedAt };
 }
 
 function differingKeys<T extends object>(record: T, wanted: T): (keyof T)[] {
@@ -85,12 +93,12 @@ export function differences<T extends object>(record: NoInfer<T>, wanted: T): Pa
 }
 
 /** An unchanged record keeps its stamp, so that it cannot beat a real change in a merge. */
-export function reviseIfChanged<T extends StoredRecord>(
+export function updateIfChanged<T extends StoredRecord>(
   record: T,
   wanted: Partial<T>,
   now: Instant,
 ): T {
-  return differs<Partial<T>>(record, wanted) ? revise<T>(record, wanted, now) : record;
+  return differs<Partial<T>>(record, wanted) ? updateRecord<T>(record, wanted, now) : record;
 }
 
 /** Workplaces are never purged, so every entry and template finds its own. */

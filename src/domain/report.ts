@@ -1,9 +1,15 @@
-import { countMonth, workedSpan, type DayCount, type Part, type Share } from './counting';
+import {
+  countMonth,
+  workedSpan,
+  type DayCount,
+  type EntrySegment,
+  type WorkplaceTotal,
+} from './counting';
 import type { Profile } from './forms/profileForm';
 import { isRunning, workplaceOf, type Entry, type Origin, type Workplace } from './records';
 import type { Day, Month } from './time/calendar';
 import type { Instant, Span } from './time/instant';
-import { clockChangeIn, type ClockChange, type Moment, type Zone } from './time/zone';
+import { clockChangeIn, type ClockChange, type Zone, type ZonedNow } from './time/zone';
 
 export interface ReportRequest {
   month: Month;
@@ -47,14 +53,14 @@ export interface Report {
 export function buildReport(
   { month, workplaceId, profile }: ReportRequest,
   { workplaces, entries }: { workplaces: Workplace[]; entries: Entry[] },
-  moment: Moment,
+  zonedNow: ZonedNow,
 ): Report {
   const inScope = entries.filter(
     (entry) => workplaceId === null || entry.workplaceId === workplaceId,
   );
-  const { days, shares, minutes } = countMonth(inScope, month, moment);
-  const totals = (workplaceId === null ? shares : [{ workplaceId, minutes }]).map((share) =>
-    totalOf(share, workplaces),
+  const { days, workplaceTotals, minutes } = countMonth(inScope, month, zonedNow);
+  const totals = (workplaceId === null ? workplaceTotals : [{ workplaceId, minutes }]).map(
+    (workplaceTotal) => totalOf(workplaceTotal, workplaces),
   );
   const earnings = totals.flatMap((total) => total.grosze ?? []);
 
@@ -62,9 +68,11 @@ export function buildReport(
     month,
     workplace: workplaceId === null ? null : workplaceOf({ workplaceId }, workplaces),
     profile,
-    zone: moment.zone,
-    madeAt: moment.now,
-    rows: days.flatMap((day) => day.parts.map((part) => rowOf(part, day, workplaces, moment))),
+    zone: zonedNow.zone,
+    madeAt: zonedNow.now,
+    rows: days.flatMap((day) =>
+      day.segments.map((segment) => rowOf(segment, day, workplaces, zonedNow)),
+    ),
     totals,
     minutes,
     grosze: earnings.length === 0 ? null : earnings.reduce((sum, grosze) => sum + grosze),
@@ -76,20 +84,20 @@ export function rateInGrosze({ hourlyRate }: Workplace): number | null {
 }
 
 /** Money is rounded once for each workplace, after its minutes are summed. */
-function totalOf(share: Share, workplaces: Workplace[]): ReportTotal {
-  const workplace = workplaceOf(share, workplaces);
+function totalOf(workplaceTotal: WorkplaceTotal, workplaces: Workplace[]): ReportTotal {
+  const workplace = workplaceOf(workplaceTotal, workplaces);
   const rate = rateInGrosze(workplace);
-  const grosze = rate === null ? null : Math.round((rate * share.minutes) / 60);
-  return { workplace, minutes: share.minutes, grosze };
+  const grosze = rate === null ? null : Math.round((rate * workplaceTotal.minutes) / 60);
+  return { workplace, minutes: workplaceTotal.minutes, grosze };
 }
 
 function rowOf(
-  part: Part,
+  segment: EntrySegment,
   day: DayCount,
   workplaces: Workplace[],
-  { now, zone }: Moment,
+  { now, zone }: ZonedNow,
 ): ReportRow {
-  const { entry, start, end, minutes } = part;
+  const { entry, start, end, minutes } = segment;
   return {
     day: day.day,
     workplace: workplaceOf(entry, workplaces),
@@ -100,6 +108,6 @@ function rowOf(
     endsAtMidnight: end === day.end,
     continues: workedSpan(entry, now).end > day.end,
     isRunning: isRunning(entry),
-    clockChange: clockChangeIn(part, zone),
+    clockChange: clockChangeIn(segment, zone),
   };
 }

@@ -1,7 +1,7 @@
-import { isKept, type Template } from './records';
-import { addDays, asUtc, daysApart, turnClock, type ClockTime, type Day } from './time/calendar';
+import { isDeleted, type Template } from './records';
+import { addDays, addMinutes, asUtc, daysApart, type ClockTime, type Day } from './time/calendar';
 import { MINUTE, minutesIn, type Instant, type Span } from './time/instant';
-import { dayAt, rosterInstant, type Zone } from './time/zone';
+import { dayAt, wallClockToInstant, type Zone } from './time/zone';
 
 export type TemplateHours = Pick<Template, 'startTime' | 'durationMin'>;
 
@@ -17,7 +17,7 @@ export interface FromTo {
 export const ANY_DAY = '2000-01-01';
 
 export function asFromTo({ startTime, durationMin }: TemplateHours): FromTo {
-  const end = turnClock({ day: ANY_DAY, time: startTime }, durationMin);
+  const end = addMinutes({ day: ANY_DAY, time: startTime }, durationMin);
   return { from: startTime, to: end.time, daysLater: daysApart(ANY_DAY, end.day) };
 }
 
@@ -37,15 +37,15 @@ export function withTime(hours: FromTo, edge: 'from' | 'to', time: ClockTime): F
 /** A workplace's templates, earliest first. */
 export function templatesAt(workplaceId: string, templates: Template[]): Template[] {
   return templates
-    .filter((template) => template.workplaceId === workplaceId && isKept(template))
+    .filter((template) => template.workplaceId === workplaceId && !isDeleted(template))
     .sort((a, b) => a.startTime.localeCompare(b.startTime) || a.durationMin - b.durationMin);
 }
 
 /** Templates follow the wall clock, as rosters do: 08:00 to 08:00 may be 23, 24 or 25 hours. */
 export function shiftOn(day: Day, hours: TemplateHours, zone: Zone): Span {
   const from = { day, time: hours.startTime };
-  const start = rosterInstant(from, zone);
-  const end = rosterInstant(turnClock(from, hours.durationMin), zone);
+  const start = wallClockToInstant(from, zone);
+  const end = wallClockToInstant(addMinutes(from, hours.durationMin), zone);
   // A start in the missing hour moves forward, and can pass the end of a very short shift.
   return { start, end: end > start ? end : start + hours.durationMin * MINUTE };
 }

@@ -1,10 +1,10 @@
 import {
-  reviseIfChanged,
   tombstone,
-  type Stamper,
+  updateIfChanged,
   type StoredRecord,
   type Template,
   type Workplace,
+  type WriteContext,
 } from './records';
 
 export type WorkplaceFields = Omit<Workplace, keyof StoredRecord | 'createdAt'>;
@@ -14,22 +14,22 @@ export type TemplateFields = Pick<Template, 'label' | 'startTime' | 'durationMin
   id: string | null;
 };
 
-export function addWorkplace(fields: WorkplaceFields, { now, newId }: Stamper): Workplace {
+export function addWorkplace(fields: WorkplaceFields, { now, newId }: WriteContext): Workplace {
   return { ...fields, id: newId(), createdAt: now, updatedAt: now, deletedAt: null };
 }
 
 /** The records that turn a workplace's `stored` templates into the `wanted` ones. */
-export function reviseTemplates(
+export function updateTemplates(
   workplaceId: string,
   stored: Template[],
   wanted: TemplateFields[],
-  { now, newId }: Stamper,
+  { now, newId }: WriteContext,
 ): Template[] {
   const kept = wanted.map(({ id, label, startTime, durationMin }) => {
     const fields = { label, startTime, durationMin };
     const existing = stored.find((template) => template.id === id);
     return existing
-      ? reviseIfChanged(existing, fields, now)
+      ? updateIfChanged(existing, fields, now)
       : { ...fields, id: newId(), workplaceId, updatedAt: now, deletedAt: null };
   });
   const dropped = stored.filter((template) => !wanted.some(({ id }) => id === template.id));

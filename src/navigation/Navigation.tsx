@@ -19,8 +19,8 @@ import { ProfileEditor } from '@/modules/settings/screens/ProfileEditor';
 import { SettingsMenu } from '@/modules/settings/screens/SettingsMenu';
 import { WorkplaceEditor } from '@/modules/workplaces/screens/WorkplaceEditor';
 import { WorkplaceList } from '@/modules/workplaces/screens/WorkplaceList';
-import { useApp, useAppState } from '@/state/hooks';
-import { markArrived } from '@/state/store/pendingScreen';
+import { useRuntime, useStoreState } from '@/state/hooks';
+import { clearPendingScreen } from '@/state/store/pendingScreen';
 
 import type { StackRoutes } from './routes';
 import { screenLayout } from './screenLayout';
@@ -33,10 +33,10 @@ const byParams = ({ params }: { params: object }) => JSON.stringify(params);
 
 /** Every screen is pushed. A native modal would show above the lock. */
 export function Navigation() {
-  const app = useApp();
-  const { onboardingDone, destination, isLocked } = useAppState(
+  const runtime = useRuntime();
+  const { onboardingDone, pendingScreen, isLocked } = useStoreState(
     'onboardingDone',
-    'destination',
+    'pendingScreen',
     'isLocked',
   );
   const container = useNavigationContainerRef<StackRoutes>();
@@ -44,14 +44,14 @@ export function Navigation() {
   const theme = useNavigationTheme();
 
   useEffect(() => {
-    if (!destination || !isReady || isLocked || !onboardingDone) return;
-    markArrived(app);
+    if (!pendingScreen || !isReady || isLocked || !onboardingDone) return;
+    clearPendingScreen(runtime);
     container.dispatch(
-      destination.screen === 'Home'
+      pendingScreen.screen === 'Home'
         ? StackActions.popTo('Tabs', { screen: 'Home' })
-        : StackActions.push('Entry', { entry: destination.entry }),
+        : StackActions.push('Entry', { entry: pendingScreen.entry }),
     );
-  }, [app, container, destination, isLocked, isReady, onboardingDone]);
+  }, [runtime, container, pendingScreen, isLocked, isReady, onboardingDone]);
 
   return (
     <NavigationContainer ref={container} theme={theme} onReady={() => setIsReady(true)}>

@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
@@ -10,13 +11,13 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TapShield } from '@/components/TapShield';
-import { Icon, Layer, useColors, type Glyph } from '@/components/ui';
+import { Icon, Layer, useColors } from '@/components/ui';
 import { CalendarTab } from '@/modules/calendar/screens/CalendarTab';
 import { LogTab } from '@/modules/entries/screens/LogTab';
 import { HomeTab } from '@/modules/home/screens/HomeTab';
 import { WorkSheets } from '@/modules/home/screens/WorkSheets';
 import { ReportsTab } from '@/modules/reports/screens/ReportsTab';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { fontFamily, fontSize } from '@/theme';
 
 import type { TabRoutes } from './routes';
@@ -25,20 +26,20 @@ import { tabLayout } from './screenLayout';
 const Tab = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 58;
 
-function tab(title: string, glyph: Glyph, testID: string): BottomTabNavigationOptions {
+function tab(title: string, icon: LucideIcon, testID: string): BottomTabNavigationOptions {
   return {
     title,
     // The default label is in English.
     tabBarAccessibilityLabel: title,
     tabBarButtonTestID: testID,
     tabBarIcon: ({ focused }) => (
-      <Icon glyph={glyph} color={focused ? 'primary' : 'muted'} size={24} />
+      <Icon icon={icon} color={focused ? 'primary' : 'muted'} size={24} />
     ),
   };
 }
 
 export function Tabs() {
-  const { t, sheet } = useAppState('t', 'sheet');
+  const { t, sheet } = useStoreState('t', 'sheet');
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const options: BottomTabNavigationOptions = {

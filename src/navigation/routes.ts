@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Entry } from '@/domain/records';
 import type { Day } from '@/domain/time/calendar';
-import type { ReportOrder } from '@/state/actions/reports';
+import type { ReportExport } from '@/state/actions/reports';
 
 export type TabRoutes = {
   Home: undefined;
@@ -23,7 +23,7 @@ export type StackRoutes = {
   /** Null adds a workplace. */
   Workplace: { workplaceId: string | null };
   Limit: undefined;
-  Profile: { thenExport?: ReportOrder };
+  Profile: { thenExport?: ReportExport };
   Backup: undefined;
   Restore: undefined;
   Pin: undefined;

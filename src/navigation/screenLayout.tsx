@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Layer } from '@/components/ui';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 function FocusLayer({ children }: { children: ReactNode }) {
   return <Layer isCovered={!useIsFocused()}>{children}</Layer>;
@@ -15,7 +15,7 @@ export function screenLayout({ children }: { children: ReactNode }) {
 
 /** A restore can replace the workplaces, and then no tab may go on holding the old ones' entries. */
 function TabLayer({ children }: { children: ReactNode }) {
-  const { workplaces } = useAppState('workplaces');
+  const { workplaces } = useStoreState('workplaces');
   return <FocusLayer key={workplaces.map(({ id }) => id).join()}>{children}</FocusLayer>;
 }
 

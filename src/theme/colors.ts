@@ -61,7 +61,7 @@ export const workplaceColors = {
   grey: '#64748B',
 };
 
-/** A `#RRGGBB` colour thinned to a wash that text stays readable on, in either scheme. */
-export function washOf(color: string): string {
+/** A `#RRGGBB` colour at 10% opacity, which text stays readable on in either scheme. */
+export function tintOf(color: string): string {
   return `${color}1A`;
 }

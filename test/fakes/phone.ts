@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import type { Records } from '@/domain/backup/backup';
-import { isKept } from '@/domain/records';
+import { withoutDeleted } from '@/domain/records';
 import { refuse } from '@/domain/result';
 import type { Settings, ThemeChoice } from '@/domain/settings';
 import type { Question } from '@/lib/device/dialogs';
@@ -108,7 +108,7 @@ export class FakePhone {
 
   /** The entries that are not deleted, earliest first. */
   async entries() {
-    return (await this.stored()).entries.filter(isKept).sort((a, b) => a.start - b.start);
+    return withoutDeleted((await this.stored()).entries).sort((a, b) => a.start - b.start);
   }
 }
 

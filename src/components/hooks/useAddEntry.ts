@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { isKept } from '@/domain/records';
+import { withoutDeleted } from '@/domain/records';
 import type { Day } from '@/domain/time/calendar';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 /** The label and action of an Add button. With no workplace to add an entry at, it adds one of those. */
 export function useAddEntry({ day, workplaceId }: { day?: Day; workplaceId?: string }) {
-  const { t, workplaces, latest } = useAppState('t', 'workplaces', 'latest');
+  const { t, workplaces, latest } = useStoreState('t', 'workplaces', 'latest');
   const navigation = useNavigation();
-  const ids = workplaces.filter(isKept).map(({ id }) => id);
+  const ids = withoutDeleted(workplaces).map(({ id }) => id);
   const likeliest = [workplaceId, latest?.workplaceId, ...ids].find(
     (id) => id !== undefined && ids.includes(id),
   );

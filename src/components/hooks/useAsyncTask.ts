@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 /** Runs one task at a time. A tap that comes while one is under way does nothing. */
-export function useTask() {
+export function useAsyncTask() {
   const [isBusy, setIsBusy] = useState(false);
   // A second tap can arrive before the render that shows the first.
   const isRunning = useRef(false);

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useApp } from '@/state/hooks';
+import { useRuntime } from '@/state/hooks';
 
 import { useIsCovered } from '../ui';
 
 /** Takes Android's back button while the component is on top. Null leaves it to the system. */
 export function useBackButton(onBack: (() => void) | null): void {
-  const { backButton } = useApp().services;
+  const { backButton } = useRuntime().services;
   const isActive = !useIsCovered() && onBack !== null;
   const goBack = useEffectEvent(() => onBack?.());
 

@@ -2,17 +2,17 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { confirm } from '@/state/actions/confirm';
-import { useApp, useTranslate } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 import { hideToast } from '@/state/store/toast';
 
-import { useTask } from './useAsyncTask';
+import { useAsyncTask } from './useAsyncTask';
 
 /** The draft of a screen with a Save button. Leaving with unsaved changes asks first. */
 export function useEditor<Draft>(firstDraft: () => Draft) {
-  const app = useApp();
-  const t = useTranslate();
+  const runtime = useRuntime();
+  const { t } = useStoreState('t');
   const navigation = useNavigation();
-  const task = useTask();
+  const task = useAsyncTask();
   const [initial] = useState(firstDraft);
   const [draft, setDraft] = useState(initial);
   const isFinished = useRef(false);
@@ -25,7 +25,7 @@ export function useEditor<Draft>(firstDraft: () => Draft) {
       no: t('common.keepEditing'),
       isDestructive: true,
     };
-    if (isFinished.current || (await confirm(app, question))) navigation.dispatch(data.action);
+    if (isFinished.current || (await confirm(runtime, question))) navigation.dispatch(data.action);
   });
 
   /** Saves or deletes, once, and closes the screen if that worked. */
@@ -33,7 +33,7 @@ export function useEditor<Draft>(firstDraft: () => Draft) {
     return task.run(async () => {
       if (isFinished.current) return;
       // An earlier "saved" must not stand beside this try's refusal.
-      hideToast(app);
+      hideToast(runtime);
       if (!(await work())) return;
       isFinished.current = true;
       if (navigation.isFocused()) navigation.goBack();

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import type { Repository } from '@/lib/storage/repository';
-import { useApp, useAppState } from '@/state/hooks';
-import { attempt } from '@/state/store/runtime';
+import { useRuntime, useStoreState } from '@/state/hooks';
+import { tryOrLog } from '@/state/store/runtime';
 
 type Read<Data> = (repository: Repository) => Promise<Data>;
 
@@ -18,8 +18,8 @@ export function useQuery<Data extends object>(
   read: Read<Data>,
   { isPaused = false } = {},
 ): Query<Data> {
-  const app = useApp();
-  const { revision } = useAppState('revision');
+  const runtime = useRuntime();
+  const { revision } = useStoreState('revision');
   const [answer, setAnswer] = useState<{ read: Read<Data>; revision: number; data?: Data }>();
   const current = answer?.read === read ? answer : undefined;
   const isDue = !isPaused && current?.revision !== revision;
@@ -27,13 +27,13 @@ export function useQuery<Data extends object>(
   useEffect(() => {
     if (!isDue) return;
     let isWanted = true;
-    void attempt(app, () => app.database.read(read)).then((data) => {
+    void tryOrLog(runtime, () => runtime.database.read(read)).then((data) => {
       if (isWanted) setAnswer({ read, revision, data });
     });
     return () => {
       isWanted = false;
     };
-  }, [app, isDue, read, revision]);
+  }, [runtime, isDue, read, revision]);
 
   return {
     data: current?.data,

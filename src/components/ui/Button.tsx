@@ -1,13 +1,14 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { radius, spacing, TOUCH_TARGET, type ColorName } from '@/theme';
 
-import { Icon, type Glyph } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { makeStyles, useColors } from './theme';
-import { Tappable, type TappableProps } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-const INK = {
+const FOREGROUND = {
   primary: 'onPrimary',
   danger: 'onDanger',
   tinted: 'primary',
@@ -22,11 +23,11 @@ const CONTENT = {
   huge: { text: 'title', icon: 24 },
 } as const;
 
-interface Props extends TappableProps {
+interface Props extends TouchableProps {
   label: string;
-  variant?: keyof typeof INK;
+  variant?: keyof typeof FOREGROUND;
   size?: keyof typeof CONTENT;
-  glyph?: Glyph;
+  icon?: LucideIcon;
   isBusy?: boolean;
 }
 
@@ -34,43 +35,43 @@ export function Button({
   label,
   variant = 'primary',
   size = 'regular',
-  glyph,
+  icon,
   isBusy,
   style,
   ...rest
 }: Props) {
   const colors = useColors();
-  const looks = useLooks();
-  const ink = INK[variant];
+  const variantStyles = useVariantStyles();
+  const foreground = FOREGROUND[variant];
   return (
-    <Tappable
+    <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      style={[styles.base, styles[size], looks[variant], style]}
+      style={[styles.base, styles[size], variantStyles[variant], style]}
       {...rest}
     >
       {isBusy ? (
-        <ActivityIndicator color={colors[ink]} />
+        <ActivityIndicator color={colors[foreground]} />
       ) : (
-        glyph && <Icon glyph={glyph} color={ink} size={CONTENT[size].icon} />
+        icon && <Icon icon={icon} color={foreground} size={CONTENT[size].icon} />
       )}
-      <Text variant={CONTENT[size].text} color={ink} centered>
+      <Text variant={CONTENT[size].text} color={foreground} centered>
         {label}
       </Text>
-    </Tappable>
+    </Touchable>
   );
 }
 
 export function IconButton({
-  glyph,
+  icon,
   label,
   style,
   ...rest
-}: TappableProps & { glyph: Glyph; label: string }) {
+}: TouchableProps & { icon: LucideIcon; label: string }) {
   return (
-    <Tappable aria-label={label} style={[styles.base, style]} {...rest}>
-      <Icon glyph={glyph} size={24} />
-    </Tappable>
+    <Touchable aria-label={label} style={[styles.base, style]} {...rest}>
+      <Icon icon={icon} size={24} />
+    </Touchable>
   );
 }
 
@@ -98,7 +99,7 @@ const styles = StyleSheet.create({
   huge: { minHeight: 80, paddingHorizontal: spacing.lg, borderRadius: radius.sheet },
 });
 
-const useLooks = makeStyles((colors) => ({
+const useVariantStyles = makeStyles((colors) => ({
   primary: { backgroundColor: colors.primary },
   danger: { backgroundColor: colors.danger },
   tinted: { backgroundColor: colors.tint },

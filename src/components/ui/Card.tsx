@@ -1,22 +1,22 @@
 import { View, type ViewProps } from 'react-native';
 
-import { radius, spacing, washOf } from '@/theme';
+import { radius, spacing, tintOf } from '@/theme';
 
 import { makeStyles } from './theme';
 
 interface Props extends ViewProps {
   /** A workplace's colour, drawn down the left side. */
-  edge?: string;
-  /** Spreads the edge's colour thinly over the whole card. */
-  isWashed?: boolean;
+  accentColor?: string;
+  /** Tints the whole card with the accent colour. */
+  isTinted?: boolean;
 }
 
-export function Card({ edge, isWashed, style, ...rest }: Props) {
+export function Card({ accentColor, isTinted, style, ...rest }: Props) {
   const styles = useStyles();
-  const colored = edge !== undefined && {
+  const colored = accentColor !== undefined && {
     borderLeftWidth: spacing.xs,
-    borderLeftColor: edge,
-    backgroundColor: isWashed ? washOf(edge) : undefined,
+    borderLeftColor: accentColor,
+    backgroundColor: isTinted ? tintOf(accentColor) : undefined,
   };
   return (
     <View style={styles.surface}>

@@ -5,7 +5,7 @@ import { Field } from './Field';
 import { Row } from './layout';
 import { Text } from './Text';
 import { makeStyles } from './theme';
-import { Tappable } from './Touchable';
+import { Touchable } from './Touchable';
 
 export interface Option<Value> {
   value: Value;
@@ -33,7 +33,7 @@ export function Choice<Value extends string | number | null>({
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Tappable
+          <Touchable
             key={String(option.value)}
             role="radio"
             aria-checked={isChosen}
@@ -44,7 +44,7 @@ export function Choice<Value extends string | number | null>({
             <Text variant="label" color={isChosen ? 'primary' : 'text'}>
               {option.label}
             </Text>
-          </Tappable>
+          </Touchable>
         );
       })}
     </Row>

@@ -1,23 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { Emblem, type Glyph } from './Icon';
+import { IconBadge } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
 
 export function EmptyState({
-  glyph,
+  icon,
   title,
   text,
 }: {
-  glyph: Glyph;
+  icon: LucideIcon;
   title?: string;
   text?: string;
 }) {
   return (
     <Column gap="lg" style={styles.empty}>
-      <Emblem glyph={glyph} />
+      <IconBadge icon={icon} />
       {title !== undefined && (
         <Text role="heading" variant="heading" centered>
           {title}

@@ -5,35 +5,33 @@ import { radius, type ColorName } from '@/theme';
 
 import { makeStyles, useColors } from './theme';
 
-export type Glyph = LucideIcon;
-
 interface Props {
-  glyph: Glyph;
+  icon: LucideIcon;
   color?: ColorName;
   size?: number;
 }
 
-export function Icon({ glyph: Drawing, color = 'muted', size = 20 }: Props) {
+export function Icon({ icon: Svg, color = 'muted', size = 20 }: Props) {
   const colors = useColors();
   return (
     <View aria-hidden>
-      <Drawing color={colors[color]} size={size} />
+      <Svg color={colors[color]} size={size} />
     </View>
   );
 }
 
 /** The large round icon that opens a page of explanation. */
-export function Emblem({ glyph }: { glyph: Glyph }) {
+export function IconBadge({ icon }: { icon: LucideIcon }) {
   const styles = useStyles();
   return (
-    <View style={styles.emblem}>
-      <Icon glyph={glyph} color="primary" size={36} />
+    <View style={styles.badge}>
+      <Icon icon={icon} color="primary" size={36} />
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  emblem: {
+  badge: {
     width: 72,
     height: 72,
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -6,34 +7,34 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '@/theme';
 
-import { Icon, type Glyph } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const VARIANTS = {
-  info: { ink: 'primary', ground: 'tint', glyph: Info },
-  warning: { ink: 'warning', ground: 'warningTint', glyph: TriangleAlert },
-  danger: { ink: 'danger', ground: 'dangerTint', glyph: CircleAlert },
+  info: { foreground: 'primary', background: 'tint', icon: Info },
+  warning: { foreground: 'warning', background: 'warningTint', icon: TriangleAlert },
+  danger: { foreground: 'danger', background: 'dangerTint', icon: CircleAlert },
 } as const;
 
 interface Props {
   text: string;
   variant?: keyof typeof VARIANTS;
-  glyph?: Glyph;
+  icon?: LucideIcon;
   /** Small buttons, shown under the text. */
   children?: ReactNode;
 }
 
-export function Notice({ text, variant = 'info', glyph, children }: Props) {
+export function Notice({ text, variant = 'info', icon, children }: Props) {
   const colors = useColors();
   const look = VARIANTS[variant];
   return (
-    <View style={[styles.notice, { backgroundColor: colors[look.ground] }]}>
+    <View style={[styles.notice, { backgroundColor: colors[look.background] }]}>
       <Row accessible role={variant === 'info' ? undefined : 'alert'}>
-        <Icon glyph={glyph ?? look.glyph} color={look.ink} />
-        <Text variant="small" color={look.ink} fill>
+        <Icon icon={icon ?? look.icon} color={look.foreground} />
+        <Text variant="small" color={look.foreground} fill>
           {text}
         </Text>
       </Row>

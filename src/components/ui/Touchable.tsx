@@ -8,13 +8,13 @@ import {
 
 import { PRESSED_OPACITY, TOUCH_TARGET } from '@/theme';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: tall enough for a thumb, and dimmed while it is pressed. */
-export function Tappable({ style, onPress, ...rest }: TappableProps) {
+export function Touchable({ style, onPress, ...rest }: TouchableProps) {
   return (
     <Pressable
       role="button"

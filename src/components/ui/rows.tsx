@@ -7,7 +7,7 @@ import { spacing } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
-import { Tappable } from './Touchable';
+import { Touchable } from './Touchable';
 
 interface Wording {
   label: string;
@@ -20,11 +20,11 @@ export function LinkRow({
   ...wording
 }: Wording & { leading?: ReactNode; onPress: () => void }) {
   return (
-    <Tappable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       {leading}
       <RowText {...wording} />
-      <Icon glyph={ChevronRight} />
-    </Tappable>
+      <Icon icon={ChevronRight} />
+    </Touchable>
   );
 }
 
@@ -46,7 +46,7 @@ export function SwitchRow({ isOn, onChange, ...wording }: SwitchRowProps) {
   }
 
   return (
-    <Tappable
+    <Touchable
       role="switch"
       aria-checked={shown}
       aria-label={wording.label}
@@ -62,7 +62,7 @@ export function SwitchRow({ isOn, onChange, ...wording }: SwitchRowProps) {
           trackColor={{ false: colors.outline, true: colors.primary }}
         />
       </View>
-    </Tappable>
+    </Touchable>
   );
 }
 

@@ -5,7 +5,7 @@ import { checkField } from '@/domain/forms/parse';
 import { ANY_DAY, asTemplateHours, withTime, type FromTo } from '@/domain/templates';
 import { formatDuration } from '@/lib/i18n/durations';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 import { PickerField } from '../PickerField';
 import { ChoiceField, Column, ErrorNotice, Field, Notice, Row } from '../ui';
@@ -20,7 +20,7 @@ export function HoursFields({
   hours: FromTo;
   onChange: (hours: FromTo) => void;
 }) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const minutes = checkField('durationMin', asTemplateHours(hours).durationMin);
   return (
     <>
@@ -51,7 +51,7 @@ export function HoursFields({
         onChange={(daysLater) => onChange({ ...hours, daysLater })}
       />
       {minutes.ok ? (
-        <Notice glyph={Clock} text={formatDuration(minutes.value)} />
+        <Notice icon={Clock} text={formatDuration(minutes.value)} />
       ) : (
         <ErrorNotice text={explainProblem(t, minutes.refusal)} />
       )}

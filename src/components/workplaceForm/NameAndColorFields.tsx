@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import type { WorkplaceForm, WorkplaceProblems } from '@/domain/forms/workplaceForm';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { radius, TOUCH_TARGET, workplaceColors } from '@/theme';
 
-import { Field, Icon, Row, Tappable, TextField } from '../ui';
+import { Field, Icon, Row, TextField, Touchable } from '../ui';
 
 const COLOR_NAMES = Object.keys(workplaceColors) as (keyof typeof workplaceColors)[];
 
@@ -18,7 +18,7 @@ export interface FormPartProps {
 }
 
 export function NameAndColorFields({ form, problems, onChange }: FormPartProps) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   return (
     <>
       <TextField
@@ -36,7 +36,7 @@ export function NameAndColorFields({ form, problems, onChange }: FormPartProps) 
             const color = workplaceColors[name];
             const isChosen = color === form.color.toUpperCase();
             return (
-              <Tappable
+              <Touchable
                 key={name}
                 role="radio"
                 aria-label={t(`workplaces.${name}`)}
@@ -44,8 +44,8 @@ export function NameAndColorFields({ form, problems, onChange }: FormPartProps) 
                 onPress={() => onChange({ color })}
                 style={[styles.swatch, { backgroundColor: color }]}
               >
-                {isChosen && <Icon glyph={Check} color="onColor" />}
-              </Tappable>
+                {isChosen && <Icon icon={Check} color="onColor" />}
+              </Touchable>
             );
           })}
         </Row>

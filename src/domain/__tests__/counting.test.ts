@@ -57,7 +57,7 @@ describe('a month', () => {
   it('has no part for an entry that ended at its first midnight', () => {
     const evening = anEntry({ start: '2026-04-30T22:00', end: '2026-05-01T00:00' });
 
-    expect(countMonth([evening], '2026-05', LATER).days[0].parts).toEqual([]);
+    expect(countMonth([evening], '2026-05', LATER).days[0].segments).toEqual([]);
   });
 
   it('lists the workplace with the most minutes first', () => {
@@ -66,7 +66,7 @@ describe('a month', () => {
       anEntry({ start: '2026-10-06T08:00', end: '2026-10-06T10:00' }),
     ];
 
-    expect(countMonth(entries, '2026-10', LATER).shares).toEqual([
+    expect(countMonth(entries, '2026-10', LATER).workplaceTotals).toEqual([
       { workplaceId: WARD.id, minutes: 120 },
       { workplaceId: CLINIC.id, minutes: 60 },
     ]);
@@ -91,26 +91,26 @@ describe('around any clock change', () => {
         entry,
         minutes,
         month: change.day.slice(0, 7),
-        moment: { ...LATER, zone: change.zone },
+        zonedNow: { ...LATER, zone: change.zone },
       };
     });
 
   it('an entry’s days sum to its duration', () => {
     fc.assert(
-      fc.property(shifts, ({ entry, minutes, moment }) => {
-        expect(totalMinutes(countEntry(entry, moment))).toBe(minutes);
+      fc.property(shifts, ({ entry, minutes, zonedNow }) => {
+        expect(totalMinutes(countEntry(entry, zonedNow))).toBe(minutes);
       }),
     );
   });
 
   it('a month’s days sum to the minutes that Intl places in that month', () => {
     fc.assert(
-      fc.property(shifts, ({ entry, minutes, month, moment }) => {
-        const { format } = new Intl.DateTimeFormat('sv', { timeZone: moment.zone });
+      fc.property(shifts, ({ entry, minutes, month, zonedNow }) => {
+        const { format } = new Intl.DateTimeFormat('sv', { timeZone: zonedNow.zone });
         const everyMinute = Array.from({ length: minutes }, (_, n) => entry.start + n * MINUTE);
         const expected = everyMinute.filter((minute) => format(minute).startsWith(month)).length;
 
-        const count = countMonth([entry], month, moment);
+        const count = countMonth([entry], month, zonedNow);
 
         expect([totalMinutes(count.days), count.minutes]).toEqual([expected, expected]);
       }),

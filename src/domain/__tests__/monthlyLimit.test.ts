@@ -1,4 +1,4 @@
-import { standingAgainstLimit } from '../monthlyLimit';
+import { limitStatus } from '../monthlyLimit';
 
 it.each([
   [539, 'below'],
@@ -7,5 +7,5 @@ it.each([
   [600, 'reached'],
   [601, 'over'],
 ])('finds %i minutes %s a limit of 10 h', (minutes, level) => {
-  expect(standingAgainstLimit(minutes, 10).level).toBe(level);
+  expect(limitStatus(minutes, 10).level).toBe(level);
 });

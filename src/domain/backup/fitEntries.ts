@@ -1,6 +1,6 @@
 import { findOverlap } from '../entries/overlap';
-import { inTheWayOf, timelineOf } from '../entries/timeline';
-import { isKept, runningLast, withRecords, type Entry } from '../records';
+import { entriesOverlapping, timelineOf } from '../entries/timeline';
+import { isDeleted, runningLast, withRecords, type Entry } from '../records';
 
 export interface SkippedEntry {
   entry: Entry;
@@ -16,7 +16,7 @@ export function fitEntries(
   own: Entry[],
   incoming: Entry[],
 ): { taken: Entry[]; skipped: SkippedEntry[] } {
-  const tombstones = incoming.filter((entry) => !isKept(entry));
+  const tombstones = incoming.filter((entry) => isDeleted(entry));
   let timeline = timelineOf(withRecords(own, tombstones));
   // A forgotten running entry would block all later work, so finished work goes first.
   const left = new Set(runningLast(timelineOf(incoming)));
@@ -31,7 +31,7 @@ export function fitEntries(
   return {
     taken: incoming.filter((entry) => !left.has(entry)),
     skipped: [...left].flatMap((entry) =>
-      inTheWayOf(entry, timeline, 1).map((blockedBy) => ({ entry, blockedBy })),
+      entriesOverlapping(entry, timeline, 1).map((blockedBy) => ({ entry, blockedBy })),
     ),
   };
 }
@@ -40,7 +40,9 @@ export function fitEntries(
 function nextToFit(candidates: Entry[], timeline: Entry[]): Entry[] {
   const together = fitTogether(withoutOverlaps(candidates), timeline);
   if (together.length > 0) return together;
-  return withoutOverlaps(candidates.filter((entry) => inTheWayOf(entry, timeline, 1).length === 0));
+  return withoutOverlaps(
+    candidates.filter((entry) => entriesOverlapping(entry, timeline, 1).length === 0),
+  );
 }
 
 /** Of entries that overlap each other, the first is kept. */
@@ -56,7 +58,7 @@ function withoutOverlaps(entries: Entry[]): Entry[] {
 function fitTogether(group: Entry[], timeline: Entry[]): Entry[] {
   const heldUpBy = new Map<string, string[]>();
   for (const entry of group) {
-    for (const { id } of inTheWayOf(entry, timeline)) {
+    for (const { id } of entriesOverlapping(entry, timeline)) {
       if (!heldUpBy.has(id)) heldUpBy.set(id, []);
       heldUpBy.get(id)?.push(entry.id);
     }

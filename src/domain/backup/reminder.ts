@@ -1,7 +1,7 @@
 import type { Settings } from '../settings';
 import { addMonths, firstDayOf, type Month } from '../time/calendar';
 import type { Instant } from '../time/instant';
-import { monthAt, rosterInstant, type Moment, type Zone } from '../time/zone';
+import { monthAt, wallClockToInstant, type Zone, type ZonedNow } from '../time/zone';
 
 interface BackupFacts {
   settings: Settings;
@@ -10,13 +10,13 @@ interface BackupFacts {
 }
 
 /** The reminders of this month and the next. */
-export function backupReminderTimes(facts: BackupFacts, { now, zone }: Moment): Instant[] {
+export function backupReminderTimes(facts: BackupFacts, { now, zone }: ZonedNow): Instant[] {
   const month = monthAt(now, zone);
   return [month, addMonths(month, 1)].flatMap((each) => reminderIn(each, facts, zone) ?? []);
 }
 
 /** Whether Home shows its banner. */
-export function isBackupDue(facts: BackupFacts, { now, zone }: Moment): boolean {
+export function isBackupDue(facts: BackupFacts, { now, zone }: ZonedNow): boolean {
   const reminder = reminderIn(monthAt(now, zone), facts, zone);
   return reminder !== null && now >= reminder;
 }
@@ -31,5 +31,5 @@ function reminderIn(
     (instant) => instant !== null && monthAt(instant, zone) === month,
   );
   if (!settings.remindBackup || !hasEarlierWork || isSettled) return null;
-  return rosterInstant({ day: firstDayOf(month), time: '09:00' }, zone);
+  return wallClockToInstant({ day: firstDayOf(month), time: '09:00' }, zone);
 }

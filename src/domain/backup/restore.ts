@@ -1,7 +1,7 @@
 import {
   byId,
   differs,
-  isKept,
+  isDeleted,
   isRunning,
   withRecords,
   type StoredRecord,
@@ -47,9 +47,9 @@ export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): Res
   const running = entriesAfter.find(isRunning);
   const workplaces = winners(base.workplaces, file.workplaces);
   const isDeletedByFile = (id: string) =>
-    workplaces.some((each) => each.id === id && !isKept(each));
+    workplaces.some((each) => each.id === id && isDeleted(each));
   const spared = base.workplaces.filter(
-    (own) => isKept(own) && own.id === running?.workplaceId && isDeletedByFile(own.id),
+    (own) => !isDeleted(own) && own.id === running?.workplaceId && isDeletedByFile(own.id),
   );
 
   const writes = {
@@ -75,7 +75,7 @@ export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): Res
       skipped,
       spared,
       allWorkplaces: after.workplaces,
-      entriesOnlyOnPhone: phone.entries.filter((own) => isKept(own) && !idsInFile.has(own.id))
+      entriesOnlyOnPhone: phone.entries.filter((own) => !isDeleted(own) && !idsInFile.has(own.id))
         .length,
     },
   };
@@ -84,7 +84,9 @@ export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): Res
 /** A tombstone beats any live copy. Otherwise the later stamp wins, and a tie beats nothing. */
 function beats(record: StoredRecord, other: StoredRecord | undefined): boolean {
   if (!other) return true;
-  return isKept(record) === isKept(other) ? record.updatedAt > other.updatedAt : !isKept(record);
+  return isDeleted(record) === isDeleted(other)
+    ? record.updatedAt > other.updatedAt
+    : isDeleted(record);
 }
 
 function winners<T extends StoredRecord>(own: T[], incoming: T[]): T[] {
@@ -115,10 +117,10 @@ function outcomeOf(
   inFile?: StoredRecord,
 ): keyof Tally | null {
   if (inFile && beats(inFile, after)) return 'skipped';
-  if (inFile && after && isKept(inFile) && beats(after, inFile)) return 'keptAsNewer';
+  if (inFile && after && !isDeleted(inFile) && beats(after, inFile)) return 'keptAsNewer';
 
-  const wasKept = before !== undefined && isKept(before);
-  if (!after || !isKept(after)) return wasKept ? 'deleted' : null;
-  if (!wasKept) return 'added';
+  const existed = before !== undefined && !isDeleted(before);
+  if (!after || isDeleted(after)) return existed ? 'deleted' : null;
+  if (!existed) return 'added';
   return before !== after && differs(before, after) ? 'changed' : null;
 }

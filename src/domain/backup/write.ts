@@ -8,7 +8,7 @@ import {
 } from './backup';
 import { writeTimestamp } from './timestamp';
 import type { Instant } from '../time/instant';
-import { dayAt, type Moment } from '../time/zone';
+import { dayAt, type ZonedNow } from '../time/zone';
 
 // Each field is named here, so nothing else that the app stores can slip into a backup.
 // The return types name every field of a record, so one that is left out does not compile.
@@ -32,7 +32,7 @@ export function writeJson(json: object): string {
   return `${JSON.stringify(json, null, 2)}\n`;
 }
 
-export function backupFileName({ now, zone }: Moment): string {
+export function backupFileName({ now, zone }: ZonedNow): string {
   return `doba-backup-${dayAt(now, zone)}.json`;
 }
 

@@ -1,4 +1,4 @@
-import { isKept, type Entry, type Template, type Workplace } from '../records';
+import { isDeleted, type Entry, type Template, type Workplace } from '../records';
 import { accept, refuse, type Result } from '../result';
 import { shiftOn, templatesAt, type TemplateHours } from '../templates';
 import { checkLength, type EntryFields } from './editing';
@@ -7,11 +7,11 @@ import { addDays, daysApart, type Day, type WallClock } from '../time/calendar';
 import type { Instant } from '../time/instant';
 import {
   dayAt,
-  instantsShowing,
-  rosterInstant,
+  possibleInstants,
   wallClockAt,
-  type Moment,
+  wallClockToInstant,
   type Zone,
+  type ZonedNow,
 } from '../time/zone';
 
 // An entry while it is in an editor, on the phone or on the desktop.
@@ -54,7 +54,7 @@ export function draftOf({ workplaceId, start, end, note }: Entry, zone: Zone): E
 export function newDraft(
   { workplaceId, day }: { workplaceId: string; day?: Day },
   templates: Template[],
-  { now, zone }: Moment,
+  { now, zone }: ZonedNow,
 ): EntryDraft {
   const hours = firstHoursAt(workplaceId, templates);
   const today = dayAt(now, zone);
@@ -63,9 +63,12 @@ export function newDraft(
 }
 
 /** An entry may stay at its deleted workplace, but cannot move to one. */
-export function workplacesFor(stored: Entry | undefined, workplaces: Workplace[]): Workplace[] {
+export function selectableWorkplaces(
+  stored: Entry | undefined,
+  workplaces: Workplace[],
+): Workplace[] {
   return workplaces.filter(
-    (workplace) => isKept(workplace) || workplace.id === stored?.workplaceId,
+    (workplace) => !isDeleted(workplace) || workplace.id === stored?.workplaceId,
   );
 }
 
@@ -116,7 +119,7 @@ export function resolveTime(
   if (picked.instant !== null) return accept(picked.instant);
 
   const clock = { day: picked.day, time: picked.time };
-  const [first, second] = instantsShowing(clock, zone);
+  const [first, second] = possibleInstants(clock, zone);
   if (first === undefined) return refuse({ kind: 'missingHour', edge, clock });
   if (second !== undefined) return refuse({ kind: 'repeatedHour', edge, clock });
   return accept(first);
@@ -135,7 +138,7 @@ export function resolveDraft(draft: EntryDraft, zone: Zone): Result<EntryFields,
 }
 
 /** The time that an editor marks for a refusal. */
-export function edgeAtFault(
+export function invalidEdge(
   refusal: EntryRefusal,
   draft: EntryDraft,
   zone: Zone,
@@ -151,7 +154,9 @@ export function edgeAtFault(
     case 'tooLong':
       return draft.end ? 'end' : 'start';
     case 'overlap':
-      return draft.end && refusal.other.start > rosterInstant(draft.start, zone) ? 'end' : 'start';
+      return draft.end && refusal.other.start > wallClockToInstant(draft.start, zone)
+        ? 'end'
+        : 'start';
     case 'noteTooLong':
     case 'alreadyDeleted':
       return null;

@@ -1,6 +1,6 @@
 import { checkField } from '../forms/parse';
 import { LIMITS } from '../limits';
-import { differences, isKept, revise, type Entry, type Stamper } from '../records';
+import { differences, isDeleted, updateRecord, type Entry, type WriteContext } from '../records';
 import { accept, refuse, type Result } from '../result';
 import type { EntryRefusal } from './refusal';
 import { floorToMinute, HOUR, type Instant, type Span } from '../time/instant';
@@ -13,14 +13,14 @@ export const LONGEST_ENTRY = LIMITS.entryHours * HOUR;
 
 export function newEntry(
   fields: EntryFields & Pick<Entry, 'origin'>,
-  { now, newId }: Stamper,
+  { now, newId }: WriteContext,
 ): Entry {
   return { ...fields, id: newId(), createdAt: now, updatedAt: now, deletedAt: null };
 }
 
-export function addEntry(fields: EntryFields, stamper: Stamper): Result<Entry, EntryRefusal> {
-  const refusal = checkTimes(fields, stamper.now) ?? checkNote(fields.note);
-  return refusal ? refuse(refusal) : accept(newEntry({ ...fields, origin: 'manual' }, stamper));
+export function addEntry(fields: EntryFields, context: WriteContext): Result<Entry, EntryRefusal> {
+  const refusal = checkTimes(fields, context.now) ?? checkNote(fields.note);
+  return refusal ? refuse(refusal) : accept(newEntry({ ...fields, origin: 'manual' }, context));
 }
 
 /** A change to the times or the workplace marks the entry as edited. A change to the note does not. */
@@ -29,14 +29,14 @@ export function editEntry(
   wanted: Partial<EntryFields>,
   now: Instant,
 ): Result<Entry, EntryRefusal> {
-  if (!isKept(entry)) return refuse({ kind: 'alreadyDeleted' });
+  if (isDeleted(entry)) return refuse({ kind: 'alreadyDeleted' });
 
   const changes = differences(entry, wanted);
   if (Object.keys(changes).length === 0) return accept(entry);
 
   const timesChanged = 'start' in changes || 'end' in changes;
   const origin = timesChanged || 'workplaceId' in changes ? 'edited' : entry.origin;
-  const edited = revise(entry, { ...changes, origin }, now);
+  const edited = updateRecord(entry, { ...changes, origin }, now);
   const refusal = (timesChanged ? checkTimes(edited, now) : null) ?? checkNote(edited.note);
   return refusal ? refuse(refusal) : accept(edited);
 }

@@ -1,4 +1,4 @@
-import { isKept, type Entry } from '../records';
+import { isDeleted, type Entry } from '../records';
 import { overlaps, type Span } from '../time/instant';
 
 /** A running entry blocks everything from its start on. */
@@ -8,9 +8,9 @@ export function blockedSpan(entry: Pick<Entry, 'start' | 'end'>): Span {
 
 /** The first of `others` that is in the entry's way. Tombstones neither block nor are blocked. */
 export function findOverlap(entry: Entry, others: Entry[]): Entry | undefined {
-  if (!isKept(entry)) return undefined;
+  if (isDeleted(entry)) return undefined;
   const span = blockedSpan(entry);
   return others.find(
-    (other) => other.id !== entry.id && isKept(other) && overlaps(span, blockedSpan(other)),
+    (other) => other.id !== entry.id && !isDeleted(other) && overlaps(span, blockedSpan(other)),
   );
 }

@@ -1,4 +1,4 @@
-import { isKept, type Entry } from '../records';
+import { withoutDeleted, type Entry } from '../records';
 import { blockedSpan, findOverlap } from './overlap';
 import { overlaps } from '../time/instant';
 
@@ -6,11 +6,11 @@ import { overlaps } from '../time/instant';
 
 /** The entries that are not deleted, by start. A tie goes by id, so their order decides nothing. */
 export function timelineOf(entries: Entry[]): Entry[] {
-  return entries.filter(isKept).sort((a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
+  return withoutDeleted(entries).sort((a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
 }
 
 /** Up to `limit` entries that overlap this one, from a timeline that has no overlaps of its own. */
-export function inTheWayOf(entry: Entry, timeline: Entry[], limit = Infinity): Entry[] {
+export function entriesOverlapping(entry: Entry, timeline: Entry[], limit = Infinity): Entry[] {
   const span = blockedSpan(entry);
   const found = [];
   for (let index = firstEndingAfter(entry.start, timeline); found.length < limit; index += 1) {

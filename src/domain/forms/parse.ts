@@ -15,16 +15,16 @@ export type FieldProblem =
   | { kind: 'notCoordinates' }
   | { kind: 'breaksRule'; field: FieldName };
 
-export type Typed<Value> = Result<Value, FieldProblem>;
+export type Parsed<Value> = Result<Value, FieldProblem>;
 
-export function problemOf(typed: Typed<unknown>): FieldProblem | undefined {
+export function problemOf(typed: Parsed<unknown>): FieldProblem | undefined {
   return typed.ok ? undefined : typed.refusal;
 }
 
 export function checkField<Name extends FieldName>(
   field: Name,
   value: unknown,
-): Typed<v.InferOutput<(typeof fields)[Name]>> {
+): Parsed<v.InferOutput<(typeof fields)[Name]>> {
   const parsed = v.safeParse(fields[field], value);
   return parsed.success ? accept(parsed.output) : refuse({ kind: 'breaksRule', field });
 }
@@ -69,7 +69,7 @@ const DEGREES = /([-−+]?)(\d+(?:[.,]\d+)?)\s*°?\s*([NSEW]?)/g;
 const ONLY_SEPARATORS = /^[\s,;()]*$/;
 
 /** Reads `52.2297, 21.0122`, also with decimal commas, degree signs and N, S, E or W. */
-export function readCoordinates(typed: string): Typed<Position> {
+export function readCoordinates(typed: string): Parsed<Position> {
   const text = typed.toUpperCase();
   const [first, second, third] = text.matchAll(DEGREES);
   if (!first || !second || third || !ONLY_SEPARATORS.test(text.replace(DEGREES, ''))) {

@@ -10,7 +10,7 @@ import {
   readNumber,
   readRequiredText,
   type FieldProblem,
-  type Typed,
+  type Parsed,
 } from './parse';
 
 export interface TemplateForm {
@@ -106,7 +106,7 @@ export function readWorkplaceForm(
   return accept({ fields, templates: templates.value });
 }
 
-export function readTemplateForm({ id, label, hours }: TemplateForm): Typed<TemplateFields> {
+export function readTemplateForm({ id, label, hours }: TemplateForm): Parsed<TemplateFields> {
   const { startTime, durationMin } = asTemplateHours(hours);
   const checkedLabel = checkField('templateLabel', label);
   const checkedMinutes = checkField('durationMin', durationMin);
@@ -119,7 +119,7 @@ export function readTemplateForm({ id, label, hours }: TemplateForm): Typed<Temp
 function readTemplates(
   forms: TemplateForm[],
   defaultLabel: (hours: FromTo) => string,
-): Typed<TemplateFields[]> {
+): Parsed<TemplateFields[]> {
   const templates = [];
   for (const form of forms) {
     const template = readTemplateForm(

@@ -30,12 +30,12 @@ export function midnightOf(day: Day): WallClock {
   return { day, time: '00:00' };
 }
 
-export function turnClock(clock: WallClock, minutes: number): WallClock {
+export function addMinutes(clock: WallClock, minutes: number): WallClock {
   return readUtc(asUtc(clock) + minutes * MINUTE);
 }
 
 export function addDays(day: Day, count: number): Day {
-  return turnClock(midnightOf(day), count * MINUTES_PER_DAY).day;
+  return addMinutes(midnightOf(day), count * MINUTES_PER_DAY).day;
 }
 
 export function daysApart(first: Day, last: Day): number {

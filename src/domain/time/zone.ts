@@ -17,7 +17,7 @@ import { offsetAt, type Zone } from './offset';
 export type { Zone };
 
 /** The present, and the zone that decides which day it is. */
-export interface Moment {
+export interface ZonedNow {
   now: Instant;
   zone: Zone;
 }
@@ -39,7 +39,7 @@ export function monthAt(instant: Instant, zone: Zone): Month {
 }
 
 /** When the clocks show this reading: never in the missing hour, and twice in the repeated one. */
-export function instantsShowing(clock: WallClock, zone: Zone): Instant[] {
+export function possibleInstants(clock: WallClock, zone: Zone): Instant[] {
   const reading = asUtc(clock);
   const before = offsetAt(reading - DAY, zone);
   const after = offsetAt(reading + DAY, zone);
@@ -50,13 +50,13 @@ export function instantsShowing(clock: WallClock, zone: Zone): Instant[] {
 }
 
 /** A time as a roster means it: the first of a repeated 02:30, and 03:30 for a missing one. */
-export function rosterInstant(clock: WallClock, zone: Zone): Instant {
-  const [first] = instantsShowing(clock, zone);
+export function wallClockToInstant(clock: WallClock, zone: Zone): Instant {
+  const [first] = possibleInstants(clock, zone);
   return first ?? asUtc(clock) - offsetAt(asUtc(clock) - DAY, zone);
 }
 
 export function startOfDay(day: Day, zone: Zone): Instant {
-  return rosterInstant(midnightOf(day), zone);
+  return wallClockToInstant(midnightOf(day), zone);
 }
 
 export function spanOfDay(day: Day, zone: Zone): Span {

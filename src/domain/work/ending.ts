@@ -1,5 +1,5 @@
 import { LONGEST_ENTRY, newEntry } from '../entries/editing';
-import { revise, tombstone, type Entry, type Stamper } from '../records';
+import { tombstone, updateRecord, type Entry, type WriteContext } from '../records';
 import { accept, refuse, type Result } from '../result';
 import type { Instant } from '../time/instant';
 
@@ -21,10 +21,10 @@ export interface EndQuestion {
 export function endWork(
   running: Entry,
   { end, askedAt, isConfirmed }: EndRequest,
-  stamper: Stamper,
+  context: WriteContext,
 ): Result<Entry[], EndQuestion> {
   if (end < running.start) return refuse({ kind: 'clockSetBack', running });
-  if (end === running.start) return accept([tombstone(running, stamper.now)]);
+  if (end === running.start) return accept([tombstone(running, context.now)]);
   if (end - running.start > LONGEST_ENTRY && !isConfirmed) {
     return refuse({ kind: 'whenFinished', running });
   }
@@ -33,14 +33,14 @@ export function endWork(
   const origin = end < askedAt ? 'edited' : running.origin;
   const endAfter = (start: Instant) => Math.min(start + LONGEST_ENTRY, end);
 
-  const entries = [revise(running, { end: endAfter(running.start), origin }, stamper.now)];
+  const entries = [updateRecord(running, { end: endAfter(running.start), origin }, context.now)];
   for (let start = endAfter(running.start); start < end; start = endAfter(start)) {
-    entries.push(newEntry({ workplaceId, start, end: endAfter(start), origin, note: '' }, stamper));
+    entries.push(newEntry({ workplaceId, start, end: endAfter(start), origin, note: '' }, context));
   }
   return accept(entries);
 }
 
 /** Takes back `endWork`, also where that discarded the entry. */
 export function reopenWork(ended: Entry, wasRunning: Entry, now: Instant): Entry {
-  return revise(ended, { end: null, deletedAt: null, origin: wasRunning.origin }, now);
+  return updateRecord(ended, { end: null, deletedAt: null, origin: wasRunning.origin }, now);
 }

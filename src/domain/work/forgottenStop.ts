@@ -5,7 +5,7 @@ import type { Entry, Template } from '../records';
 import { refuse, type Result } from '../result';
 import { shiftsNearest, templatesAt } from '../templates';
 import { HOUR, MINUTE, type Instant, type Span } from '../time/instant';
-import type { Moment, Zone } from '../time/zone';
+import type { Zone, ZonedNow } from '../time/zone';
 
 /** How long work may run past its usual end before the app brings it up. */
 export const OVERRUN = 30 * MINUTE;
@@ -19,7 +19,7 @@ export function shiftsFor(entry: Entry, templates: Template[], zone: Zone) {
 export function likelyEnd(
   running: Entry,
   templates: Template[],
-  { now, zone }: Moment,
+  { now, zone }: ZonedNow,
 ): Instant | null {
   const [shift] = shiftsFor(running, templates, zone);
   if (!shift || Math.abs(shift.start - running.start) > HOUR) return null;

@@ -1,8 +1,8 @@
-import { isKept, type Entry, type Template, type Workplace } from '../records';
+import { withoutDeleted, type Entry, type Template, type Workplace } from '../records';
 import { shiftsAround, templatesAt } from '../templates';
 import type { History } from './history';
 import { floorToMinute, HOUR, type Instant } from '../time/instant';
-import type { Moment } from '../time/zone';
+import type { ZonedNow } from '../time/zone';
 
 const REACH = 12 * HOUR;
 const ONE_TAP_REACH = 2 * HOUR;
@@ -26,15 +26,14 @@ export interface StartOptions {
 }
 
 /** The options of every workplace, the likeliest workplace first. */
-export function startOptions(facts: StartFacts, moment: Moment): StartOptions[] {
-  const minute = floorToMinute(moment.now);
+export function startOptions(facts: StartFacts, zonedNow: ZonedNow): StartOptions[] {
+  const minute = floorToMinute(zonedNow.now);
   const isOffered = (start: Instant) =>
     start < minute && start >= minute - REACH && isFree(start, facts.latest);
 
-  return facts.workplaces
-    .filter(isKept)
+  return withoutDeleted(facts.workplaces)
     .map((workplace) => {
-      const starts = usualStarts(workplace, facts, moment);
+      const starts = usualStarts(workplace, facts, zonedNow);
       const distance = Math.min(FARTHEST, ...starts.map((start) => Math.abs(start - minute)));
       const lastUsedAt = facts.histories.get(workplace.id)?.lastUsedAt ?? 0;
       return { workplace, starts, distance, lastUsedAt };
@@ -46,7 +45,7 @@ export function startOptions(facts: StartFacts, moment: Moment): StartOptions[] 
     });
 }
 
-function usualStarts({ id }: Workplace, facts: StartFacts, { now, zone }: Moment): Instant[] {
+function usualStarts({ id }: Workplace, facts: StartFacts, { now, zone }: ZonedNow): Instant[] {
   const fromTemplates = templatesAt(id, facts.templates)
     .flatMap((template) => shiftsAround(now, template, zone))
     .map((shift) => shift.start)

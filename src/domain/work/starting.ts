@@ -1,5 +1,5 @@
 import { newEntry } from '../entries/editing';
-import type { Entry, Stamper } from '../records';
+import type { Entry, WriteContext } from '../records';
 import { accept, refuse, type Result } from '../result';
 import type { Instant } from '../time/instant';
 
@@ -11,8 +11,8 @@ export interface StartRequest {
 /** A backdated start is still recorded live. */
 export function beginWork(
   request: StartRequest,
-  stamper: Stamper,
+  context: WriteContext,
 ): Result<Entry, { kind: 'startInFuture' }> {
-  if (request.start > stamper.now) return refuse({ kind: 'startInFuture' });
-  return accept(newEntry({ ...request, end: null, origin: 'live', note: '' }, stamper));
+  if (request.start > context.now) return refuse({ kind: 'startInFuture' });
+  return accept(newEntry({ ...request, end: null, origin: 'live', note: '' }, context));
 }

@@ -7,7 +7,7 @@ import type { Entry } from '@/domain/records';
 import { asFromTo, type TemplateHours } from '@/domain/templates';
 import { daysApart, daysFromTo, firstDayOf, type Day, type Month } from '@/domain/time/calendar';
 import type { Instant } from '@/domain/time/instant';
-import { dayAt, instantsShowing, wallClockAt, type Moment, type Zone } from '@/domain/time/zone';
+import { dayAt, possibleInstants, wallClockAt, type Zone, type ZonedNow } from '@/domain/time/zone';
 
 import type { Translate } from './translate';
 
@@ -43,7 +43,7 @@ export function formatDay(t: Translate, day: Day, style: keyof typeof DAY_STYLES
 }
 
 /** "Sat 24 Oct", with the year when it is not this one. */
-export function formatNearDay(t: Translate, day: Day, { now, zone }: Moment): string {
+export function formatNearDay(t: Translate, day: Day, { now, zone }: ZonedNow): string {
   const isThisYear = day.slice(0, 4) === dayAt(now, zone).slice(0, 4);
   return formatDay(t, day, isThisYear ? 'short' : 'shortWithYear');
 }
@@ -65,28 +65,28 @@ export function weekdayNames(t: Translate): string[] {
 /** "07:30", or "02:30 summer time" for a reading that happens twice. */
 export function formatTime(t: Translate, instant: Instant, zone: Zone): string {
   const clock = wallClockAt(instant, zone);
-  const [first, second] = instantsShowing(clock, zone);
+  const [first, second] = possibleInstants(clock, zone);
   if (second === undefined) return clock.time;
   return t(instant === first ? 'time.summer' : 'time.winter', { time: clock.time });
 }
 
 /** "Sat 08:00", with the date once the weekday alone could mean two days. */
-export function formatDayAndTime(t: Translate, instant: Instant, moment: Moment): string {
-  const day = dayAt(instant, moment.zone);
-  const isThisWeek = Math.abs(daysApart(day, dayAt(moment.now, moment.zone))) < 7;
-  const dayText = isThisWeek ? formatDay(t, day, 'weekday') : formatNearDay(t, day, moment);
-  return `${dayText} ${formatTime(t, instant, moment.zone)}`;
+export function formatDayAndTime(t: Translate, instant: Instant, zonedNow: ZonedNow): string {
+  const day = dayAt(instant, zonedNow.zone);
+  const isThisWeek = Math.abs(daysApart(day, dayAt(zonedNow.now, zonedNow.zone))) < 7;
+  const dayText = isThisWeek ? formatDay(t, day, 'weekday') : formatNearDay(t, day, zonedNow);
+  return `${dayText} ${formatTime(t, instant, zonedNow.zone)}`;
 }
 
 /** "Wed 21 Oct 07:30–15:05", or "Sat 24 Oct 08:00 – Sun 25 Oct 08:00" past midnight. */
 export function formatEntryTimes(
   t: Translate,
   { start, end }: Pick<Entry, 'start' | 'end'>,
-  moment: Moment,
+  zonedNow: ZonedNow,
 ): string {
-  const { zone } = moment;
+  const { zone } = zonedNow;
   const dated = (instant: Instant) =>
-    `${formatNearDay(t, dayAt(instant, zone), moment)} ${formatTime(t, instant, zone)}`;
+    `${formatNearDay(t, dayAt(instant, zone), zonedNow)} ${formatTime(t, instant, zone)}`;
 
   if (end === null) return `${dated(start)} – ${t('time.running')}`;
   if (dayAt(start, zone) === dayAt(end, zone)) return `${dated(start)}–${formatTime(t, end, zone)}`;

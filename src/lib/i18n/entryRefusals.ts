@@ -1,29 +1,29 @@
 import type { EntryRefusal } from '@/domain/entries/refusal';
 import { LIMITS } from '@/domain/limits';
 import { workplaceOf, type Entry, type Workplace } from '@/domain/records';
-import type { Moment } from '@/domain/time/zone';
+import type { ZonedNow } from '@/domain/time/zone';
 
 import { formatEntryTimes, formatNearDay } from './dates';
 import { describeRule } from './fieldProblems';
 import type { Translate } from './translate';
 
-interface Surroundings extends Moment {
+interface EntryContext extends ZonedNow {
   workplaces: Workplace[];
 }
 
 /** "Ward A, Wed 21 Oct 07:30–15:05" */
-export function nameEntry(t: Translate, entry: Entry, around: Surroundings): string {
-  return `${workplaceOf(entry, around.workplaces).name}, ${formatEntryTimes(t, entry, around)}`;
+export function nameEntry(t: Translate, entry: Entry, context: EntryContext): string {
+  return `${workplaceOf(entry, context.workplaces).name}, ${formatEntryTimes(t, entry, context)}`;
 }
 
 export function explainEntryRefusal(
   t: Translate,
   refusal: EntryRefusal,
-  around: Surroundings,
+  context: EntryContext,
 ): string {
   switch (refusal.kind) {
     case 'overlap':
-      return t('refusals.overlap', { entry: nameEntry(t, refusal.other, around) });
+      return t('refusals.overlap', { entry: nameEntry(t, refusal.other, context) });
     case 'tooLong':
       return t('refusals.tooLong', { hours: LIMITS.entryHours });
     case 'startTooEarly':
@@ -34,7 +34,7 @@ export function explainEntryRefusal(
     case 'repeatedHour':
       return t(`refusals.${refusal.kind}`, {
         time: refusal.clock.time,
-        day: formatNearDay(t, refusal.clock.day, around),
+        day: formatNearDay(t, refusal.clock.day, context),
       });
     case 'endNotAfterStart':
     case 'startInFuture':

@@ -1,11 +1,11 @@
-import { standingAgainstLimit } from '@/domain/monthlyLimit';
+import { limitStatus } from '@/domain/monthlyLimit';
 
 import { formatUnbrokenDuration } from './durations';
 import type { Translate } from './translate';
 
 /** The warning for a month's minutes, or null below 90% of the limit. */
 export function limitWarning(t: Translate, minutes: number, limitHours: number) {
-  const { level, minutesApart } = standingAgainstLimit(minutes, limitHours);
+  const { level, minutesApart } = limitStatus(minutes, limitHours);
   if (level === 'below') return null;
 
   const figures = {

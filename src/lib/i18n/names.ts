@@ -1,4 +1,4 @@
-import { isKept, type Template, type Workplace } from '@/domain/records';
+import { isDeleted, type Template, type Workplace } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
 import type { TemplateHours } from '@/domain/templates';
 import { dayAt, type Zone } from '@/domain/time/zone';
@@ -8,7 +8,7 @@ import type { Translate } from './translate';
 
 /** For a list to choose from, where a deleted workplace may stand beside a new one of its name. */
 export function nameWorkplace(t: Translate, workplace: Workplace): string {
-  return isKept(workplace)
+  return !isDeleted(workplace)
     ? workplace.name
     : t('common.deletedWorkplace', { name: workplace.name });
 }

@@ -5,14 +5,14 @@ import { exportBackup } from '../actions/backup';
 import { unlock } from '../actions/pin';
 
 /** Starts a backup, and lets its `slowStep` go on only once the app has locked. */
-async function lockedDuring(slowStep, delivery) {
-  const { app, phone } = await launchOn(await aPhoneWithPin(), '2026-10-05T12:00');
+async function lockedDuring(slowStep, method) {
+  const { runtime, phone } = await launchOn(await aPhoneWithPin(), '2026-10-05T12:00');
   const step = phone.files[slowStep].bind(phone.files);
   let goOn;
   phone.files[slowStep] = (...args) =>
     new Promise((resolve) => (goOn = () => resolve(step(...args))));
-  unlock(app);
-  void exportBackup(app, delivery);
+  unlock(runtime);
+  void exportBackup(runtime, method);
   await wait();
 
   phone.setAppInFront(false);
@@ -20,7 +20,7 @@ async function lockedDuring(slowStep, delivery) {
   phone.setAppInFront(true);
   goOn();
   await wait();
-  return { app, phone };
+  return { runtime, phone };
 }
 
 it('opens no share sheet over the lock', async () => {
@@ -42,9 +42,9 @@ it('writes nothing to a folder that is picked over the lock', async () => {
 });
 
 it('writes to that folder after unlocking', async () => {
-  const { app, phone } = await lockedDuring('saveToFolder', 'save');
+  const { runtime, phone } = await lockedDuring('saveToFolder', 'save');
 
-  unlock(app);
+  unlock(runtime);
   await wait();
 
   expect(phone.files.saved).toHaveLength(1);

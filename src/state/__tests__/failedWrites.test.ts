@@ -16,29 +16,29 @@ const missed = {
 };
 
 async function countStatements(entries, act) {
-  const { app, phone } = await launchAt(NOW, { entries });
+  const { runtime, phone } = await launchAt(NOW, { entries });
   const statements = phone.sqlite.recordStatements();
-  await act(app);
+  await act(runtime);
   return statements.length;
 }
 
 it.each([
-  ['Start', [], (app) => startWork(app, WARD.id)],
-  ['Stop', [running], (app) => stopWork(app)],
-  ['Switch', [running], (app) => switchWork(app, CLINIC.id)],
-  ['Save', [running], (app) => saveEntry(app, missed)],
-  ['a merge', [running], (app) => restoreBackup(app, OCTOBER, 'merge')],
-  ['a replace', [running], (app) => restoreBackup(app, OCTOBER, 'replace')],
+  ['Start', [], (runtime) => startWork(runtime, WARD.id)],
+  ['Stop', [running], (runtime) => stopWork(runtime)],
+  ['Switch', [running], (runtime) => switchWork(runtime, CLINIC.id)],
+  ['Save', [running], (runtime) => saveEntry(runtime, missed)],
+  ['a merge', [running], (runtime) => restoreBackup(runtime, OCTOBER, 'merge')],
+  ['a replace', [running], (runtime) => restoreBackup(runtime, OCTOBER, 'replace')],
 ])('changes nothing and says so when any statement of %s fails', async (_, entries, act) => {
   const count = await countStatements(entries, act);
   expect(count).toBeGreaterThan(3);
 
   for (let index = 0; index < count; index += 1) {
-    const { app, phone, state } = await launchAt(NOW, { entries });
+    const { runtime, phone, state } = await launchAt(NOW, { entries });
     const before = { stored: await phone.stored(), shown: state().recent };
     phone.sqlite.failStatement(index);
 
-    await act(app);
+    await act(runtime);
 
     expect({ stored: await phone.stored(), shown: state().recent }).toEqual(before);
     expect(state().toast.text).toBe('Could not save. Nothing was changed. Try again.');
@@ -46,12 +46,12 @@ it.each([
 });
 
 it('works on the next try after a failure', async () => {
-  const { app, phone, state } = await launchAt(NOW, { entries: [running] });
+  const { runtime, phone, state } = await launchAt(NOW, { entries: [running] });
   phone.sqlite.failStatement(3);
-  await stopWork(app);
+  await stopWork(runtime);
 
   await wait(1000);
-  await stopWork(app);
+  await stopWork(runtime);
 
   expect(state().running).toBeNull();
 });

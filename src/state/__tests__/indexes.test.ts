@@ -10,12 +10,12 @@ it('never scans the entries to launch, start, stop or page through the Log', asy
   const phone = await aPhone({ entries, settings: { remindStart: true, remindStop: true } });
   const statements = phone.sqlite.recordStatements();
 
-  const { app } = await launchOn(phone, '2026-10-05T07:30');
-  await startWork(app, WARD.id);
+  const { runtime } = await launchOn(phone, '2026-10-05T07:30');
+  await startWork(runtime, WARD.id);
   await setClock('2026-10-05T15:05');
-  await stopWork(app);
+  await stopWork(runtime);
   for (const workplaceId of [null, WARD.id]) {
-    await app.database.read(({ entries }) =>
+    await runtime.database.read(({ entries }) =>
       entries.page({ before: AFTER_EVERYTHING, limit: 30 }, workplaceId),
     );
   }

@@ -13,29 +13,33 @@ const onWard = (settings) => launchAt('2026-10-05T15:05', { entries: [running], 
 const showing = (title, body) => expect.objectContaining({ title, body });
 const stopActionOn = (phone) => ({ kind: 'stop', key: phone.notifier.ongoing.key });
 
-async function stopAndUndo(app) {
-  await stopWork(app);
+async function stopAndUndo(runtime) {
+  await stopWork(runtime);
   await wait(1000);
-  await undoWork(app, app.store.getState().toast.undo);
+  await undoWork(runtime, runtime.store.getState().toast.undo);
 }
 
 describe('the running notification', () => {
   it.each([
-    ['Stop', (app) => stopWork(app), null],
+    ['Stop', (runtime) => stopWork(runtime), null],
     ['Undo', stopAndUndo, showing('Ward A', 'since Mon 07:30')],
-    ['Switch', (app) => switchWork(app, CLINIC.id), showing('Clinic', 'since Mon 15:05')],
+    ['Switch', (runtime) => switchWork(runtime, CLINIC.id), showing('Clinic', 'since Mon 15:05')],
     [
       'an edit',
-      (app) => saveEntry(app, { ...running, start: at('2026-10-05T07:00') }, running),
+      (runtime) => saveEntry(runtime, { ...running, start: at('2026-10-05T07:00') }, running),
       showing('Ward A', 'since Mon 07:00'),
     ],
-    ['a deletion', (app) => deleteEntry(app, running.id), null],
-    ['a restore', (app) => restoreBackup(app, aBackup(), 'replace'), null],
-    ['its switch is turned off', (app) => changeSettings(app, { notifyRunning: false }), null],
+    ['a deletion', (runtime) => deleteEntry(runtime, running.id), null],
+    ['a restore', (runtime) => restoreBackup(runtime, aBackup(), 'replace'), null],
+    [
+      'its switch is turned off',
+      (runtime) => changeSettings(runtime, { notifyRunning: false }),
+      null,
+    ],
   ])('is true after %s', async (_, act, expected) => {
-    const { app, phone } = await onWard();
+    const { runtime, phone } = await onWard();
 
-    await act(app);
+    await act(runtime);
     await wait();
 
     expect(phone.notifier.ongoing).toEqual(expected);
@@ -51,15 +55,15 @@ describe('the running notification', () => {
   });
 
   it('is not left behind when Stop overtakes a slow post', async () => {
-    const { app, phone } = await launchAt('2026-10-05T07:30');
+    const { runtime, phone } = await launchAt('2026-10-05T07:30');
     jest.spyOn(phone.notifier, 'showOngoing').mockImplementation(async (entry) => {
       await new Promise((resolve) => setTimeout(resolve, 2000));
       phone.notifier.ongoing = entry;
     });
 
-    await startWork(app, WARD.id);
+    await startWork(runtime, WARD.id);
     await wait(700);
-    await stopWork(app);
+    await stopWork(runtime);
     await wait(5000);
 
     expect(phone.notifier.ongoing).toBeNull();
@@ -81,9 +85,9 @@ describe('the running notification', () => {
 
 describe('its Stop action', () => {
   it('does not stop later work', async () => {
-    const { app, phone, state } = await onWard();
+    const { runtime, phone, state } = await onWard();
     const earlierAction = stopActionOn(phone);
-    await switchWork(app, CLINIC.id);
+    await switchWork(runtime, CLINIC.id);
 
     await setClock('2026-10-05T18:00');
     phone.notifier.respond(earlierAction);
@@ -93,11 +97,11 @@ describe('its Stop action', () => {
   });
 
   it('ignores a Start that follows as closely as a double tap', async () => {
-    const { app, phone, state } = await onWard();
+    const { runtime, phone, state } = await onWard();
 
     phone.notifier.respond(stopActionOn(phone));
     await wait(300);
-    await startWork(app, WARD.id);
+    await startWork(runtime, WARD.id);
 
     expect(state().running).toBeNull();
   });
@@ -113,9 +117,9 @@ describe('its Stop action', () => {
   });
 
   it('does not stop again when it is handed over a second time after Undo', async () => {
-    const { app, phone, state } = await onWard();
+    const { runtime, phone, state } = await onWard();
     const action = stopActionOn(phone);
-    await stopAndUndo(app);
+    await stopAndUndo(runtime);
 
     phone.notifier.respond(action);
     await wait();
@@ -136,11 +140,11 @@ it.each([
 ])('starts and stops work with notifications %s', async (_, spoil) => {
   const phone = await aPhone();
   spoil(phone.notifier);
-  const { app } = await launchOn(phone, '2026-10-05T07:30');
+  const { runtime } = await launchOn(phone, '2026-10-05T07:30');
 
-  await startWork(app, WARD.id);
+  await startWork(runtime, WARD.id);
   await setClock('2026-10-05T15:05');
-  await stopWork(app);
+  await stopWork(runtime);
 
   expect(await phone.entries()).toMatchObject([
     { start: at('2026-10-05T07:30'), end: at('2026-10-05T15:05') },
@@ -165,29 +169,29 @@ describe('reminders', () => {
   });
 
   it('to start are cancelled by Start', async () => {
-    const { app, phone } = await beforeWork();
+    const { runtime, phone } = await beforeWork();
 
-    await startWork(app, WARD.id);
+    await startWork(runtime, WARD.id);
     await wait();
 
     expect(phone.notifier.timesOf('Starting work?')).toEqual([]);
   });
 
   it('to stop follow the workplace’s median length', async () => {
-    const { app, phone } = await beforeWork();
+    const { runtime, phone } = await beforeWork();
 
-    await startWork(app, WARD.id);
+    await startWork(runtime, WARD.id);
     await wait();
 
     expect(phone.notifier.timesOf('Still working?')).toEqual([at('2026-10-05T13:30')]);
   });
 
   it('to stop are cancelled by Stop', async () => {
-    const { app, phone } = await beforeWork();
-    await startWork(app, WARD.id);
+    const { runtime, phone } = await beforeWork();
+    await startWork(runtime, WARD.id);
 
     await setClock('2026-10-05T12:00');
-    await stopWork(app);
+    await stopWork(runtime);
     await wait();
 
     expect(phone.notifier.timesOf('Still working?')).toEqual([]);

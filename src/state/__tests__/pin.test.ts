@@ -18,8 +18,8 @@ it('stays locked after a short time away from the lock', async () => {
 });
 
 it('counts the time away from the first sign of leaving', async () => {
-  const { app, phone, state } = await locked();
-  unlock(app);
+  const { runtime, phone, state } = await locked();
+  unlock(runtime);
 
   phone.setAppInFront(false);
   await wait(20_000);
@@ -31,37 +31,37 @@ it('counts the time away from the first sign of leaving', async () => {
 });
 
 it('opens no dialog over the lock', async () => {
-  const { app, phone } = await locked();
+  const { runtime, phone } = await locked();
 
-  void confirmDeletion(app, 'entries');
+  void confirmDeletion(runtime, 'entries');
   await wait();
 
   expect(phone.questions).toEqual([]);
 });
 
 it('does not check even the right PIN during a wait', async () => {
-  const { app } = await locked({ pinWrongTries: 5, pinLastWrongAt: at(NOW) });
+  const { runtime } = await locked({ pinWrongTries: 5, pinLastWrongAt: at(NOW) });
 
-  expect(await checkPin(app, PIN)).toBe('mustWait');
+  expect(await checkPin(runtime, PIN)).toBe('mustWait');
 });
 
 it('does not restart a reset that is asked for again', async () => {
-  const { app, state } = await locked({ pinResetRequestedAt: at(NOW) });
+  const { runtime, state } = await locked({ pinResetRequestedAt: at(NOW) });
 
   await setClock('2026-10-05T20:00');
-  await requestPinReset(app);
+  await requestPinReset(runtime);
 
   expect(state().settings.pinResetRequestedAt).toBe(at(NOW));
 });
 
 it('keeps the old PIN when a new one cannot be read back', async () => {
-  const { app, phone } = await locked();
+  const { runtime, phone } = await locked();
   jest
     .spyOn(phone.services.pinVault, 'read')
     .mockResolvedValueOnce(phone.pinSecret)
     .mockResolvedValueOnce(null);
 
-  await setPin(app, '1111');
+  await setPin(runtime, '1111');
 
-  expect(await checkPin(app, PIN)).toBe('right');
+  expect(await checkPin(runtime, PIN)).toBe('right');
 });

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { readBackup } from '@/domain/backup/read';
 import { findOverlap } from '@/domain/entries/overlap';
-import { isKept } from '@/domain/records';
+import { isDeleted } from '@/domain/records';
 import { HOUR } from '@/domain/time/instant';
 import { aBackup } from '@test/backups';
 import { anEntry, at } from '@test/builders';
@@ -39,9 +39,9 @@ const phoneEntries = fileEntries.map((entries) =>
 const byId = (entries) => Object.fromEntries(entries.map((entry) => [entry.id, entry]));
 
 async function afterMerging(own, ...files) {
-  const { app, phone, kill } = await launchAt(NOW, { entries: own });
+  const { runtime, phone, kill } = await launchAt(NOW, { entries: own });
   for (const entries of files) {
-    expect((await restoreBackup(app, aBackup({ entries }), 'merge')).ok).toBe(true);
+    expect((await restoreBackup(runtime, aBackup({ entries }), 'merge')).ok).toBe(true);
   }
   kill();
   return (await phone.stored()).entries;
@@ -72,9 +72,9 @@ it('never brings back a deleted entry', () =>
   forAnyMerge(async (own, file) => {
     const merged = byId(await afterMerging(own, file));
 
-    expect([...own, ...file].filter((entry) => !isKept(entry) && isKept(merged[entry.id]))).toEqual(
-      [],
-    );
+    expect(
+      [...own, ...file].filter((entry) => isDeleted(entry) && !isDeleted(merged[entry.id])),
+    ).toEqual([]);
   }));
 
 it('gives the same data after export and replace on another phone', () =>
@@ -83,9 +83,9 @@ it('gives the same data after export and replace on another phone', () =>
       const first = await launchAt(NOW, { entries: own });
       const second = await launchAt(NOW, { entries: other, templates: [] });
 
-      await exportBackup(first.app, 'save');
+      await exportBackup(first.runtime, 'save');
       await restoreBackup(
-        second.app,
+        second.runtime,
         readBackup(Buffer.from(first.phone.files.saved[0].text)).value,
         'replace',
       );

@@ -5,9 +5,9 @@ import { launchOn } from '@test/story';
 import { restoreBackup } from '../actions/restore';
 
 it('stores the file’s settings in a replace, and leaves the PIN', async () => {
-  const { app, phone } = await launchOn(await aPhoneWithPin(), '2026-10-05T12:00');
+  const { runtime, phone } = await launchOn(await aPhoneWithPin(), '2026-10-05T12:00');
 
-  await restoreBackup(app, aBackup({ settings: { monthlyLimitH: 200 } }), 'replace');
+  await restoreBackup(runtime, aBackup({ settings: { monthlyLimitH: 200 } }), 'replace');
 
   expect((await phone.stored()).settings).toMatchObject({ monthlyLimitH: 200, pinSet: true });
 });

@@ -13,20 +13,20 @@ import { ongoingKey } from '../store/notifications';
 const ago = (hours) => floorToMinute(Date.now()) - hours * HOUR;
 
 const STEPS = {
-  start: ({ app }, n) => startWork(app, WARD.id, ago(n)),
-  stop: ({ app }) => stopWork(app),
-  endedAt: ({ app }, n) => stopWork(app, ago(n)),
-  switch: ({ app }, n) => switchWork(app, CLINIC.id, ago(n)),
-  undo: ({ app, state }) => state().toast?.undo && undoWork(app, state().toast.undo),
-  workedAll: ({ app, state }) =>
-    state().sheet && answerFinish(app, { ...state().sheet.ending, isConfirmed: true }),
+  start: ({ runtime }, n) => startWork(runtime, WARD.id, ago(n)),
+  stop: ({ runtime }) => stopWork(runtime),
+  endedAt: ({ runtime }, n) => stopWork(runtime, ago(n)),
+  switch: ({ runtime }, n) => switchWork(runtime, CLINIC.id, ago(n)),
+  undo: ({ runtime, state }) => state().toast?.undo && undoWork(runtime, state().toast.undo),
+  workedAll: ({ runtime, state }) =>
+    state().sheet && answerFinish(runtime, { ...state().sheet.ending, isConfirmed: true }),
   stopAction: ({ phone }) =>
     phone.notifier.respond({ kind: 'stop', key: phone.notifier.ongoing?.key }),
-  add: ({ app }, n) =>
-    saveEntry(app, { workplaceId: WARD.id, start: ago(n), end: ago(n - 2), note: '' }),
-  edit: ({ app, state }, n) =>
-    state().latest && saveEntry(app, { ...state().latest, start: ago(n) }, state().latest),
-  delete: ({ app, state }) => state().latest && deleteEntry(app, state().latest.id),
+  add: ({ runtime }, n) =>
+    saveEntry(runtime, { workplaceId: WARD.id, start: ago(n), end: ago(n - 2), note: '' }),
+  edit: ({ runtime, state }, n) =>
+    state().latest && saveEntry(runtime, { ...state().latest, start: ago(n) }, state().latest),
+  delete: ({ runtime, state }) => state().latest && deleteEntry(runtime, state().latest.id),
   hoursPass: (_, n) => jest.setSystemTime(Date.now() + n * HOUR + 20 * SECOND),
   daysPass: (_, n) => jest.setSystemTime(Date.now() + n * 30 * HOUR),
   clockSetBack: (_, n) => jest.setSystemTime(ago(n)),

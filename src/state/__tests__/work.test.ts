@@ -11,31 +11,31 @@ import { deleteWorkplace } from '../actions/workplaces';
 const wardDay = anEntry({ start: '2026-10-05T07:30' });
 const onWardAt = (time) => launchAt(time, { entries: [wardDay] });
 
-async function undo({ app, state }) {
+async function undo({ runtime, state }) {
   await wait(1000);
-  await undoWork(app, state().toast.undo);
+  await undoWork(runtime, state().toast.undo);
 }
 
 describe('Start', () => {
   it('is floored to the minute', async () => {
-    const { app, phone } = await launchAt('2026-10-05T07:30:59');
+    const { runtime, phone } = await launchAt('2026-10-05T07:30:59');
 
-    await startWork(app, WARD.id);
+    await startWork(runtime, WARD.id);
 
     expect(await phone.entries()).toMatchObject([{ start: at('2026-10-05T07:30') }]);
   });
 
   it('stays in the second 02:30 of the autumn night', async () => {
-    const { app, phone } = await launchAt('2026-10-25T02:30:20+01:00');
+    const { runtime, phone } = await launchAt('2026-10-25T02:30:20+01:00');
 
-    await startWork(app, WARD.id);
+    await startWork(runtime, WARD.id);
 
     expect(await phone.entries()).toMatchObject([{ start: at('2026-10-25T02:30+01:00') }]);
   });
 
   it('leaves a tombstone when it is undone', async () => {
     const story = await launchAt('2026-10-05T07:30');
-    await startWork(story.app, WARD.id);
+    await startWork(story.runtime, WARD.id);
 
     await undo(story);
 
@@ -43,9 +43,9 @@ describe('Start', () => {
   });
 
   it('gives a haptic tick', async () => {
-    const { app, phone } = await launchAt('2026-10-05T07:30');
+    const { runtime, phone } = await launchAt('2026-10-05T07:30');
 
-    await startWork(app, WARD.id);
+    await startWork(runtime, WARD.id);
 
     expect(phone.hapticTicks).toBe(1);
   });
@@ -53,16 +53,16 @@ describe('Start', () => {
 
 describe('Stop', () => {
   it('keeps the entry live', async () => {
-    const { app, phone } = await onWardAt('2026-10-05T15:05:20');
+    const { runtime, phone } = await onWardAt('2026-10-05T15:05:20');
 
-    await stopWork(app);
+    await stopWork(runtime);
 
     expect(await phone.entries()).toMatchObject([{ end: at('2026-10-05T15:05'), origin: 'live' }]);
   });
 
   it('at an earlier time is undone back to the entry’s own origin', async () => {
     const story = await onWardAt('2026-10-05T18:00');
-    await stopWork(story.app, at('2026-10-05T15:05'));
+    await stopWork(story.runtime, at('2026-10-05T15:05'));
 
     await undo(story);
 
@@ -72,35 +72,35 @@ describe('Stop', () => {
   });
 
   it.each([
-    ['an edit', (app) => saveEntry(app, { ...wardDay, note: 'Busy' }, wardDay)],
-    ['a restore', (app) => restoreBackup(app, aBackup(), 'merge')],
-    ['deleting the workplace', (app) => deleteWorkplace(app, WARD.id)],
+    ['an edit', (runtime) => saveEntry(runtime, { ...wardDay, note: 'Busy' }, wardDay)],
+    ['a restore', (runtime) => restoreBackup(runtime, aBackup(), 'merge')],
+    ['deleting the workplace', (runtime) => deleteWorkplace(runtime, WARD.id)],
   ])('loses its Undo to %s', async (_, write) => {
-    const { app, state } = await onWardAt('2026-10-05T15:05');
-    await stopWork(app);
+    const { runtime, state } = await onWardAt('2026-10-05T15:05');
+    await stopWork(runtime);
 
-    await write(app);
+    await write(runtime);
 
     expect(state().toast?.undo).toBeUndefined();
   });
 
   it('is not undone by a tap that was queued behind a later write', async () => {
-    const { app, phone, state } = await onWardAt('2026-10-05T15:05');
-    await stopWork(app);
+    const { runtime, phone, state } = await onWardAt('2026-10-05T15:05');
+    await stopWork(runtime);
     await wait(1000);
 
     await Promise.all([
-      saveEntry(app, { ...wardDay, note: 'Busy' }, wardDay),
-      undoWork(app, state().toast.undo),
+      saveEntry(runtime, { ...wardDay, note: 'Busy' }, wardDay),
+      undoWork(runtime, state().toast.undo),
     ]);
 
     expect(await phone.entries()).toMatchObject([{ note: 'Busy', end: at('2026-10-05T15:05') }]);
   });
 
   it('asks nothing at exactly 72 hours', async () => {
-    const { app, state } = await onWardAt('2026-10-08T07:30:59');
+    const { runtime, state } = await onWardAt('2026-10-08T07:30:59');
 
-    await stopWork(app);
+    await stopWork(runtime);
 
     expect(state()).toMatchObject({ running: null, sheet: null });
   });
@@ -108,9 +108,9 @@ describe('Stop', () => {
 
 describe('Switch', () => {
   it('now leaves the ended entry live', async () => {
-    const { app, phone } = await onWardAt('2026-10-05T15:20');
+    const { runtime, phone } = await onWardAt('2026-10-05T15:20');
 
-    await switchWork(app, CLINIC.id);
+    await switchWork(runtime, CLINIC.id);
 
     expect(await phone.entries()).toMatchObject([
       { end: at('2026-10-05T15:20'), origin: 'live' },
@@ -119,27 +119,27 @@ describe('Switch', () => {
   });
 
   it('within the starting minute keeps only the new work', async () => {
-    const { app, phone } = await onWardAt('2026-10-05T07:30:40');
+    const { runtime, phone } = await onWardAt('2026-10-05T07:30:40');
 
-    await switchWork(app, CLINIC.id);
+    await switchWork(runtime, CLINIC.id);
 
     expect(await phone.entries()).toMatchObject([{ start: wardDay.start, workplaceId: CLINIC.id }]);
   });
 
   it('writes nothing while the clock is behind the start', async () => {
-    const { app, phone } = await onWardAt('2026-10-05T06:00');
+    const { runtime, phone } = await onWardAt('2026-10-05T06:00');
 
-    await switchWork(app, CLINIC.id);
+    await switchWork(runtime, CLINIC.id);
 
     expect(await phone.entries()).toEqual([wardDay]);
   });
 
   it('after 96 hours keeps them all and starts the next when it was tapped', async () => {
-    const { app, phone, state } = await onWardAt('2026-10-09T07:30');
-    await switchWork(app, CLINIC.id);
+    const { runtime, phone, state } = await onWardAt('2026-10-09T07:30');
+    await switchWork(runtime, CLINIC.id);
 
     await setClock('2026-10-09T07:35');
-    await answerFinish(app, { ...state().sheet.ending, isConfirmed: true });
+    await answerFinish(runtime, { ...state().sheet.ending, isConfirmed: true });
 
     const minutes = (await phone.entries()).map((entry) => minutesWorked(entry, Date.now()));
     expect(minutes).toEqual([72 * 60, 24 * 60, 5]);

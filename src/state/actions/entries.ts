@@ -2,7 +2,7 @@ import { addEntry, editEntry, type EntryFields } from '@/domain/entries/editing'
 import { differences, tombstone, type Entry } from '@/domain/records';
 import { accept } from '@/domain/result';
 
-import type { App } from '../store/runtime';
+import type { AppRuntime } from '../store/runtime';
 import { showToast } from '../store/toast';
 import { writeEntries } from '../store/writeEntries';
 
@@ -10,23 +10,23 @@ import { writeEntries } from '../store/writeEntries';
  * Adds an entry, or changes the one that the editor `opened`. Only what the user changed is
  * applied, so saving a note does not restart work that the notification has stopped meanwhile.
  */
-export async function saveEntry(app: App, fields: EntryFields, opened?: Entry) {
-  const result = await writeEntries(app, async (repository, stamper) => {
+export async function saveEntry(runtime: AppRuntime, fields: EntryFields, opened?: Entry) {
+  const result = await writeEntries(runtime, async (repository, context) => {
     const stored = opened && (await repository.entries.byId(opened.id));
     const entry = stored
-      ? editEntry(stored, differences(opened, fields), stamper.now)
-      : addEntry(fields, stamper);
+      ? editEntry(stored, differences(opened, fields), context.now)
+      : addEntry(fields, context);
     return entry.ok ? accept({ saved: [entry.value] }) : entry;
   });
-  if (result.ok) showToast(app, { text: app.store.getState().t('entries.saved') });
+  if (result.ok) showToast(runtime, { text: runtime.store.getState().t('entries.saved') });
   return result;
 }
 
-export async function deleteEntry(app: App, id: string) {
-  const result = await writeEntries(app, async (repository, { now }) => {
+export async function deleteEntry(runtime: AppRuntime, id: string) {
+  const result = await writeEntries(runtime, async (repository, { now }) => {
     const stored = await repository.entries.byId(id);
     return accept({ saved: stored ? [tombstone(stored, now)] : [] });
   });
-  if (result.ok) showToast(app, { text: app.store.getState().t('entries.deleted') });
+  if (result.ok) showToast(runtime, { text: runtime.store.getState().t('entries.deleted') });
   return result;
 }

@@ -1,7 +1,7 @@
 import type { ExportedFile } from '@/lib/device/files';
 
-import { attempt, waitForUser, type App } from '../store/runtime';
-import type { Delivery } from '../store/state';
+import { tryOrLog, waitForUser, type AppRuntime } from '../store/runtime';
+import type { ExportMethod } from '../store/state';
 import { showError, showToast } from '../store/toast';
 
 /** The share sheet cannot tell a cancel, so `shared` means only that it was shown. */
@@ -9,31 +9,35 @@ type ExportOutcome = 'shared' | 'saved' | 'cancelled' | 'failed';
 
 /** Makes a file and hands it to the share sheet or the folder picker, one export at a time. */
 export async function exportFile(
-  app: App,
-  delivery: Delivery,
+  runtime: AppRuntime,
+  method: ExportMethod,
   make: () => Promise<ExportedFile>,
 ): Promise<ExportOutcome> {
-  const { t, exporting } = app.store.getState();
+  const { t, exporting } = runtime.store.getState();
   if (exporting) return 'cancelled';
 
-  app.store.setState({ exporting: delivery });
-  const outcome = await attempt(app, async () => deliver(app, await make(), delivery));
-  app.store.setState({ exporting: null });
+  runtime.store.setState({ exporting: method });
+  const outcome = await tryOrLog(runtime, async () => deliver(runtime, await make(), method));
+  runtime.store.setState({ exporting: null });
 
-  if (!outcome) showError(app, t('common.notExported'));
+  if (!outcome) showError(runtime, t('common.notExported'));
   return outcome ?? 'failed';
 }
 
-async function deliver(app: App, file: ExportedFile, delivery: Delivery): Promise<ExportOutcome> {
-  const { files } = app.services;
+async function deliver(
+  runtime: AppRuntime,
+  file: ExportedFile,
+  method: ExportMethod,
+): Promise<ExportOutcome> {
+  const { files } = runtime.services;
   // The system's sheets draw above the lock, which may have come down while the file was made.
-  await waitForUser(app);
-  if (delivery === 'share') {
+  await waitForUser(runtime);
+  if (method === 'share') {
     await files.share(file);
     return 'shared';
   }
   // The picker can be left open above the lock, and whoever picks a folder then must unlock too.
-  if (!(await files.saveToFolder(file, () => waitForUser(app)))) return 'cancelled';
-  showToast(app, { text: app.store.getState().t('common.fileSaved') });
+  if (!(await files.saveToFolder(file, () => waitForUser(runtime)))) return 'cancelled';
+  showToast(runtime, { text: runtime.store.getState().t('common.fileSaved') });
   return 'saved';
 }

@@ -2,14 +2,14 @@ import { workplaceAt } from '@/domain/recognition';
 import type { Workplace } from '@/domain/records';
 import { accept, refuse, type Result } from '@/domain/result';
 
-import type { App } from '../store/runtime';
+import type { AppRuntime } from '../store/runtime';
 
 export type Recognition = Result<Workplace, 'denied' | 'noFix' | 'noMatch'>;
 
 /** Takes one fix and answers with a workplace. The position itself never leaves this function. */
-export async function recogniseWorkplace(app: App): Promise<Recognition> {
-  const position = await app.services.locator.currentPosition();
+export async function recogniseWorkplace(runtime: AppRuntime): Promise<Recognition> {
+  const position = await runtime.services.locator.currentPosition();
   if (!position.ok) return position;
-  const workplace = workplaceAt(position.value, app.store.getState().workplaces);
+  const workplace = workplaceAt(position.value, runtime.store.getState().workplaces);
   return workplace ? accept(workplace) : refuse('noMatch');
 }

@@ -3,23 +3,23 @@ import type { NotificationResponse } from '@/lib/device/notifier';
 import { holdingTaps } from './doubleTap';
 import { endRunningWork, thisMinute } from './work';
 import { ongoingKey, syncNotifications } from '../store/notifications';
-import { goTo } from '../store/pendingScreen';
-import { waitUntil, type App } from '../store/runtime';
+import { requestScreen } from '../store/pendingScreen';
+import { waitUntil, type AppRuntime } from '../store/runtime';
 
 /** Runs whether or not the app is locked, so a Stop is saved before any PIN prompt. */
 export async function handleNotificationResponse(
-  app: App,
+  runtime: AppRuntime,
   response: NotificationResponse,
 ): Promise<void> {
-  const askedAt = thisMinute(app);
-  await waitUntil(app, ({ status }) => status === 'ready');
-  goTo(app, { screen: 'Home' });
+  const askedAt = thisMinute(runtime);
+  await waitUntil(runtime, ({ status }) => status === 'ready');
+  requestScreen(runtime, { screen: 'Home' });
 
-  const { running } = app.store.getState();
+  const { running } = runtime.store.getState();
   if (response.kind === 'stop' && running && response.key === ongoingKey(running)) {
     const ending = { entryId: running.id, end: askedAt, askedAt };
-    await holdingTaps(app, () => endRunningWork(app, ending));
+    await holdingTaps(runtime, () => endRunningWork(runtime, ending));
   }
   // iOS removes a notification that is tapped.
-  await syncNotifications(app);
+  await syncNotifications(runtime);
 }

@@ -2,101 +2,101 @@ import { pinResetAt, secondsUntilNextTry } from '@/domain/pin';
 import type { Settings } from '@/domain/settings';
 
 import { changeSettings } from './settings';
-import { attempt, type App } from '../store/runtime';
+import { tryOrLog, type AppRuntime } from '../store/runtime';
 import { showError, showToast } from '../store/toast';
 
-export type PinVerdict = 'right' | 'wrong' | 'mustWait' | 'unreadable';
+export type PinCheckResult = 'right' | 'wrong' | 'mustWait' | 'unreadable';
 
-const CLEAN_SLATE = { pinWrongTries: 0, pinLastWrongAt: null, pinResetRequestedAt: null };
+const NO_WRONG_TRIES = { pinWrongTries: 0, pinLastWrongAt: null, pinResetRequestedAt: null };
 
-export async function setPin(app: App, pin: string): Promise<boolean> {
-  const { t, settings } = app.store.getState();
-  if (!(await attempt(app, () => storePin(app, pin)))) {
-    showError(app, t('pin.notStored'));
+export async function setPin(runtime: AppRuntime, pin: string): Promise<boolean> {
+  const { t, settings } = runtime.store.getState();
+  if (!(await tryOrLog(runtime, () => storePin(runtime, pin)))) {
+    showError(runtime, t('pin.notStored'));
     return false;
   }
-  const ok = settings.pinSet || (await changeSettings(app, { pinSet: true })).ok;
-  if (ok) showToast(app, { text: t('pin.saved') });
-  await followPinSetting(app);
+  const ok = settings.pinSet || (await changeSettings(runtime, { pinSet: true })).ok;
+  if (ok) showToast(runtime, { text: t('pin.saved') });
+  await applyPinSetting(runtime);
   return ok;
 }
 
-export async function removePin(app: App): Promise<boolean> {
-  const { ok } = await changeSettings(app, { ...CLEAN_SLATE, pinSet: false });
+export async function removePin(runtime: AppRuntime): Promise<boolean> {
+  const { ok } = await changeSettings(runtime, { ...NO_WRONG_TRIES, pinSet: false });
   if (!ok) return false;
 
-  const { t, toast } = app.store.getState();
+  const { t, toast } = runtime.store.getState();
   // A Stop from the notification may be waiting behind the lock to show its Undo.
-  if (!toast?.undo) showToast(app, { text: t('pin.removed') });
-  app.store.setState({ isLocked: false });
-  await followPinSetting(app);
+  if (!toast?.undo) showToast(runtime, { text: t('pin.removed') });
+  runtime.store.setState({ isLocked: false });
+  await applyPinSetting(runtime);
   return true;
 }
 
 /** Counts a wrong try. The right PIN clears that count and cancels a pending reset. */
-export async function checkPin(app: App, pin: string): Promise<PinVerdict> {
-  const now = app.services.clock.now();
-  const { settings } = app.store.getState();
+export async function checkPin(runtime: AppRuntime, pin: string): Promise<PinCheckResult> {
+  const now = runtime.services.clock.now();
+  const { settings } = runtime.store.getState();
   if (secondsUntilNextTry(settings, now) > 0) return 'mustWait';
 
-  const isRight = await attempt(app, async () => {
-    const secret = await app.services.pinVault.read();
-    return secret ? secret.hash === (await hashPin(app, secret.salt, pin)) : undefined;
+  const isRight = await tryOrLog(runtime, async () => {
+    const secret = await runtime.services.pinVault.read();
+    return secret ? secret.hash === (await hashPin(runtime, secret.salt, pin)) : undefined;
   });
   if (isRight === undefined) return 'unreadable';
 
-  if (isRight) await wipeSlate(app);
-  else await noteTries(app, { pinWrongTries: settings.pinWrongTries + 1, pinLastWrongAt: now });
+  if (isRight) await clearWrongTries(runtime);
+  else await saveTries(runtime, { pinWrongTries: settings.pinWrongTries + 1, pinLastWrongAt: now });
   return isRight ? 'right' : 'wrong';
 }
 
-export function unlock(app: App): void {
-  app.store.setState({ isLocked: false });
+export function unlock(runtime: AppRuntime): void {
+  runtime.store.setState({ isLocked: false });
 }
 
 /** Stands in for the right PIN when secure storage cannot be read. The PIN stays set. */
-export async function passWithDevice(app: App): Promise<boolean> {
-  const isOwner = await authenticate(app);
-  if (isOwner) await wipeSlate(app);
+export async function passWithDevice(runtime: AppRuntime): Promise<boolean> {
+  const isOwner = await authenticate(runtime);
+  if (isOwner) await clearWrongTries(runtime);
   return isOwner;
 }
 
-export async function removePinWithDevice(app: App): Promise<boolean> {
-  return (await authenticate(app)) && removePin(app);
+export async function removePinWithDevice(runtime: AppRuntime): Promise<boolean> {
+  return (await authenticate(runtime)) && removePin(runtime);
 }
 
 /** Asking again does not restart the 24 hours. */
-export async function requestPinReset(app: App): Promise<boolean> {
+export async function requestPinReset(runtime: AppRuntime): Promise<boolean> {
   const pinResetRequestedAt =
-    app.store.getState().settings.pinResetRequestedAt ?? app.services.clock.now();
-  return (await changeSettings(app, { pinResetRequestedAt })).ok;
+    runtime.store.getState().settings.pinResetRequestedAt ?? runtime.services.clock.now();
+  return (await changeSettings(runtime, { pinResetRequestedAt })).ok;
 }
 
-export async function resetPinIfDue(app: App): Promise<void> {
-  const resetAt = pinResetAt(app.store.getState().settings);
-  if (resetAt !== null && app.services.clock.now() >= resetAt) await removePin(app);
+export async function resetPinIfDue(runtime: AppRuntime): Promise<void> {
+  const resetAt = pinResetAt(runtime.store.getState().settings);
+  if (resetAt !== null && runtime.services.clock.now() >= resetAt) await removePin(runtime);
 }
 
-export async function coverAppSwitcher(app: App): Promise<void> {
-  const { pinSet } = app.store.getState().settings;
-  await attempt(app, () => app.services.appSwitcher.setPreviewHidden(pinSet));
+export async function coverAppSwitcher(runtime: AppRuntime): Promise<void> {
+  const { pinSet } = runtime.store.getState().settings;
+  await tryOrLog(runtime, () => runtime.services.appSwitcher.setPreviewHidden(pinSet));
 }
 
 /** The database says whether a PIN is set. The iOS keychain can hold one from an earlier install. */
-export async function followPinSetting(app: App): Promise<void> {
-  if (!app.store.getState().settings.pinSet) {
-    await attempt(app, () => app.services.pinVault.clear());
+export async function applyPinSetting(runtime: AppRuntime): Promise<void> {
+  if (!runtime.store.getState().settings.pinSet) {
+    await tryOrLog(runtime, () => runtime.services.pinVault.clear());
   }
-  await coverAppSwitcher(app);
+  await coverAppSwitcher(runtime);
 }
 
 /** Secure storage can fail silently, so a PIN that cannot be read back gives way to the old one. */
-async function storePin(app: App, pin: string): Promise<boolean> {
-  const { crypto, pinVault } = app.services;
-  const readSecret = () => attempt(app, () => pinVault.read());
+async function storePin(runtime: AppRuntime, pin: string): Promise<boolean> {
+  const { crypto, pinVault } = runtime.services;
+  const readSecret = () => tryOrLog(runtime, () => pinVault.read());
   const old = await readSecret();
   const salt = await crypto.newSalt();
-  const hash = await hashPin(app, salt, pin);
+  const hash = await hashPin(runtime, salt, pin);
 
   await pinVault.write({ salt, hash });
   if ((await readSecret())?.hash === hash) return true;
@@ -104,22 +104,22 @@ async function storePin(app: App, pin: string): Promise<boolean> {
   return false;
 }
 
-function hashPin(app: App, salt: string, pin: string): Promise<string> {
-  return app.services.crypto.sha256(`${salt}:${pin}`);
+function hashPin(runtime: AppRuntime, salt: string, pin: string): Promise<string> {
+  return runtime.services.crypto.sha256(`${salt}:${pin}`);
 }
 
-function authenticate(app: App): Promise<boolean> {
-  const { t } = app.store.getState();
-  return app.services.deviceAuth.authenticate(t('pin.devicePrompt'), t('common.cancel'));
+function authenticate(runtime: AppRuntime): Promise<boolean> {
+  const { t } = runtime.store.getState();
+  return runtime.services.deviceAuth.authenticate(t('pin.devicePrompt'), t('common.cancel'));
 }
 
-async function wipeSlate(app: App): Promise<void> {
-  const { pinWrongTries, pinResetRequestedAt } = app.store.getState().settings;
-  if (pinWrongTries > 0 || pinResetRequestedAt !== null) await noteTries(app, CLEAN_SLATE);
+async function clearWrongTries(runtime: AppRuntime): Promise<void> {
+  const { pinWrongTries, pinResetRequestedAt } = runtime.store.getState().settings;
+  if (pinWrongTries > 0 || pinResetRequestedAt !== null) await saveTries(runtime, NO_WRONG_TRIES);
 }
 
 /** Kept in memory too, so that a full disk does not allow endless tries. */
-async function noteTries(app: App, changes: Partial<Settings>): Promise<void> {
-  app.store.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
-  await changeSettings(app, changes);
+async function saveTries(runtime: AppRuntime, changes: Partial<Settings>): Promise<void> {
+  runtime.store.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
+  await changeSettings(runtime, changes);
 }

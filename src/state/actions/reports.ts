@@ -7,38 +7,38 @@ import { reportFileName } from '@/lib/report/fileName';
 import { reportAsHtml } from '@/lib/report/html';
 
 import { exportFile } from './exporting';
-import { readMoment, type App } from '../store/runtime';
-import type { Delivery } from '../store/state';
+import { readZonedNow, type AppRuntime } from '../store/runtime';
+import type { ExportMethod } from '../store/state';
 
 export const REPORT_FORMATS = ['pdf', 'csv'] as const;
 
-export interface ReportOrder {
+export interface ReportExport {
   month: Month;
   /** Null for all workplaces. */
   workplaceId: string | null;
   format: (typeof REPORT_FORMATS)[number];
-  delivery: Delivery;
+  method: ExportMethod;
 }
 
 export async function exportReport(
-  app: App,
-  { month, workplaceId, format, delivery }: ReportOrder,
+  runtime: AppRuntime,
+  { month, workplaceId, format, method }: ReportExport,
 ): Promise<void> {
-  await exportFile(app, delivery, async () => {
-    const { t, workplaces, settings } = app.store.getState();
-    const moment = readMoment(app.services);
-    const entries = await app.database.read((repository) =>
-      repository.entries.during(spanOfMonth(month, moment.zone)),
+  await exportFile(runtime, method, async () => {
+    const { t, workplaces, settings } = runtime.store.getState();
+    const zonedNow = readZonedNow(runtime.services);
+    const entries = await runtime.database.read((repository) =>
+      repository.entries.during(spanOfMonth(month, zonedNow.zone)),
     );
     const report = buildReport(
       { month, workplaceId, profile: profileOf(settings) },
       { workplaces, entries },
-      moment,
+      zonedNow,
     );
 
     const name = `${reportFileName(report)}.${format}`;
     return format === 'pdf'
-      ? app.services.files.writePdf(name, reportAsHtml(t, report))
-      : app.services.files.writeText(name, 'text/csv', reportAsCsv(t, report));
+      ? runtime.services.files.writePdf(name, reportAsHtml(t, report))
+      : runtime.services.files.writeText(name, 'text/csv', reportAsCsv(t, report));
   });
 }

@@ -8,15 +8,17 @@ import {
 import { planRestore, type RestoreMode } from '@/domain/backup/restore';
 import { accept, refuse, type Result } from '@/domain/result';
 
-import { attempt, type App } from '../store/runtime';
+import { tryOrLog, type AppRuntime } from '../store/runtime';
 import type { Restore } from '../store/state';
 import { withdrawUndo } from '../store/toast';
 import { write } from '../store/write';
 
 /** Lets the user pick a file, and checks it whole. Null means that they cancelled. */
-export async function pickBackup(app: App): Promise<Result<BackupFile, BackupRefusal> | null> {
-  const { files } = app.services;
-  const result = await attempt(app, async () => {
+export async function pickBackup(
+  runtime: AppRuntime,
+): Promise<Result<BackupFile, BackupRefusal> | null> {
+  const { files } = runtime.services;
+  const result = await tryOrLog(runtime, async () => {
     const file = await files.pick();
     if (!file) return null;
     const tooLarge = checkBackupSize(file.size);
@@ -26,18 +28,18 @@ export async function pickBackup(app: App): Promise<Result<BackupFile, BackupRef
 }
 
 /** A backup is too large to travel as a route's parameter, so the store holds it. */
-export function holdRestore(app: App, restore: Restore | null): void {
-  app.store.setState({ restore });
+export function setRestore(runtime: AppRuntime, restore: Restore | null): void {
+  runtime.store.setState({ restore });
 }
 
-export async function restoreBackup(app: App, backup: Backup, mode: RestoreMode) {
-  const result = await write(app, async (repository) => {
+export async function restoreBackup(runtime: AppRuntime, backup: Backup, mode: RestoreMode) {
+  const result = await write(runtime, async (repository) => {
     const plan = planRestore(await repository.everything(), backup, mode);
     if (mode === 'replace') await repository.wipeRecords();
     await repository.saveRecords(plan.writes);
     await repository.settings.change(plan.settings);
     return accept(plan.summary);
   });
-  if (result.ok) withdrawUndo(app);
+  if (result.ok) withdrawUndo(runtime);
   return result;
 }

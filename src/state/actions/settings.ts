@@ -2,19 +2,19 @@ import type { Profile } from '@/domain/forms/profileForm';
 import { accept } from '@/domain/result';
 import type { Settings } from '@/domain/settings';
 
-import { attempt, type App } from '../store/runtime';
+import { tryOrLog, type AppRuntime } from '../store/runtime';
 import { write } from '../store/write';
 
-export function changeSettings(app: App, changes: Partial<Settings>) {
-  return write(app, async ({ settings }) => accept(await settings.change(changes)));
+export function changeSettings(runtime: AppRuntime, changes: Partial<Settings>) {
+  return write(runtime, async ({ settings }) => accept(await settings.change(changes)));
 }
 
-export function saveProfile(app: App, { fullName, licenseNo }: Profile) {
-  return changeSettings(app, { fullName: fullName || null, licenseNo: licenseNo || null });
+export function saveProfile(runtime: AppRuntime, { fullName, licenseNo }: Profile) {
+  return changeSettings(runtime, { fullName: fullName || null, licenseNo: licenseNo || null });
 }
 
 /** If the flag is not saved, the guide's last step merely shows once more. */
-export async function finishGuide(app: App): Promise<void> {
-  await attempt(app, () => app.services.flags.set('onboardingDone'));
-  app.store.setState({ onboardingDone: true });
+export async function finishGuide(runtime: AppRuntime): Promise<void> {
+  await tryOrLog(runtime, () => runtime.services.flags.set('onboardingDone'));
+  runtime.store.setState({ onboardingDone: true });
 }

@@ -8,9 +8,9 @@ import { formatDayAndTime, formatTime } from '@/lib/i18n/dates';
 import { formatUnbrokenDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 
-import { goTo } from '../store/pendingScreen';
-import { attempt, type App } from '../store/runtime';
-import type { Ending, Toast, WorkChange } from '../store/state';
+import { requestScreen } from '../store/pendingScreen';
+import { tryOrLog, type AppRuntime } from '../store/runtime';
+import type { StopRequest, Toast, WorkChange } from '../store/state';
 import { showError, showToast } from '../store/toast';
 import type { NotSaved } from '../store/write';
 
@@ -19,65 +19,71 @@ import type { NotSaved } from '../store/write';
 export type WorkEnded = WorkChange & { wasRunning: Entry };
 export type EndRefusal = EndQuestion | EntryRefusal | NotSaved | { kind: 'notRunning' };
 
-export function announceStart(
-  app: App,
+export function showStartResult(
+  runtime: AppRuntime,
   request: StartRequest,
   result: Result<WorkChange, EntryRefusal | NotSaved>,
 ): void {
-  if (!result.ok) return announceRefusal(app, result.refusal);
+  if (!result.ok) return showRefusal(runtime, result.refusal);
 
-  const { t, zone } = app.store.getState();
+  const { t, zone } = runtime.store.getState();
   const text = t(result.value.wasRunning ? 'work.switched' : 'work.started', {
     time: formatTime(t, request.start, zone),
   });
-  announceDone(app, { text, undo: result.value });
+  showSuccess(runtime, { text, undo: result.value });
 }
 
-export function announceEnd(app: App, ending: Ending, result: Result<WorkEnded, EndRefusal>): void {
-  if (!result.ok) return announceEndRefusal(app, ending, result.refusal);
-  if (ending.next) return announceStart(app, ending.next, result);
+export function showStopResult(
+  runtime: AppRuntime,
+  ending: StopRequest,
+  result: Result<WorkEnded, EndRefusal>,
+): void {
+  if (!result.ok) return showStopRefusal(runtime, ending, result.refusal);
+  if (ending.next) return showStartResult(runtime, ending.next, result);
 
-  const { t } = app.store.getState();
+  const { t } = runtime.store.getState();
   const minutes = minutesIn({
     start: result.value.wasRunning.start,
     end: ending.end,
   });
-  if (minutes === 0) return announceDone(app, { text: t('work.nothingKept') });
-  announceDone(app, {
+  if (minutes === 0) return showSuccess(runtime, { text: t('work.nothingKept') });
+  showSuccess(runtime, {
     text: t('work.stopped', { duration: formatUnbrokenDuration(minutes) }),
     undo: result.value,
   });
 }
 
-function announceDone(app: App, toast: Toast): void {
-  app.store.setState({ sheet: null });
-  showToast(app, toast);
-  void attempt(app, () => app.services.haptics.tick());
+function showSuccess(runtime: AppRuntime, toast: Toast): void {
+  runtime.store.setState({ sheet: null });
+  showToast(runtime, toast);
+  void tryOrLog(runtime, () => runtime.services.haptics.tick());
 }
 
-function announceEndRefusal(app: App, ending: Ending, refusal: EndRefusal): void {
-  const state = app.store.getState();
+function showStopRefusal(runtime: AppRuntime, ending: StopRequest, refusal: EndRefusal): void {
+  const state = runtime.store.getState();
   const { t } = state;
   switch (refusal.kind) {
     case 'notRunning':
       return;
     case 'whenFinished':
-      return app.store.setState({ sheet: { kind: 'finish', running: refusal.running, ending } });
+      return runtime.store.setState({
+        sheet: { kind: 'finish', running: refusal.running, ending },
+      });
     case 'clockSetBack':
-      goTo(app, { screen: 'Entry', entry: refusal.running });
+      requestScreen(runtime, { screen: 'Entry', entry: refusal.running });
       return showError(
-        app,
+        runtime,
         t('work.clockSetBack', { time: formatDayAndTime(t, refusal.running.start, state) }),
       );
     default:
-      return announceRefusal(app, refusal);
+      return showRefusal(runtime, refusal);
   }
 }
 
-function announceRefusal(app: App, refusal: EntryRefusal | NotSaved): void {
+function showRefusal(runtime: AppRuntime, refusal: EntryRefusal | NotSaved): void {
   if (refusal.kind === 'notSaved') return;
-  const state = app.store.getState();
-  showToast(app, {
+  const state = runtime.store.getState();
+  showToast(runtime, {
     text: explainEntryRefusal(state.t, refusal, state),
     isError: true,
     entry: refusal.kind === 'overlap' ? refusal.other : undefined,

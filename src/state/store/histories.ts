@@ -1,13 +1,13 @@
-import { isKept, type Workplace } from '@/domain/records';
+import { withoutDeleted, type Workplace } from '@/domain/records';
 import { addDays, weekdayOf, type ClockTime, type Day } from '@/domain/time/calendar';
 import { HOUR } from '@/domain/time/instant';
 import {
   dayAt,
-  rosterInstant,
   spanOfDay,
   wallClockAt,
-  type Moment,
+  wallClockToInstant,
   type Zone,
+  type ZonedNow,
 } from '@/domain/time/zone';
 import { HISTORY_LENGTH, mostFrequent, type History } from '@/domain/work/history';
 import { AFTER_EVERYTHING } from '@/lib/storage/entryTable';
@@ -17,10 +17,10 @@ import type { Repository } from '@/lib/storage/repository';
 export async function readHistories(
   repository: Repository,
   workplaces: Workplace[],
-  { now, zone }: Moment,
+  { now, zone }: ZonedNow,
 ): Promise<Map<string, History>> {
   const today = dayAt(now, zone);
-  const kept = new Set(workplaces.filter(isKept).map(({ id }) => id));
+  const kept = new Set(withoutDeleted(workplaces).map(({ id }) => id));
   const histories = new Map<string, History>();
 
   for (const { workplaceId, lastStart } of await repository.entries.lastStarts()) {
@@ -28,7 +28,7 @@ export async function readHistories(
     const suggestedStarts = [];
     for (const day of days) {
       const time = mostFrequent(await readWeekdayStarts(repository, workplaceId, day, zone));
-      if (time) suggestedStarts.push(rosterInstant({ day, time }, zone));
+      if (time) suggestedStarts.push(wallClockToInstant({ day, time }, zone));
     }
     histories.set(workplaceId, { lastUsedAt: lastStart, suggestedStarts });
   }

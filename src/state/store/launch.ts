@@ -2,20 +2,20 @@ import { NewerDatabaseError } from '@/lib/storage/migrations';
 
 import { syncNotifications } from './notifications';
 import { readOverview } from './overview';
-import { attempt, readMoment, type App } from './runtime';
-import { followPinSetting, resetPinIfDue } from '../actions/pin';
+import { readZonedNow, tryOrLog, type AppRuntime } from './runtime';
+import { applyPinSetting, resetPinIfDue } from '../actions/pin';
 
 /** Reads what the first screen needs. A database that will not open is left exactly as it is. */
-export async function launch(app: App): Promise<void> {
-  const { database, services, store } = app;
+export async function launch(runtime: AppRuntime): Promise<void> {
+  const { database, services, store } = runtime;
   const onboardingDone =
-    (await attempt(app, () => services.flags.isSet('onboardingDone'))) ?? false;
+    (await tryOrLog(runtime, () => services.flags.isSet('onboardingDone'))) ?? false;
   try {
-    const moment = readMoment(services);
-    const overview = await database.read((repository) => readOverview(repository, moment));
+    const zonedNow = readZonedNow(services);
+    const overview = await database.read((repository) => readOverview(repository, zonedNow));
     // The lock arrives together with the data, so no frame of data shows first.
     store.setState({
-      ...moment,
+      ...zonedNow,
       ...overview,
       onboardingDone,
       isLocked: overview.settings.pinSet,
@@ -30,9 +30,9 @@ export async function launch(app: App): Promise<void> {
   }
 
   await Promise.all([
-    resetPinIfDue(app),
-    followPinSetting(app),
-    syncNotifications(app),
-    attempt(app, () => services.files.clearCache()),
+    resetPinIfDue(runtime),
+    applyPinSetting(runtime),
+    syncNotifications(runtime),
+    tryOrLog(runtime, () => services.files.clearCache()),
   ]);
 }

@@ -5,14 +5,14 @@ import { dayAt } from '@/domain/time/zone';
 import { launch } from './launch';
 import { syncNotifications } from './notifications';
 import { readOverview } from './overview';
-import { attempt, readLanguage, readMoment, type App } from './runtime';
+import { readLanguage, readZonedNow, tryOrLog, type AppRuntime } from './runtime';
 import { hideToastIfOverdue, showError } from './toast';
 import { handleNotificationResponse } from '../actions/notifications';
 import { coverAppSwitcher, resetPinIfDue } from '../actions/pin';
 
 /** Launches the app and keeps it in step with the clock and the phone. The result stops that. */
-export function runApp(app: App): () => void {
-  const { clock, notifier, presence } = app.services;
+export function startLifecycle(runtime: AppRuntime): () => void {
+  const { clock, notifier, presence } = runtime.services;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let leftAt: Instant | null = null;
 
@@ -21,7 +21,7 @@ export function runApp(app: App): () => void {
     timer = setTimeout(
       () => {
         tickOnTheMinute();
-        void followClock(app);
+        void updateClock(runtime);
       },
       MINUTE - (clock.now() % MINUTE),
     );
@@ -30,20 +30,20 @@ export function runApp(app: App): () => void {
   function onLeave() {
     clearTimeout(timer);
     leftAt ??= clock.now();
-    app.store.setState({ isInFront: false });
+    runtime.store.setState({ isInFront: false });
   }
 
   function onReturn() {
     tickOnTheMinute();
-    void resume(app, leftAt !== null && wasAwayTooLong(leftAt, clock.now()));
+    void resume(runtime, leftAt !== null && wasAwayTooLong(leftAt, clock.now()));
     leftAt = null;
   }
 
-  void launch(app);
+  void launch(runtime);
   tickOnTheMinute();
   const stopPresence = presence.subscribe((isInFront) => (isInFront ? onReturn() : onLeave()));
   const stopResponses = notifier.onResponse(
-    (response) => void handleNotificationResponse(app, response),
+    (response) => void handleNotificationResponse(runtime, response),
   );
 
   return () => {
@@ -53,39 +53,39 @@ export function runApp(app: App): () => void {
   };
 }
 
-async function resume(app: App, isLongAbsence: boolean): Promise<void> {
-  hideToastIfOverdue(app);
-  app.store.setState(({ isLocked, settings }) => ({
+async function resume(runtime: AppRuntime, isLongAbsence: boolean): Promise<void> {
+  hideToastIfOverdue(runtime);
+  runtime.store.setState(({ isLocked, settings }) => ({
     isInFront: true,
     isLocked: isLocked || (settings.pinSet && isLongAbsence),
-    t: readLanguage(app.services),
+    t: readLanguage(runtime.services),
   }));
-  const { status, isLocked } = app.store.getState();
+  const { status, isLocked } = runtime.store.getState();
   if (status !== 'ready') return;
 
   // A share sheet that was left open stays above the lock.
-  if (isLocked) void attempt(app, () => app.services.files.withdrawShared());
-  await Promise.all([followClock(app), coverAppSwitcher(app)]);
-  await syncNotifications(app);
+  if (isLocked) void tryOrLog(runtime, () => runtime.services.files.withdrawShared());
+  await Promise.all([updateClock(runtime), coverAppSwitcher(runtime)]);
+  await syncNotifications(runtime);
 }
 
 /** Within one day this only moves `now`. A new day or zone needs other entries, so it reads them. */
-async function followClock(app: App): Promise<void> {
-  const shown = app.store.getState();
+async function updateClock(runtime: AppRuntime): Promise<void> {
+  const shown = runtime.store.getState();
   if (shown.status !== 'ready') return;
 
-  const moment = readMoment(app.services);
+  const zonedNow = readZonedNow(runtime.services);
   if (
-    moment.zone === shown.zone &&
-    dayAt(moment.now, moment.zone) === dayAt(shown.now, shown.zone)
+    zonedNow.zone === shown.zone &&
+    dayAt(zonedNow.now, zonedNow.zone) === dayAt(shown.now, shown.zone)
   ) {
-    app.store.setState(moment);
+    runtime.store.setState(zonedNow);
   } else {
-    const overview = await attempt(app, () =>
-      app.database.read((repository) => readOverview(repository, moment)),
+    const overview = await tryOrLog(runtime, () =>
+      runtime.database.read((repository) => readOverview(repository, zonedNow)),
     );
-    if (overview) app.store.setState({ ...moment, ...overview });
-    else showError(app, shown.t('common.notRead'));
+    if (overview) runtime.store.setState({ ...zonedNow, ...overview });
+    else showError(runtime, shown.t('common.notRead'));
   }
-  await resetPinIfDue(app);
+  await resetPinIfDue(runtime);
 }

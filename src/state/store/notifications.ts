@@ -8,35 +8,35 @@ import { workplaceOf, type Entry } from '@/domain/records';
 import type { NotificationText } from '@/lib/device/notifier';
 import { formatDayAndTime } from '@/lib/i18n/dates';
 
-import { attempt, readMoment, type App } from './runtime';
-import type { AppState } from './state';
+import { readZonedNow, tryOrLog, type AppRuntime } from './runtime';
+import type { StoreState } from './state';
 
 const NOTHING: NotificationPlan = { ongoing: null, reminders: [] };
 
 /** Brings the phone's notifications in line with what is stored. It never fails its caller. */
-export function syncNotifications(app: App): Promise<void> {
-  return app.notificationQueue(async () => {
-    await attempt(app, () => prepare(app));
-    const access = await attempt(app, () => app.services.notifier.access());
-    if (access) app.store.setState({ notificationAccess: access });
+export function syncNotifications(runtime: AppRuntime): Promise<void> {
+  return runtime.notificationQueue(async () => {
+    await tryOrLog(runtime, () => prepare(runtime));
+    const access = await tryOrLog(runtime, () => runtime.services.notifier.access());
+    if (access) runtime.store.setState({ notificationAccess: access });
     // When access cannot be read, it is left to the system to refuse.
-    const plan = access && access !== 'granted' ? NOTHING : await makePlan(app);
-    await attempt(app, () => applyOngoing(app, plan.ongoing));
-    await attempt(app, () => applyReminders(app, plan.reminders));
+    const plan = access && access !== 'granted' ? NOTHING : await makePlan(runtime);
+    await tryOrLog(runtime, () => applyOngoing(runtime, plan.ongoing));
+    await tryOrLog(runtime, () => applyReminders(runtime, plan.reminders));
   });
 }
 
 /** Lets the system ask, if it still would. */
-export async function requestNotificationAccess(app: App): Promise<void> {
-  await attempt(app, async () => {
-    await prepare(app);
-    await app.services.notifier.requestAccess();
+export async function requestNotificationAccess(runtime: AppRuntime): Promise<void> {
+  await tryOrLog(runtime, async () => {
+    await prepare(runtime);
+    await runtime.services.notifier.requestAccess();
   });
-  await syncNotifications(app);
+  await syncNotifications(runtime);
 }
 
-export async function openNotificationSettings(app: App): Promise<void> {
-  await attempt(app, () => app.services.notifier.openSystemSettings());
+export async function openNotificationSettings(runtime: AppRuntime): Promise<void> {
+  await tryOrLog(runtime, () => runtime.services.notifier.openSystemSettings());
 }
 
 /** Names one state of one entry, so that an old Stop action cannot end work that Undo reopened. */
@@ -44,7 +44,7 @@ export function ongoingKey({ id, updatedAt }: Entry): string {
   return `${id}@${updatedAt}`;
 }
 
-function prepare({ services, store }: App): Promise<void> {
+function prepare({ services, store }: AppRuntime): Promise<void> {
   const { t } = store.getState();
   return services.notifier.prepare({
     runningChannel: t('notifications.runningChannel'),
@@ -53,26 +53,31 @@ function prepare({ services, store }: App): Promise<void> {
   });
 }
 
-async function makePlan(app: App): Promise<NotificationPlan> {
-  const habits = (await attempt(app, () => readHabits(app))) ?? {
+async function makePlan(runtime: AppRuntime): Promise<NotificationPlan> {
+  const habits = (await tryOrLog(runtime, () => readHabits(runtime))) ?? {
     habitEntries: [],
     usualLength: null,
   };
-  return planNotifications({ ...app.store.getState(), ...habits }, readMoment(app.services));
+  return planNotifications(
+    { ...runtime.store.getState(), ...habits },
+    readZonedNow(runtime.services),
+  );
 }
 
 /** Reads only what a reminder that is switched on needs. */
-function readHabits({ database, services, store }: App) {
+function readHabits({ database, services, store }: AppRuntime) {
   const { settings, running } = store.getState();
   return database.read(async ({ entries }) => ({
     habitEntries:
-      settings.remindStart && !running ? await entries.during(habitSpan(readMoment(services))) : [],
+      settings.remindStart && !running
+        ? await entries.during(habitSpan(readZonedNow(services)))
+        : [],
     usualLength:
       settings.remindStop && running ? await entries.medianLength(running.workplaceId) : null,
   }));
 }
 
-function applyOngoing({ services, store }: App, entry: Entry | null): Promise<void> {
+function applyOngoing({ services, store }: AppRuntime, entry: Entry | null): Promise<void> {
   if (!entry) return services.notifier.clearOngoing();
   return services.notifier.showOngoing({
     key: ongoingKey(entry),
@@ -81,7 +86,7 @@ function applyOngoing({ services, store }: App, entry: Entry | null): Promise<vo
 }
 
 async function applyReminders(
-  { services: { notifier }, store }: App,
+  { services: { notifier }, store }: AppRuntime,
   reminders: Reminder[],
 ): Promise<void> {
   const wanted = new Map(
@@ -96,7 +101,7 @@ async function applyReminders(
 }
 
 /** It says since when, not for how long, so it cannot go stale. */
-function runningText(entry: Entry, state: AppState): NotificationText {
+function runningText(entry: Entry, state: StoreState): NotificationText {
   const { t, workplaces } = state;
   return {
     title: workplaceOf(entry, workplaces).name,
@@ -104,6 +109,6 @@ function runningText(entry: Entry, state: AppState): NotificationText {
   };
 }
 
-function reminderText({ kind }: Reminder, { t }: AppState): NotificationText {
+function reminderText({ kind }: Reminder, { t }: StoreState): NotificationText {
   return { title: t(`notifications.${kind}Title`), body: t(`notifications.${kind}Body`) };
 }

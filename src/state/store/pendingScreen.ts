@@ -1,10 +1,10 @@
-import type { App } from './runtime';
-import type { Destination } from './state';
+import type { AppRuntime } from './runtime';
+import type { PendingScreen } from './state';
 
-export function goTo(app: App, destination: Destination): void {
-  app.store.setState({ destination, sheet: null });
+export function requestScreen(runtime: AppRuntime, pendingScreen: PendingScreen): void {
+  runtime.store.setState({ pendingScreen, sheet: null });
 }
 
-export function markArrived(app: App): void {
-  app.store.setState({ destination: null });
+export function clearPendingScreen(runtime: AppRuntime): void {
+  runtime.store.setState({ pendingScreen: null });
 }

@@ -1,27 +1,27 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Moment } from '@/domain/time/zone';
+import type { ZonedNow } from '@/domain/time/zone';
 import type { Services } from '@/lib/device/services';
 import { chooseLanguage, translators, type Translate } from '@/lib/i18n/translate';
 import { createQueue, type Queue } from '@/lib/queue';
 import { createDatabase, type Database } from '@/lib/storage/database';
 
-import { INITIAL_STATE, type AppState } from './state';
+import { INITIAL_STATE, type StoreState } from './state';
 
 /** What every action takes as its first argument. */
-export interface App {
+export interface AppRuntime {
   services: Services;
-  store: StoreApi<AppState>;
+  store: StoreApi<StoreState>;
   database: Database;
   notificationQueue: Queue;
 }
 
-export function createApp(services: Services): App {
+export function createRuntime(services: Services): AppRuntime {
   return {
     services,
     store: createStore(() => ({
       ...INITIAL_STATE,
-      ...readMoment(services),
+      ...readZonedNow(services),
       t: readLanguage(services),
     })),
     database: createDatabase(services.openDatabase),
@@ -29,7 +29,7 @@ export function createApp(services: Services): App {
   };
 }
 
-export function readMoment({ clock }: Services): Moment {
+export function readZonedNow({ clock }: Services): ZonedNow {
   return { now: clock.now(), zone: clock.zone() };
 }
 
@@ -38,16 +38,22 @@ export function readLanguage(services: Services): Translate {
 }
 
 /** For work whose failure must not stop the caller. It is logged, and the result is undefined. */
-export async function attempt<T>(app: App, work: () => Promise<T>): Promise<T | undefined> {
+export async function tryOrLog<T>(
+  runtime: AppRuntime,
+  work: () => Promise<T>,
+): Promise<T | undefined> {
   try {
     return await work();
   } catch (error) {
-    app.services.logFailure(error);
+    runtime.services.logFailure(error);
     return undefined;
   }
 }
 
-export function waitUntil({ store }: App, isMet: (state: AppState) => boolean): Promise<void> {
+export function waitUntil(
+  { store }: AppRuntime,
+  isMet: (state: StoreState) => boolean,
+): Promise<void> {
   return new Promise((resolve) => {
     if (isMet(store.getState())) return resolve();
     const unsubscribe = store.subscribe((state) => {
@@ -59,6 +65,6 @@ export function waitUntil({ store }: App, isMet: (state: AppState) => boolean): 
 }
 
 /** Until the app is in front and unlocked. */
-export function waitForUser(app: App): Promise<void> {
-  return waitUntil(app, ({ isInFront, isLocked }) => isInFront && !isLocked);
+export function waitForUser(runtime: AppRuntime): Promise<void> {
+  return waitUntil(runtime, ({ isInFront, isLocked }) => isInFront && !isLocked);
 }

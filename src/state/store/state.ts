@@ -3,7 +3,7 @@ import type { RestoreSummary } from '@/domain/backup/restore';
 import type { Entry, Template, Workplace } from '@/domain/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Instant } from '@/domain/time/instant';
-import type { Moment } from '@/domain/time/zone';
+import type { ZonedNow } from '@/domain/time/zone';
 import type { EndRequest } from '@/domain/work/ending';
 import type { History } from '@/domain/work/history';
 import type { StartRequest } from '@/domain/work/starting';
@@ -25,7 +25,7 @@ export interface Overview {
 }
 
 /** A request to end one running entry, and for a Switch, to start the next. */
-export interface Ending extends EndRequest {
+export interface StopRequest extends EndRequest {
   entryId: string;
   next?: StartRequest;
 }
@@ -45,16 +45,16 @@ export interface Toast {
 }
 
 type WorkSheet =
-  { kind: 'start' } | { kind: 'switch' } | { kind: 'finish'; running: Entry; ending: Ending };
+  { kind: 'start' } | { kind: 'switch' } | { kind: 'finish'; running: Entry; ending: StopRequest };
 
-export type Destination = { screen: 'Home' } | { screen: 'Entry'; entry: Entry };
+export type PendingScreen = { screen: 'Home' } | { screen: 'Entry'; entry: Entry };
 
 /** What the Restore screen shows: a file that waits for a yes, or what restoring it did. */
 export type Restore = { backup: BackupFile } | { outcome: RestoreSummary };
 
-export type Delivery = 'share' | 'save';
+export type ExportMethod = 'share' | 'save';
 
-export interface AppState extends Overview, Moment {
+export interface StoreState extends Overview, ZonedNow {
   status: 'opening' | 'ready' | 'unreadable' | 'fromNewerVersion';
   t: Translate;
   /** Goes up with each write, so that screens with a query of their own read again. */
@@ -68,13 +68,13 @@ export interface AppState extends Overview, Moment {
   toast: (Toast & { postedAt: Instant }) | null;
   sheet: WorkSheet | null;
   /** A screen that an action wants shown. Navigation goes there once the app is unlocked. */
-  destination: Destination | null;
+  pendingScreen: PendingScreen | null;
   /** The button whose file is being made. */
-  exporting: Delivery | null;
+  exporting: ExportMethod | null;
   restore: Restore | null;
 }
 
-export const INITIAL_STATE: Omit<AppState, keyof Moment | 't'> = {
+export const INITIAL_STATE: Omit<StoreState, keyof ZonedNow | 't'> = {
   workplaces: [],
   templates: [],
   settings: DEFAULT_SETTINGS,
@@ -92,7 +92,7 @@ export const INITIAL_STATE: Omit<AppState, keyof Moment | 't'> = {
   tapHolds: 0,
   toast: null,
   sheet: null,
-  destination: null,
+  pendingScreen: null,
   exporting: null,
   restore: null,
 };

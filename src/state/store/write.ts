@@ -1,10 +1,10 @@
-import type { Stamper } from '@/domain/records';
+import type { WriteContext } from '@/domain/records';
 import { refuse, type Result } from '@/domain/result';
 import type { Repository } from '@/lib/storage/repository';
 
 import { syncNotifications } from './notifications';
 import { readOverview } from './overview';
-import { attempt, readMoment, type App } from './runtime';
+import { readZonedNow, tryOrLog, type AppRuntime } from './runtime';
 import { showError } from './toast';
 
 /** The database failed. The user has already been told. */
@@ -15,26 +15,26 @@ export type NotSaved = { kind: 'notSaved' };
  * A `change` that refuses does so before it saves anything.
  */
 export async function write<Value, Refusal>(
-  app: App,
-  change: (repository: Repository, stamper: Stamper) => Promise<Result<Value, Refusal>>,
+  runtime: AppRuntime,
+  change: (repository: Repository, context: WriteContext) => Promise<Result<Value, Refusal>>,
 ): Promise<Result<Value, Refusal | NotSaved>> {
-  const outcome = await attempt(app, () =>
-    app.database.transaction(async (repository) => {
-      const moment = readMoment(app.services);
+  const outcome = await tryOrLog(runtime, () =>
+    runtime.database.transaction(async (repository) => {
+      const zonedNow = readZonedNow(runtime.services);
       const result = await change(repository, {
-        now: moment.now,
-        newId: app.services.crypto.newId,
+        now: zonedNow.now,
+        newId: runtime.services.crypto.newId,
       });
       // Read before the commit, so that nothing is ever saved without the screen showing it.
-      return { result, state: { ...moment, ...(await readOverview(repository, moment)) } };
+      return { result, state: { ...zonedNow, ...(await readOverview(repository, zonedNow)) } };
     }),
   );
 
   if (!outcome) {
-    showError(app, app.store.getState().t('common.notSaved'));
+    showError(runtime, runtime.store.getState().t('common.notSaved'));
     return refuse({ kind: 'notSaved' });
   }
-  app.store.setState(({ revision }) => ({ ...outcome.state, revision: revision + 1 }));
-  void syncNotifications(app);
+  runtime.store.setState(({ revision }) => ({ ...outcome.state, revision: revision + 1 }));
+  void syncNotifications(runtime);
   return outcome.result;
 }

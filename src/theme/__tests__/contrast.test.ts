@@ -26,7 +26,9 @@ describe.each(['light', 'dark'])('in the %s scheme', (scheme) => {
     ['onDanger', 'danger'],
     ['onToast', 'toast'],
     ['toastAction', 'toast'],
-  ])('%s text is readable on %s', (ink, ground) => {
-    expect(contrast(palettes[scheme][ink], palettes[scheme][ground])).toBeGreaterThanOrEqual(4.5);
+  ])('%s text is readable on %s', (foreground, background) => {
+    expect(
+      contrast(palettes[scheme][foreground], palettes[scheme][background]),
+    ).toBeGreaterThanOrEqual(4.5);
   });
 });

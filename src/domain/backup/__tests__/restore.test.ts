@@ -1,7 +1,7 @@
 import { aBackup } from '@test/backups';
 import { anEntry, at, CLINIC, WARD } from '@test/builders';
 
-import { revise, tombstone } from '../../records';
+import { tombstone, updateRecord } from '../../records';
 import { planRestore } from '../restore';
 
 const LATER = at('2026-10-20T12:00');
@@ -14,7 +14,7 @@ const mergeEntries = (phone, file) => merge({ entries: phone }, { entries: file 
 
 describe('a merge', () => {
   it('takes the newer copy from the file', () => {
-    const newer = revise(day, { note: 'Busy' }, LATER);
+    const newer = updateRecord(day, { note: 'Busy' }, LATER);
 
     expect(mergeEntries([day], [newer]).writes.entries).toEqual([newer]);
   });
@@ -26,16 +26,16 @@ describe('a merge', () => {
   it('lets an older tombstone beat a newer live copy', () => {
     const deleted = tombstone(day, LATER - 1);
 
-    expect(mergeEntries([revise(day, { note: 'Busy' }, LATER)], [deleted]).writes.entries).toEqual([
-      deleted,
-    ]);
+    expect(
+      mergeEntries([updateRecord(day, { note: 'Busy' }, LATER)], [deleted]).writes.entries,
+    ).toEqual([deleted]);
   });
 
   it('lands both sides of a moved boundary', () => {
     const boundary = at('2026-10-07T15:30');
     const moved = [
-      revise(day, { end: boundary }, LATER),
-      revise(night, { start: boundary }, LATER),
+      updateRecord(day, { end: boundary }, LATER),
+      updateRecord(night, { start: boundary }, LATER),
     ];
 
     expect(mergeEntries([day, night], moved).writes.entries).toEqual(moved);
@@ -49,8 +49,12 @@ describe('a merge', () => {
 
   it('skips one side of a moved boundary when the other cannot move', () => {
     const morning = anEntry({ start: '2026-10-08T07:30', end: '2026-10-08T12:00' });
-    const longerDay = revise(day, { end: at('2026-10-07T15:30') }, LATER);
-    const laterNight = revise(night, { start: longerDay.end, end: at('2026-10-08T08:00') }, LATER);
+    const longerDay = updateRecord(day, { end: at('2026-10-07T15:30') }, LATER);
+    const laterNight = updateRecord(
+      night,
+      { start: longerDay.end, end: at('2026-10-08T08:00') },
+      LATER,
+    );
 
     expect(mergeEntries([day, night, morning], [longerDay, laterNight]).summary.skipped).toEqual([
       { entry: longerDay, blockedBy: night },
@@ -80,10 +84,10 @@ describe('a merge', () => {
     const [added, deleted] = ['01', '02'].map((date) =>
       anEntry({ start: `2026-10-${date}T08:00`, end: `2026-10-${date}T09:00` }),
     );
-    const phone = [day, revise(night, { note: 'Newer' }, LATER), deleted];
+    const phone = [day, updateRecord(night, { note: 'Newer' }, LATER), deleted];
     const file = [
       added,
-      revise(day, { note: 'Changed' }, LATER),
+      updateRecord(day, { note: 'Changed' }, LATER),
       tombstone(deleted, LATER),
       night,
       { ...night, id: 'twin' },
@@ -119,7 +123,7 @@ describe('a file that overlaps itself', () => {
   });
 
   it('does not lose an entry to one that is itself skipped', () => {
-    const moved = revise(
+    const moved = updateRecord(
       day,
       { start: at('2026-10-07T16:00'), end: at('2026-10-07T18:00') },
       LATER,

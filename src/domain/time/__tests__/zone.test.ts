@@ -1,27 +1,27 @@
 import { at, WARSAW } from '@test/builders';
 
-import { clockChangeIn, instantsShowing, rosterInstant } from '../zone';
+import { clockChangeIn, possibleInstants, wallClockToInstant } from '../zone';
 
 const REPEATED = { day: '2026-10-25', time: '02:30' };
 const MISSING = { day: '2026-03-29', time: '02:30' };
 
 it('finds both instants of the repeated hour, summer time first', () => {
-  expect(instantsShowing(REPEATED, WARSAW)).toEqual([
+  expect(possibleInstants(REPEATED, WARSAW)).toEqual([
     at('2026-10-25T02:30+02:00'),
     at('2026-10-25T02:30+01:00'),
   ]);
 });
 
 it('finds no instant in the missing hour', () => {
-  expect(instantsShowing(MISSING, WARSAW)).toEqual([]);
+  expect(possibleInstants(MISSING, WARSAW)).toEqual([]);
 });
 
 it('takes a roster’s repeated time to mean the first', () => {
-  expect(rosterInstant(REPEATED, WARSAW)).toBe(at('2026-10-25T02:30+02:00'));
+  expect(wallClockToInstant(REPEATED, WARSAW)).toBe(at('2026-10-25T02:30+02:00'));
 });
 
 it('moves a roster’s missing time forward', () => {
-  expect(rosterInstant(MISSING, WARSAW)).toBe(at('2026-03-29T03:30+02:00'));
+  expect(wallClockToInstant(MISSING, WARSAW)).toBe(at('2026-03-29T03:30+02:00'));
 });
 
 it.each([

@@ -4,7 +4,7 @@ import * as calendar from './calendar';
 import * as common from './common';
 import * as editor from './editor';
 import * as entries from './entries';
-import * as trouble from './errors';
+import * as errors from './errors';
 import * as fields from './fields';
 import * as guide from './guide';
 import * as home from './home';
@@ -29,6 +29,7 @@ export const topics = {
   common,
   editor,
   entries,
+  errors,
   fields,
   guide,
   home,
@@ -42,7 +43,6 @@ export const topics = {
   settings,
   templates,
   time,
-  trouble,
   work,
   workplaces,
 };

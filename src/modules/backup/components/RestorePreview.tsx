@@ -2,9 +2,9 @@ import { useCallback, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { BackHeader } from '@/components/Header';
-import { useTask } from '@/components/hooks/useAsyncTask';
+import { useAsyncTask } from '@/components/hooks/useAsyncTask';
 import { useQuery } from '@/components/hooks/useQuery';
-import { ReadFailure } from '@/components/QueryError';
+import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { Button, ChoiceField, Notice, Text, useColors } from '@/components/ui';
 import type { BackupFile } from '@/domain/backup/read';
@@ -12,19 +12,19 @@ import { planRestore, type RestoreMode } from '@/domain/backup/restore';
 import { dayAt } from '@/domain/time/zone';
 import { formatDay } from '@/lib/i18n/dates';
 import type { Repository } from '@/lib/storage/repository';
-import { holdRestore, restoreBackup } from '@/state/actions/restore';
-import { useApp, useAppState } from '@/state/hooks';
+import { restoreBackup, setRestore } from '@/state/actions/restore';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { SummaryCards } from './SummaryCards';
 
 const MODES: RestoreMode[] = ['merge', 'replace'];
 
 export function RestorePreview({ backup }: { backup: BackupFile }) {
-  const app = useApp();
-  const { t, zone } = useAppState('t', 'zone');
+  const runtime = useRuntime();
+  const { t, zone } = useStoreState('t', 'zone');
   const colors = useColors();
   const [mode, setMode] = useState<RestoreMode>('merge');
-  const { run, isBusy } = useTask();
+  const { run, isBusy } = useAsyncTask();
   const plan = useCallback(
     async (repository: Repository) =>
       planRestore(await repository.everything(), backup, mode).summary,
@@ -36,8 +36,8 @@ export function RestorePreview({ backup }: { backup: BackupFile }) {
 
   const restore = () =>
     run(async () => {
-      const restored = await restoreBackup(app, backup, mode);
-      if (restored.ok) holdRestore(app, { outcome: restored.value });
+      const restored = await restoreBackup(runtime, backup, mode);
+      if (restored.ok) setRestore(runtime, { outcome: restored.value });
     });
 
   const confirmButton = (
@@ -61,7 +61,7 @@ export function RestorePreview({ backup }: { backup: BackupFile }) {
         value={mode}
         onChange={setMode}
       />
-      <ReadFailure query={query} />
+      <QueryError query={query} />
       {!summary && !query.hasFailed && <ActivityIndicator size="large" color={colors.primary} />}
       {summary && !isMerge && summary.entriesOnlyOnPhone > 0 && (
         <Notice

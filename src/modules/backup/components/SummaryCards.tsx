@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { Button, Card, Section, SplitRow, Text } from '@/components/ui';
 import type { RestoreSummary, Tally } from '@/domain/backup/restore';
 import { explainEntryRefusal, nameEntry } from '@/lib/i18n/entryRefusals';
-import { useMoment, useTranslate } from '@/state/hooks';
+import { useStoreState, useZonedNow } from '@/state/hooks';
 
 const OUTCOMES = ['added', 'changed', 'deleted', 'keptAsNewer', 'skipped'] as const;
 const SKIPPED_AT_A_TIME = 50;
 
 export function SummaryCards({ summary }: { summary: RestoreSummary }) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const isTouched = (tally: Tally) => OUTCOMES.some((outcome) => tally[outcome] > 0);
   return (
     <>
@@ -34,7 +34,7 @@ function TallyCard({
   tally: Tally;
   showsZeros?: boolean;
 }) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   return (
     <Section title={title}>
       <Card>
@@ -58,8 +58,8 @@ function TallyCard({
 }
 
 function SkippedList({ summary: { skipped, spared, allWorkplaces } }: { summary: RestoreSummary }) {
-  const t = useTranslate();
-  const around = { ...useMoment(), workplaces: allWorkplaces };
+  const { t } = useStoreState('t');
+  const context = { ...useZonedNow(), workplaces: allWorkplaces };
   const [shown, setShown] = useState(SKIPPED_AT_A_TIME);
   if (skipped.length + spared.length === 0) return null;
 
@@ -71,8 +71,8 @@ function SkippedList({ summary: { skipped, spared, allWorkplaces } }: { summary:
       {skipped.slice(0, shown).map(({ entry, blockedBy }) => (
         <SkippedCard
           key={entry.id}
-          name={nameEntry(t, entry, around)}
-          reason={explainEntryRefusal(t, { kind: 'overlap', other: blockedBy }, around)}
+          name={nameEntry(t, entry, context)}
+          reason={explainEntryRefusal(t, { kind: 'overlap', other: blockedBy }, context)}
         />
       ))}
       {skipped.length > shown && (

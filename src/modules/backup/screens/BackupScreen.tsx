@@ -8,21 +8,21 @@ import { Button, Card, ErrorNotice, Text } from '@/components/ui';
 import { describeLastBackup } from '@/lib/i18n/names';
 import type { ScreenProps } from '@/navigation/routes';
 import { exportBackup } from '@/state/actions/backup';
-import { holdRestore } from '@/state/actions/restore';
-import { useApp, useAppState } from '@/state/hooks';
+import { setRestore } from '@/state/actions/restore';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
-  const app = useApp();
-  const { t, settings, zone } = useAppState('t', 'settings', 'zone');
+  const runtime = useRuntime();
+  const { t, settings, zone } = useStoreState('t', 'settings', 'zone');
   const picker = useBackupPicker((backup) => {
-    holdRestore(app, { backup });
+    setRestore(runtime, { backup });
     navigation.navigate('Restore');
   });
 
   return (
     <Screen
       header={<BackHeader title={t('backup.title')} />}
-      footer={<ExportButtons onExport={(delivery) => exportBackup(app, delivery)} />}
+      footer={<ExportButtons onExport={(method) => exportBackup(runtime, method)} />}
     >
       <Card>
         <Text variant="strong">{describeLastBackup(t, settings, zone)}</Text>
@@ -37,7 +37,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
         <ErrorNotice text={picker.error} />
         <Button
           variant="tinted"
-          glyph={ArchiveRestore}
+          icon={ArchiveRestore}
           label={t('restore.title')}
           isBusy={picker.isBusy}
           onPress={picker.pick}

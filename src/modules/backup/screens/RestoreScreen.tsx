@@ -5,17 +5,17 @@ import { BackHeader } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Button, Notice } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/routes';
-import { holdRestore } from '@/state/actions/restore';
-import { useApp, useAppState } from '@/state/hooks';
+import { setRestore } from '@/state/actions/restore';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { RestorePreview } from '../components/RestorePreview';
 import { SummaryCards } from '../components/SummaryCards';
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
-  const app = useApp();
-  const { t, restore } = useAppState('t', 'restore');
+  const runtime = useRuntime();
+  const { t, restore } = useStoreState('t', 'restore');
 
-  useEffect(() => () => holdRestore(app, null), [app]);
+  useEffect(() => () => setRestore(runtime, null), [runtime]);
 
   if (!restore) return null;
   if ('backup' in restore) return <RestorePreview backup={restore.backup} />;
@@ -24,7 +24,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
       header={<BackHeader title={t('restore.title')} />}
       footer={<Button label={t('restore.finish')} onPress={() => navigation.goBack()} />}
     >
-      <Notice glyph={Check} text={t('restore.done')} />
+      <Notice icon={Check} text={t('restore.done')} />
       <SummaryCards summary={restore.outcome} />
     </Screen>
   );

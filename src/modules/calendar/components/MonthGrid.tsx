@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Card, Dot, makeStyles, Tappable, Text } from '@/components/ui';
-import { sharesOf, type DayCount } from '@/domain/counting';
+import { Card, Dot, makeStyles, Text, Touchable } from '@/components/ui';
+import { totalsByWorkplace, type DayCount } from '@/domain/counting';
 import { workplaceOf } from '@/domain/records';
 import { dayOfMonth, weeksOf, type Day, type Month } from '@/domain/time/calendar';
 import { dayAt } from '@/domain/time/zone';
 import { formatDay, weekdayNames } from '@/lib/i18n/dates';
 import { formatShortDuration, speakDuration } from '@/lib/i18n/durations';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
 
 /** Seven columns leave no room to grow, so large text shrinks to fit and Sunday stays on screen. */
@@ -20,7 +20,7 @@ const ONE_LINE = {
 };
 
 export function MonthGrid({ month, days }: { month: Month; days: DayCount[] }) {
-  const { t, now, zone } = useAppState('t', 'now', 'zone');
+  const { t, now, zone } = useStoreState('t', 'now', 'zone');
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < 360;
   const today = dayAt(now, zone);
@@ -60,7 +60,7 @@ function GridDay({
   count: DayCount | undefined;
   isToday: boolean;
 }) {
-  const { t, workplaces } = useAppState('t', 'workplaces');
+  const { t, workplaces } = useStoreState('t', 'workplaces');
   const navigation = useNavigation();
   const styles = useStyles();
   const spoken = [
@@ -70,7 +70,7 @@ function GridDay({
   ];
 
   return (
-    <Tappable
+    <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Day', { day })}
       style={[styles.day, isToday && styles.today]}
@@ -88,13 +88,17 @@ function GridDay({
             {formatShortDuration(count.minutes)}
           </Text>
           <View testID={`dots-${day}`} style={styles.dots}>
-            {sharesOf(count.parts).map((share) => (
-              <Dot key={share.workplaceId} color={workplaceOf(share, workplaces).color} size={6} />
+            {totalsByWorkplace(count.segments).map((workplaceTotal) => (
+              <Dot
+                key={workplaceTotal.workplaceId}
+                color={workplaceOf(workplaceTotal, workplaces).color}
+                size={6}
+              />
             ))}
           </View>
         </>
       )}
-    </Tappable>
+    </Touchable>
   );
 }
 

@@ -5,39 +5,39 @@ import { MonthHeader } from '@/components/Header';
 import { useEntriesDuring } from '@/components/hooks/useEntriesDuring';
 import { useMonthInView } from '@/components/hooks/useMonthInView';
 import { LimitBanner } from '@/components/LimitBanner';
-import { ReadFailure } from '@/components/QueryError';
+import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { Card, SplitRow, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
-import { countMonth, type Share } from '@/domain/counting';
+import { countMonth, type WorkplaceTotal } from '@/domain/counting';
 import { workplaceOf } from '@/domain/records';
 import { spanOfMonth } from '@/domain/time/zone';
 import { formatDuration } from '@/lib/i18n/durations';
-import { useAppState, useMoment } from '@/state/hooks';
+import { useStoreState, useZonedNow } from '@/state/hooks';
 
 import { MonthGrid } from '../components/MonthGrid';
 
 export function CalendarTab() {
-  const { settings } = useAppState('settings');
-  const moment = useMoment();
+  const { settings } = useStoreState('settings');
+  const zonedNow = useZonedNow();
   const [month, setMonth] = useMonthInView();
-  const query = useEntriesDuring(spanOfMonth(month, moment.zone));
-  const count = query.data && countMonth(query.data, month, moment);
+  const query = useEntriesDuring(spanOfMonth(month, zonedNow.zone));
+  const count = query.data && countMonth(query.data, month, zonedNow);
   const total = `${count ? formatDuration(count.minutes) : '…'} / ${formatDuration(settings.monthlyLimitH * 60)}`;
 
   return (
     <Screen header={<MonthHeader overline={total} month={month} onChange={setMonth} />}>
-      <ReadFailure query={query} />
+      <QueryError query={query} />
       {count && <LimitBanner minutes={count.minutes} />}
       <MonthGrid month={month} days={count?.days ?? []} />
-      {count && <WorkplaceTotals shares={count.shares} />}
+      {count && <WorkplaceTotals workplaceTotals={count.workplaceTotals} />}
     </Screen>
   );
 }
 
-function WorkplaceTotals({ shares }: { shares: Share[] }) {
-  const { t, workplaces, latest } = useAppState('t', 'workplaces', 'latest');
-  if (shares.length === 0) {
+function WorkplaceTotals({ workplaceTotals }: { workplaceTotals: WorkplaceTotal[] }) {
+  const { t, workplaces, latest } = useStoreState('t', 'workplaces', 'latest');
+  if (workplaceTotals.length === 0) {
     return (
       <Text color="muted" centered>
         {t(latest ? 'report.noWork' : 'common.noEntries')}
@@ -46,10 +46,10 @@ function WorkplaceTotals({ shares }: { shares: Share[] }) {
   }
   return (
     <Card>
-      {shares.map((share) => (
-        <SplitRow key={share.workplaceId} accessible>
-          <WorkplaceName workplace={workplaceOf(share, workplaces)} variant="body" />
-          <Duration minutes={share.minutes} style={styles.total} />
+      {workplaceTotals.map((workplaceTotal) => (
+        <SplitRow key={workplaceTotal.workplaceId} accessible>
+          <WorkplaceName workplace={workplaceOf(workplaceTotal, workplaces)} variant="body" />
+          <Duration minutes={workplaceTotal.minutes} style={styles.total} />
         </SplitRow>
       ))}
     </Card>

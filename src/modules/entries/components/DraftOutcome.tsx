@@ -6,7 +6,7 @@ import { endsInFuture, type EntryFields } from '@/domain/entries/editing';
 import type { EntryRefusal } from '@/domain/entries/refusal';
 import type { Zone } from '@/domain/time/zone';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 interface Props {
   /** Undefined while the times do not make an entry. */
@@ -17,7 +17,7 @@ interface Props {
 
 /** What the times come to: their duration, what is unusual about them, or why they are refused. */
 export function DraftOutcome({ fields, zone, refusal }: Props) {
-  const { t, now, workplaces } = useAppState('t', 'now', 'workplaces');
+  const { t, now, workplaces } = useStoreState('t', 'now', 'workplaces');
   return (
     <>
       {fields && (

@@ -1,8 +1,8 @@
-import { EdgeField } from '@/components/DateTimeField';
+import { DateTimeField } from '@/components/DateTimeField';
 import { Button, ChoiceField, Field, SplitRow, Text } from '@/components/ui';
 import {
-  edgeAtFault,
   followsTemplate,
+  invalidEdge,
   pickedAt,
   withStart,
   withTemplate,
@@ -15,7 +15,7 @@ import { floorToMinute } from '@/domain/time/instant';
 import type { Zone } from '@/domain/time/zone';
 import { likelyEnd } from '@/domain/work/forgottenStop';
 import { nameTemplate } from '@/lib/i18n/names';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 interface DraftProps {
   draft: EntryDraft;
@@ -30,8 +30,8 @@ interface Props extends DraftProps {
 }
 
 export function DraftTimes({ draft, entry, zone, refusal, onChange }: Props) {
-  const { t, now, templates } = useAppState('t', 'now', 'templates');
-  const atFault = refusal && edgeAtFault(refusal, draft, zone);
+  const { t, now, templates } = useStoreState('t', 'now', 'templates');
+  const invalid = refusal && invalidEdge(refusal, draft, zone);
   const setEnd = (end: EntryDraft['end']) => onChange({ ...draft, end });
 
   function proposeEnd() {
@@ -42,19 +42,19 @@ export function DraftTimes({ draft, entry, zone, refusal, onChange }: Props) {
   return (
     <>
       <TemplateChips draft={draft} zone={zone} onChange={onChange} />
-      <EdgeField
+      <DateTimeField
         edge="start"
         value={draft.start}
         zone={zone}
-        isInvalid={atFault === 'start'}
+        isInvalid={invalid === 'start'}
         onChange={(start) => onChange(withStart(draft, start, entry))}
       />
       {draft.end ? (
-        <EdgeField
+        <DateTimeField
           edge="end"
           value={draft.end}
           zone={zone}
-          isInvalid={atFault === 'end'}
+          isInvalid={invalid === 'end'}
           onChange={setEnd}
         />
       ) : (
@@ -83,7 +83,7 @@ export function DraftTimes({ draft, entry, zone, refusal, onChange }: Props) {
 }
 
 function TemplateChips({ draft, zone, onChange }: DraftProps) {
-  const { t, templates } = useAppState('t', 'templates');
+  const { t, templates } = useStoreState('t', 'templates');
   const own = templatesAt(draft.workplaceId, templates);
   if (own.length === 0) return null;
 

@@ -2,18 +2,18 @@ import List from 'lucide-react-native/icons/list';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { EntryCard } from '@/components/EntryCard';
-import { ReadFailure } from '@/components/QueryError';
+import { QueryError } from '@/components/QueryError';
 import { EmptyState, Text } from '@/components/ui';
 import type { Entry } from '@/domain/records';
 import { monthAt } from '@/domain/time/zone';
 import { formatMonth } from '@/lib/i18n/dates';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { useLogPages } from '../hooks/useLogPages';
 
 export function LogList({ workplaceId }: { workplaceId: string | null }) {
-  const { t, zone } = useAppState('t', 'zone');
+  const { t, zone } = useStoreState('t', 'zone');
   const { entries, readMore, ...query } = useLogPages(workplaceId);
   const emptyText = t(workplaceId === null ? 'common.noEntries' : 'entries.noneAtWorkplace');
 
@@ -40,8 +40,8 @@ export function LogList({ workplaceId }: { workplaceId: string | null }) {
       onEndReached={readMore}
       windowSize={7}
       contentContainerStyle={styles.list}
-      ListEmptyComponent={entries && <EmptyState glyph={List} text={emptyText} />}
-      ListFooterComponent={<ReadFailure query={query} />}
+      ListEmptyComponent={entries && <EmptyState icon={List} text={emptyText} />}
+      ListFooterComponent={<QueryError query={query} />}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useQuery } from '@/components/hooks/useQuery';
 import type { Entry } from '@/domain/records';
 import { AFTER_EVERYTHING } from '@/lib/storage/entryTable';
 import type { Repository } from '@/lib/storage/repository';
-import { useApp } from '@/state/hooks';
+import { useRuntime } from '@/state/hooks';
 
 const PAGE_SIZE = 30;
 
@@ -17,7 +17,7 @@ interface Pages {
 
 /** Entries, newest first, read one page at a time. */
 export function useLogPages(workplaceId: string | null) {
-  const { store } = useApp();
+  const { store } = useRuntime();
   const [earlier, setEarlier] = useState<Pages>();
 
   const read = useCallback(

@@ -11,8 +11,8 @@ import {
   draftOf,
   newDraft,
   resolveDraft,
+  selectableWorkplaces,
   withWorkplace,
-  workplacesFor,
   type EntryDraft,
 } from '@/domain/entries/draft';
 import type { EntryRefusal } from '@/domain/entries/refusal';
@@ -20,20 +20,20 @@ import { describeRule } from '@/lib/i18n/fieldProblems';
 import type { ScreenProps } from '@/navigation/routes';
 import { confirmDeletion } from '@/state/actions/confirm';
 import { deleteEntry, saveEntry } from '@/state/actions/entries';
-import { useApp, useAppState, useMoment } from '@/state/hooks';
+import { useRuntime, useStoreState, useZonedNow } from '@/state/hooks';
 
 import { DraftOutcome } from '../components/DraftOutcome';
 import { DraftTimes } from '../components/DraftTimes';
 
 export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
   const { entry } = params;
-  const app = useApp();
-  const { t, workplaces, templates } = useAppState('t', 'workplaces', 'templates');
-  const moment = useMoment();
+  const runtime = useRuntime();
+  const { t, workplaces, templates } = useStoreState('t', 'workplaces', 'templates');
+  const zonedNow = useZonedNow();
   // The draft holds readings of this zone's clocks, so it keeps the zone if the phone's changes.
-  const [zone] = useState(moment.zone);
+  const [zone] = useState(zonedNow.zone);
   const { draft, setDraft, finish } = useEditor(() =>
-    params.entry ? draftOf(params.entry, zone) : newDraft(params, templates, moment),
+    params.entry ? draftOf(params.entry, zone) : newDraft(params, templates, zonedNow),
   );
   const [refusal, setRefusal] = useState<EntryRefusal>();
   const scrollRef = useRef<ScrollView>(null);
@@ -49,19 +49,19 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
   }
 
   async function save() {
-    const result = fields.ok ? await saveEntry(app, fields.value, entry) : fields;
+    const result = fields.ok ? await saveEntry(runtime, fields.value, entry) : fields;
     if (!result.ok && result.refusal.kind !== 'notSaved') setRefusal(result.refusal);
     return result.ok;
   }
 
   async function remove(id: string) {
-    return (await confirmDeletion(app, 'entries')) && (await deleteEntry(app, id)).ok;
+    return (await confirmDeletion(runtime, 'entries')) && (await deleteEntry(runtime, id)).ok;
   }
 
   const shownRefusal = fields.ok ? refusal : fields.refusal;
   const isNoteRefused = shownRefusal?.kind === 'noteTooLong';
   const timesRefusal = isNoteRefused ? undefined : shownRefusal;
-  const choices = workplacesFor(entry, workplaces);
+  const choices = selectableWorkplaces(entry, workplaces);
 
   return (
     <Screen
@@ -103,7 +103,7 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
       {entry && (
         <Button
           variant="plainDanger"
-          glyph={Trash}
+          icon={Trash}
           label={t('entries.delete')}
           onPress={() => finish(() => remove(entry.id))}
         />

@@ -6,19 +6,19 @@ import { useAddEntry } from '@/components/hooks/useAddEntry';
 import { ScreenFrame } from '@/components/Screen';
 import { IconButton } from '@/components/ui';
 import { useWorkplaceFilter, WorkplaceFilter } from '@/components/WorkplaceFilter';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { LogList } from '../components/LogList';
 
 export function LogTab() {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const [workplace, setWorkplaceId] = useWorkplaceFilter();
   const add = useAddEntry({ workplaceId: workplace?.id });
 
   const header = (
     <TabHeader overline={workplace?.name ?? t('common.allWorkplaces')} title={t('entries.log')}>
-      <IconButton testID="add-entry" glyph={Plus} {...add} />
+      <IconButton testID="add-entry" icon={Plus} {...add} />
     </TabHeader>
   );
 

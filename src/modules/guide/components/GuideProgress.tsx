@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { Button, IconButton, makeStyles, Row, Text } from '@/components/ui';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { radius, spacing, TOUCH_TARGET } from '@/theme';
 
 const STEPS = [1, 2, 3];
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function GuideProgress({ step, onBack, onSkip }: Props) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const progress = t('guide.step', { step, steps: STEPS.length });
@@ -32,7 +32,7 @@ export function GuideProgress({ step, onBack, onSkip }: Props) {
       <Row style={styles.controls}>
         {onBack && (
           <IconButton
-            glyph={ChevronLeft}
+            icon={ChevronLeft}
             label={t('common.back')}
             onPress={onBack}
             style={styles.back}

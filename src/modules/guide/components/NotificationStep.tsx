@@ -1,27 +1,27 @@
 import Clock8 from 'lucide-react-native/icons/clock-8';
 import type { ReactNode } from 'react';
 
-import { useTask } from '@/components/hooks/useAsyncTask';
+import { useAsyncTask } from '@/components/hooks/useAsyncTask';
 import { Screen } from '@/components/Screen';
 import { Button, Card, Icon, Row, RowGroup, Section, SwitchRow, Text } from '@/components/ui';
 import type { WorkplaceForm } from '@/domain/forms/workplaceForm';
 import { wallClockAt } from '@/domain/time/zone';
 import { formatDay } from '@/lib/i18n/dates';
 import { changeSettings, finishGuide } from '@/state/actions/settings';
-import { useApp, useAppState } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 import { requestNotificationAccess } from '@/state/store/notifications';
 
 const REMINDERS = ['remindStart', 'remindStop'] as const;
 
 export function NotificationStep({ header, form }: { header: ReactNode; form: WorkplaceForm }) {
-  const app = useApp();
-  const { t, settings } = useAppState('t', 'settings');
-  const { run, isBusy } = useTask();
+  const runtime = useRuntime();
+  const { t, settings } = useStoreState('t', 'settings');
+  const { run, isBusy } = useAsyncTask();
 
   const allow = () =>
     run(async () => {
-      await requestNotificationAccess(app);
-      await finishGuide(app);
+      await requestNotificationAccess(runtime);
+      await finishGuide(runtime);
     });
 
   const footer = (
@@ -32,7 +32,7 @@ export function NotificationStep({ header, form }: { header: ReactNode; form: Wo
         isBusy={isBusy}
         onPress={allow}
       />
-      <Button variant="plain" label={t('guide.notNow')} onPress={() => finishGuide(app)} />
+      <Button variant="plain" label={t('guide.notNow')} onPress={() => finishGuide(runtime)} />
     </>
   );
 
@@ -51,7 +51,7 @@ export function NotificationStep({ header, form }: { header: ReactNode; form: Wo
               label={t(`notifications.${name}`)}
               detail={t(`notifications.${name}Hint`)}
               isOn={settings[name]}
-              onChange={(isOn) => changeSettings(app, { [name]: isOn })}
+              onChange={(isOn) => changeSettings(runtime, { [name]: isOn })}
             />
           ))}
         </RowGroup>
@@ -61,14 +61,14 @@ export function NotificationStep({ header, form }: { header: ReactNode; form: Wo
 }
 
 function ExampleNotification({ form }: { form: WorkplaceForm }) {
-  const { t, now, zone } = useAppState('t', 'now', 'zone');
+  const { t, now, zone } = useStoreState('t', 'now', 'zone');
   const clock = wallClockAt(now, zone);
   const time = `${formatDay(t, clock.day, 'weekday')} ${form.templates[0]?.hours.from ?? clock.time}`;
   return (
     <Section title={t('guide.example')}>
       <Card accessible>
         <Row gap="md">
-          <Icon glyph={Clock8} color="primary" size={28} />
+          <Icon icon={Clock8} color="primary" size={28} />
           <Text fill>
             <Text variant="strong">{form.name}</Text>
             {'\n'}

@@ -8,15 +8,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBackupPicker } from '@/components/hooks/useBackupPicker';
 import { Screen } from '@/components/Screen';
-import { Button, Emblem, ErrorNotice, Icon, Row, Text } from '@/components/ui';
-import { holdRestore, restoreBackup } from '@/state/actions/restore';
-import { useApp, useAppState } from '@/state/hooks';
+import { Button, ErrorNotice, Icon, IconBadge, Row, Text } from '@/components/ui';
+import { restoreBackup, setRestore } from '@/state/actions/restore';
+import { useRuntime, useStoreState } from '@/state/hooks';
 import type { Restore } from '@/state/store/state';
 
 const PROMISES = [
-  { name: 'private', glyph: Smartphone },
-  { name: 'quick', glyph: Play },
-  { name: 'exact', glyph: Moon },
+  { name: 'private', icon: Smartphone },
+  { name: 'quick', icon: Play },
+  { name: 'exact', icon: Moon },
 ] as const;
 
 interface Props {
@@ -26,12 +26,12 @@ interface Props {
 }
 
 export function WelcomeStep({ header, onNext, onRestored }: Props) {
-  const app = useApp();
-  const { t, workplaces } = useAppState('t', 'workplaces');
+  const runtime = useRuntime();
+  const { t, workplaces } = useStoreState('t', 'workplaces');
   const navigation = useNavigation();
 
   function show(restore: Restore) {
-    holdRestore(app, restore);
+    setRestore(runtime, restore);
     navigation.navigate('Restore');
   }
 
@@ -39,7 +39,7 @@ export function WelcomeStep({ header, onNext, onRestored }: Props) {
     // Only a phone with something to lose gets the preview.
     if (workplaces.length > 0) return show({ backup });
 
-    const restored = await restoreBackup(app, backup, 'replace');
+    const restored = await restoreBackup(runtime, backup, 'replace');
     if (!restored.ok) return;
     onRestored();
     if (restored.value.skipped.length > 0) show({ outcome: restored.value });
@@ -66,13 +66,13 @@ export function WelcomeStep({ header, onNext, onRestored }: Props) {
 
   return (
     <Screen header={header} footer={footer}>
-      <Emblem glyph={Clock8} />
+      <IconBadge icon={Clock8} />
       <Text role="heading" variant="display">
         {t('guide.welcome')}
       </Text>
-      {PROMISES.map(({ name, glyph }) => (
+      {PROMISES.map(({ name, icon }) => (
         <Row key={name} gap="md" style={styles.promise}>
-          <Icon glyph={glyph} color="primary" size={24} />
+          <Icon icon={icon} color="primary" size={24} />
           <View style={styles.words}>
             <Text variant="strong">{t(`guide.${name}`)}</Text>
             <Text variant="small" color="muted">

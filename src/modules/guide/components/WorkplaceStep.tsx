@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { useTask } from '@/components/hooks/useAsyncTask';
-import { useWorkplaceSaving } from '@/components/hooks/useSaveWorkplace';
+import { useAsyncTask } from '@/components/hooks/useAsyncTask';
+import { useSaveWorkplace } from '@/components/hooks/useSaveWorkplace';
 import { Screen } from '@/components/Screen';
 import { Button, Text } from '@/components/ui';
 import { HoursFields } from '@/components/workplaceForm/HoursFields';
 import { NameAndColorFields } from '@/components/workplaceForm/NameAndColorFields';
 import { withHours } from '@/components/workplaceForm/presets';
 import type { WorkplaceForm } from '@/domain/forms/workplaceForm';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 interface Props {
   header: ReactNode;
@@ -20,9 +20,9 @@ interface Props {
 }
 
 export function WorkplaceStep({ header, workplaceId, form, onChange, onSaved }: Props) {
-  const t = useTranslate();
-  const { problems, save } = useWorkplaceSaving(workplaceId, form);
-  const { run } = useTask();
+  const { t } = useStoreState('t');
+  const { problems, save } = useSaveWorkplace(workplaceId, form);
+  const { run } = useAsyncTask();
   const [template, ...otherTemplates] = form.templates;
 
   const next = () =>

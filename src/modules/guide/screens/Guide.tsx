@@ -7,9 +7,9 @@ import {
   workplaceFormOf,
   type WorkplaceForm,
 } from '@/domain/forms/workplaceForm';
-import { isKept } from '@/domain/records';
+import { withoutDeleted } from '@/domain/records';
 import { finishGuide } from '@/state/actions/settings';
-import { useApp, useAppState } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 import { workplaceColors } from '@/theme';
 
 import { GuideProgress } from '../components/GuideProgress';
@@ -23,9 +23,9 @@ const FIRST_FORM: WorkplaceForm = {
 };
 
 export function Guide() {
-  const app = useApp();
-  const { t, workplaces, templates } = useAppState('t', 'workplaces', 'templates');
-  const workplace = workplaces.find(isKept);
+  const runtime = useRuntime();
+  const { t, workplaces, templates } = useStoreState('t', 'workplaces', 'templates');
+  const workplace = withoutDeleted(workplaces)[0];
   const [reached, setReached] = useState(workplace ? 3 : 1);
   // Kept here, so that what was typed is still there after a step back.
   const [typed, setTyped] = useState<WorkplaceForm | null>(null);
@@ -43,7 +43,11 @@ export function Guide() {
   }
 
   const header = (
-    <GuideProgress step={step} onBack={goBack} onSkip={workplace ? () => finishGuide(app) : null} />
+    <GuideProgress
+      step={step}
+      onBack={goBack}
+      onSkip={workplace ? () => finishGuide(runtime) : null}
+    />
   );
   if (step === 1) {
     return <WelcomeStep header={header} onNext={() => setReached(2)} onRestored={goToLastStep} />;

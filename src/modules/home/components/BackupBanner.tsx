@@ -4,22 +4,22 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import { Button, Notice } from '@/components/ui';
 import { isBackupDue } from '@/domain/backup/reminder';
 import { dismissBackupBanner } from '@/state/actions/backup';
-import { useApp, useAppState, useMoment, useTranslate } from '@/state/hooks';
+import { useRuntime, useStoreState, useZonedNow } from '@/state/hooks';
 
 export function BackupBanner() {
-  const app = useApp();
-  const t = useTranslate();
+  const runtime = useRuntime();
+  const { t } = useStoreState('t');
   const navigation = useNavigation();
-  const isDue = isBackupDue(useAppState('settings', 'firstStart'), useMoment());
+  const isDue = isBackupDue(useStoreState('settings', 'firstStart'), useZonedNow());
   if (!isDue) return null;
 
   return (
-    <Notice glyph={DatabaseBackup} text={t('backup.due')}>
+    <Notice icon={DatabaseBackup} text={t('backup.due')}>
       <Button
         variant="plain"
         size="small"
         label={t('backup.dismiss')}
-        onPress={() => dismissBackupBanner(app)}
+        onPress={() => dismissBackupBanner(runtime)}
       />
       <Button
         variant="plain"

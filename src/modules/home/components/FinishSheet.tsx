@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ClockChangeNotice } from '@/components/ClockChangeNotice';
-import { EdgeField } from '@/components/DateTimeField';
+import { DateTimeField } from '@/components/DateTimeField';
 import { Sheet } from '@/components/Sheet';
 import { ErrorNotice, Field, Text } from '@/components/ui';
 import { pickedAt } from '@/domain/entries/draft';
@@ -13,27 +13,27 @@ import { formatDayAndTime } from '@/lib/i18n/dates';
 import { formatUnbrokenDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 import { answerFinish, closeSheet } from '@/state/actions/work';
-import { useApp, useAppState } from '@/state/hooks';
-import type { Ending } from '@/state/store/state';
+import { useRuntime, useStoreState } from '@/state/hooks';
+import type { StopRequest } from '@/state/store/state';
 
 import { WorkButton } from './WorkButton';
 
 /** What Stop and Switch ask when work has run for more than 72 hours. */
-export function FinishSheet({ running, ending }: { running: Entry; ending: Ending }) {
-  const app = useApp();
-  const state = useAppState('t', 'now', 'zone', 'workplaces', 'templates');
+export function FinishSheet({ running, ending }: { running: Entry; ending: StopRequest }) {
+  const runtime = useRuntime();
+  const state = useStoreState('t', 'now', 'zone', 'workplaces', 'templates');
   const { t, zone } = state;
   const usualEnds = possibleEnds(running, state.templates, zone);
   const [picked, setPicked] = useState(() => pickedAt(usualEnds[0] ?? running.start + DAY, zone));
   const ran = { start: running.start, end: ending.end };
   const pickedEnd = resolveFinish(picked, ran, zone);
 
-  const finishAt = (end: Instant) => answerFinish(app, { ...ending, end, isConfirmed: true });
+  const finishAt = (end: Instant) => answerFinish(runtime, { ...ending, end, isConfirmed: true });
   const lengthUntil = (end: Instant) =>
     formatUnbrokenDuration(minutesIn({ start: running.start, end }));
 
   return (
-    <Sheet title={t('work.whenFinished')} onClose={() => closeSheet(app)}>
+    <Sheet title={t('work.whenFinished')} onClose={() => closeSheet(runtime)}>
       <Text color="muted">
         {t('work.ranTooLong', {
           workplace: workplaceOf(running, state.workplaces).name,
@@ -54,7 +54,7 @@ export function FinishSheet({ running, ending }: { running: Entry; ending: Endin
           ))}
         </Field>
       )}
-      <EdgeField
+      <DateTimeField
         edge="end"
         label={t('work.otherEnd')}
         value={picked}

@@ -3,18 +3,18 @@ import { View } from 'react-native';
 
 import { Card, makeStyles, SplitRow, Text } from '@/components/ui';
 import type { MonthCount } from '@/domain/counting';
-import { standingAgainstLimit } from '@/domain/monthlyLimit';
+import { limitStatus } from '@/domain/monthlyLimit';
 import { workplaceOf } from '@/domain/records';
 import { formatMonthName } from '@/lib/i18n/dates';
 import { formatDuration, speakDuration } from '@/lib/i18n/durations';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
 
 export function MonthCard({ count, children }: { count: MonthCount; children: ReactNode }) {
-  const { t, settings, workplaces } = useAppState('t', 'settings', 'workplaces');
+  const { t, settings, workplaces } = useStoreState('t', 'settings', 'workplaces');
   const styles = useStyles();
   const limit = settings.monthlyLimitH * 60;
-  const { percent } = standingAgainstLimit(count.minutes, settings.monthlyLimitH);
+  const { percent } = limitStatus(count.minutes, settings.monthlyLimitH);
 
   return (
     <Card>
@@ -38,10 +38,13 @@ export function MonthCard({ count, children }: { count: MonthCount; children: Re
         >{` / ${formatDuration(limit)}`}</Text>
       </Text>
       <View style={styles.track}>
-        {count.shares.map((share) => (
+        {count.workplaceTotals.map((workplaceTotal) => (
           <View
-            key={share.workplaceId}
-            style={{ flex: share.minutes, backgroundColor: workplaceOf(share, workplaces).color }}
+            key={workplaceTotal.workplaceId}
+            style={{
+              flex: workplaceTotal.minutes,
+              backgroundColor: workplaceOf(workplaceTotal, workplaces).color,
+            }}
           />
         ))}
         <View style={{ flex: Math.max(0, limit - count.minutes) }} />

@@ -1,11 +1,12 @@
-import type { Glyph } from '@/components/ui';
+import type { LucideIcon } from 'lucide-react-native';
+
 import type { Workplace } from '@/domain/records';
 import type { Instant } from '@/domain/time/instant';
-import { dayAt, type Moment } from '@/domain/time/zone';
+import { dayAt, type ZonedNow } from '@/domain/time/zone';
 import { formatTime } from '@/lib/i18n/dates';
 import type { Translate } from '@/lib/i18n/translate';
 import { startWork, switchWork } from '@/state/actions/work';
-import { useApp, useMoment, useTranslate } from '@/state/hooks';
+import { useRuntime, useStoreState, useZonedNow } from '@/state/hooks';
 
 import { WorkButton } from './WorkButton';
 
@@ -18,14 +19,14 @@ interface Props {
   workplace: Workplace;
   /** Left out for "now". */
   from?: Instant;
-  glyph?: Glyph;
+  icon?: LucideIcon;
   testID?: string;
 }
 
 export function OptionButton({ action, workplace, from, ...button }: Props) {
-  const app = useApp();
-  const t = useTranslate();
-  const option = describeOption(t, from, useMoment());
+  const runtime = useRuntime();
+  const { t } = useStoreState('t');
+  const option = describeOption(t, from, useZonedNow());
   return (
     <WorkButton
       {...button}
@@ -33,12 +34,12 @@ export function OptionButton({ action, workplace, from, ...button }: Props) {
       size="small"
       label={option}
       aria-label={t(`work.${action}Option`, { workplace: workplace.name, option })}
-      onPress={() => ACTIONS[action](app, workplace.id, from)}
+      onPress={() => ACTIONS[action](runtime, workplace.id, from)}
     />
   );
 }
 
-function describeOption(t: Translate, from: Instant | undefined, { now, zone }: Moment): string {
+function describeOption(t: Translate, from: Instant | undefined, { now, zone }: ZonedNow): string {
   if (from === undefined) return t('work.now');
   const isToday = dayAt(from, zone) === dayAt(now, zone);
   return t(isToday ? 'work.from' : 'work.fromYesterday', { time: formatTime(t, from, zone) });

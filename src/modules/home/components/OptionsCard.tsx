@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { Column, Icon, makeStyles, Row, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
 import type { StartOptions } from '@/domain/work/startOptions';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
 
 import { OptionButton, type StartAction } from './OptionButton';
@@ -28,13 +28,13 @@ export function OptionsCard({ action, options }: Props) {
 
 /** It has to fit a slot of fixed height, so nothing in it wraps. */
 export function SuggestedCard({ options }: { options: StartOptions }) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const styles = useStyles();
   return (
     <Column testID="suggested-workplace" fill style={[styles.card, styles.suggested]}>
       <Row gap="xs">
         <WorkplaceName workplace={options.workplace} numberOfLines={1} ellipsizeMode="middle" />
-        <Icon glyph={MapPin} color="primary" size={16} />
+        <Icon icon={MapPin} color="primary" size={16} />
         <Text
           variant="small"
           color="primary"

@@ -6,7 +6,7 @@ import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { Icon, makeStyles, Row, Text } from '@/components/ui';
 import type { StartOptions } from '@/domain/work/startOptions';
 import { recogniseWorkplace, type Recognition } from '@/state/actions/location';
-import { useApp, useTranslate } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
 
 import { SuggestedCard } from './OptionsCard';
@@ -15,15 +15,15 @@ const HEIGHT = 100;
 
 /** Its height is fixed, so no row moves under a finger when the position arrives. */
 export function RecognitionSlot({ allOptions }: { allOptions: StartOptions[] }) {
-  const app = useApp();
-  const t = useTranslate();
+  const runtime = useRuntime();
+  const { t } = useStoreState('t');
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [recognition, setRecognition] = useState<Recognition>();
 
   useEffect(() => {
-    void recogniseWorkplace(app).then(setRecognition);
-  }, [app]);
+    void recogniseWorkplace(runtime).then(setRecognition);
+  }, [runtime]);
 
   const suggested =
     recognition?.ok && allOptions.find(({ workplace }) => workplace.id === recognition.value.id);
@@ -36,7 +36,7 @@ export function RecognitionSlot({ allOptions }: { allOptions: StartOptions[] }) 
         <SuggestedCard options={suggested} />
       ) : (
         <Row gap="md" fill style={styles.hint}>
-          <Icon glyph={MapPin} />
+          <Icon icon={MapPin} />
           <Text variant="small" color="muted" fill maxFontSizeMultiplier={textScale.tight}>
             {hint}
           </Text>

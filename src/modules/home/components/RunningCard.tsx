@@ -11,25 +11,25 @@ import { dayAt } from '@/domain/time/zone';
 import { likelyEnd } from '@/domain/work/forgottenStop';
 import { formatDay, formatDayAndTime, formatNearDay, formatTime } from '@/lib/i18n/dates';
 import { stopWork } from '@/state/actions/work';
-import { useApp, useAppState, useMoment, useTranslate } from '@/state/hooks';
+import { useRuntime, useStoreState, useZonedNow } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { WorkButton } from './WorkButton';
 
 export function RunningCard({ entry }: { entry: Entry }) {
-  const { t, workplaces } = useAppState('t', 'workplaces');
-  const moment = useMoment();
+  const { t, workplaces } = useStoreState('t', 'workplaces');
+  const zonedNow = useZonedNow();
   const navigation = useNavigation();
   const styles = useStyles();
   const workplace = workplaceOf(entry, workplaces);
 
   return (
     <>
-      <Card edge={workplace.color} isWashed style={styles.card}>
+      <Card accentColor={workplace.color} isTinted style={styles.card}>
         <Row style={styles.top}>
           <WorkplaceName workplace={workplace} />
           <IconButton
-            glyph={Pencil}
+            icon={Pencil}
             label={t('entries.edit')}
             onPress={() => navigation.navigate('Entry', { entry })}
           />
@@ -37,17 +37,17 @@ export function RunningCard({ entry }: { entry: Entry }) {
         <Duration
           testID="elapsed"
           variant="timer"
-          minutes={minutesWorked(entry, moment.now)}
+          minutes={minutesWorked(entry, zonedNow.now)}
           numberOfLines={1}
           adjustsFontSizeToFit
         />
         <Text color="muted">
-          {t('work.since', { time: formatDayAndTime(t, entry.start, moment) })}
+          {t('work.since', { time: formatDayAndTime(t, entry.start, zonedNow) })}
         </Text>
-        <DayShares entry={entry} />
+        <DayTotals entry={entry} />
         <EndedAtOffer entry={entry} />
       </Card>
-      <ClockChangeNotice span={workedSpan(entry, moment.now)} zone={moment.zone} />
+      <ClockChangeNotice span={workedSpan(entry, zonedNow.now)} zone={zonedNow.zone} />
     </>
   );
 }
@@ -55,14 +55,14 @@ export function RunningCard({ entry }: { entry: Entry }) {
 /** Past a week the names of the days would repeat, and the Calendar shows them better. */
 const MOST_DAYS = 7;
 
-function DayShares({ entry }: { entry: Entry }) {
-  const t = useTranslate();
+function DayTotals({ entry }: { entry: Entry }) {
+  const { t } = useStoreState('t');
   const styles = useStyles();
-  const days = countEntry(entry, useMoment());
+  const days = countEntry(entry, useZonedNow());
   if (days.length < 2 || days.length > MOST_DAYS) return null;
 
   return (
-    <SplitRow style={styles.shares}>
+    <SplitRow style={styles.days}>
       {days.map(({ day, minutes }) => (
         <Text key={day} variant="small" color="muted">
           {formatDay(t, day, 'weekday')} <Duration variant="label" minutes={minutes} />
@@ -73,25 +73,25 @@ function DayShares({ entry }: { entry: Entry }) {
 }
 
 function EndedAtOffer({ entry }: { entry: Entry }) {
-  const app = useApp();
-  const { t, templates } = useAppState('t', 'templates');
-  const moment = useMoment();
+  const runtime = useRuntime();
+  const { t, templates } = useStoreState('t', 'templates');
+  const zonedNow = useZonedNow();
   const styles = useStyles();
-  const end = likelyEnd(entry, templates, moment);
+  const end = likelyEnd(entry, templates, zonedNow);
   if (end === null) return null;
 
-  const time = formatTime(t, end, moment.zone);
-  const day = dayAt(end, moment.zone);
+  const time = formatTime(t, end, zonedNow.zone);
+  const day = dayAt(end, zonedNow.zone);
   const label =
-    day === dayAt(moment.now, moment.zone)
+    day === dayAt(zonedNow.now, zonedNow.zone)
       ? t('work.endedAt', { time })
-      : t('work.endedOn', { time, day: formatNearDay(t, day, moment) });
+      : t('work.endedOn', { time, day: formatNearDay(t, day, zonedNow) });
   return (
     <WorkButton
       variant="outline"
       size="small"
       label={label}
-      onPress={() => stopWork(app, end)}
+      onPress={() => stopWork(runtime, end)}
       style={styles.offer}
     />
   );
@@ -100,7 +100,7 @@ function EndedAtOffer({ entry }: { entry: Entry }) {
 const useStyles = makeStyles((colors) => ({
   card: { gap: spacing.xs, paddingTop: spacing.sm },
   top: { marginRight: -spacing.sm },
-  shares: {
+  days: {
     marginTop: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: 1,

@@ -7,7 +7,7 @@ import { Button, Card, Row, Section, SplitRow, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
 import type { StartOptions } from '@/domain/work/startOptions';
 import { openSheet } from '@/state/actions/work';
-import { useApp, useTranslate } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { OptionButton } from './OptionButton';
@@ -19,8 +19,8 @@ const ONE_TAP_WORKPLACES = 3;
 const SHORT_NAME = 24;
 
 export function StartActions() {
-  const app = useApp();
-  const t = useTranslate();
+  const runtime = useRuntime();
+  const { t } = useStoreState('t');
   const likeliest = useStartOptions().slice(0, ONE_TAP_WORKPLACES);
   if (likeliest.length === 0) return <NoWorkplace />;
 
@@ -40,9 +40,9 @@ export function StartActions() {
       <WorkButton
         testID="start"
         size="huge"
-        glyph={Play}
+        icon={Play}
         label={t('work.start')}
-        onPress={() => openSheet(app, 'start')}
+        onPress={() => openSheet(runtime, 'start')}
       />
     </>
   );
@@ -58,9 +58,9 @@ function OneTapRow({ workplace, oneTapFrom }: StartOptions) {
         </Row>
         <Row wrap style={styles.options}>
           {oneTapFrom !== undefined && (
-            <OptionButton action="start" workplace={workplace} from={oneTapFrom} glyph={Play} />
+            <OptionButton action="start" workplace={workplace} from={oneTapFrom} icon={Play} />
           )}
-          <OptionButton testID="start-now" action="start" workplace={workplace} glyph={Play} />
+          <OptionButton testID="start-now" action="start" workplace={workplace} icon={Play} />
         </Row>
       </SplitRow>
     </Card>
@@ -68,7 +68,7 @@ function OneTapRow({ workplace, oneTapFrom }: StartOptions) {
 }
 
 function NoWorkplace() {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const navigation = useNavigation();
   return (
     <>
@@ -76,7 +76,7 @@ function NoWorkplace() {
         {t('home.noWorkplace')}
       </Text>
       <Button
-        glyph={Plus}
+        icon={Plus}
         label={t('common.addWorkplace')}
         onPress={() => navigation.navigate('Workplace', { workplaceId: null })}
       />

@@ -1,6 +1,6 @@
 import { Sheet } from '@/components/Sheet';
 import { closeSheet } from '@/state/actions/work';
-import { useApp, useAppState } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 import type { StartAction } from './OptionButton';
 import { OptionsCard } from './OptionsCard';
@@ -8,13 +8,13 @@ import { RecognitionSlot } from './RecognitionSlot';
 import { useStartOptions } from '../hooks/useStartOptions';
 
 export function StartSheet({ action }: { action: StartAction }) {
-  const app = useApp();
-  const { t, settings } = useAppState('t', 'settings');
+  const runtime = useRuntime();
+  const { t, settings } = useStoreState('t', 'settings');
   const allOptions = useStartOptions();
   return (
     <Sheet
       title={t(action === 'start' ? 'work.startWork' : 'work.switchTo')}
-      onClose={() => closeSheet(app)}
+      onClose={() => closeSheet(runtime)}
     >
       {action === 'start' && settings.locationEnabled && (
         <RecognitionSlot allOptions={allOptions} />

@@ -2,29 +2,29 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Square from 'lucide-react-native/icons/square';
 
 import { openSheet, stopWork } from '@/state/actions/work';
-import { useApp, useTranslate } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { WorkButton } from './WorkButton';
 
 export function StopActions() {
-  const app = useApp();
-  const t = useTranslate();
+  const runtime = useRuntime();
+  const { t } = useStoreState('t');
   return (
     <>
       <WorkButton
         testID="switch"
         variant="outline"
-        glyph={ArrowLeftRight}
+        icon={ArrowLeftRight}
         label={t('work.switchTo')}
-        onPress={() => openSheet(app, 'switch')}
+        onPress={() => openSheet(runtime, 'switch')}
       />
       <WorkButton
         testID="stop"
         variant="danger"
         size="huge"
-        glyph={Square}
+        icon={Square}
         label={t('work.stop')}
-        onPress={() => stopWork(app)}
+        onPress={() => stopWork(runtime)}
       />
     </>
   );

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import { makeStyles, Text } from '@/components/ui';
-import { countDays, sharesOf, totalMinutes } from '@/domain/counting';
+import { countDays, totalMinutes, totalsByWorkplace } from '@/domain/counting';
 import { workplaceOf } from '@/domain/records';
 import { dayOfMonth } from '@/domain/time/calendar';
 import { dayAt } from '@/domain/time/zone';
 import { speakDuration } from '@/lib/i18n/durations';
-import { useAppState, useMoment } from '@/state/hooks';
+import { useStoreState, useZonedNow } from '@/state/hooks';
 import { lastTwoWeeks } from '@/state/store/overview';
 import { spacing } from '@/theme';
 
@@ -15,13 +15,13 @@ const TALLEST_BAR = 56;
 const LEAST_FULL_MINUTES = 12 * 60;
 
 export function TwoWeekBars() {
-  const { t, recent, latest, workplaces } = useAppState('t', 'recent', 'latest', 'workplaces');
-  const moment = useMoment();
+  const { t, recent, latest, workplaces } = useStoreState('t', 'recent', 'latest', 'workplaces');
+  const zonedNow = useZonedNow();
   const styles = useStyles();
   if (!latest) return <Text color="muted">{t('common.noEntries')}</Text>;
 
-  const today = dayAt(moment.now, moment.zone);
-  const days = countDays(recent, lastTwoWeeks(today), moment);
+  const today = dayAt(zonedNow.now, zonedNow.zone);
+  const days = countDays(recent, lastTwoWeeks(today), zonedNow);
   const fullMinutes = Math.max(LEAST_FULL_MINUTES, ...days.map(({ minutes }) => minutes));
 
   return (
@@ -31,18 +31,18 @@ export function TwoWeekBars() {
       aria-label={t('home.lastTwoWeeks', { duration: speakDuration(t, totalMinutes(days)) })}
       style={styles.chart}
     >
-      {days.map(({ day, parts }) => (
+      {days.map(({ day, segments }) => (
         <View key={day} style={styles.day}>
           <View style={styles.bar}>
-            {parts.length === 0 && <View style={styles.block} />}
-            {sharesOf(parts).map((share) => (
+            {segments.length === 0 && <View style={styles.block} />}
+            {totalsByWorkplace(segments).map((workplaceTotal) => (
               <View
-                key={share.workplaceId}
+                key={workplaceTotal.workplaceId}
                 style={[
                   styles.block,
                   {
-                    height: (share.minutes / fullMinutes) * TALLEST_BAR,
-                    backgroundColor: workplaceOf(share, workplaces).color,
+                    height: (workplaceTotal.minutes / fullMinutes) * TALLEST_BAR,
+                    backgroundColor: workplaceOf(workplaceTotal, workplaces).color,
                   },
                 ]}
               />

@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
 
 import { Button } from '@/components/ui';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 /** A button that starts or ends work. It does not light up for a tap that would be ignored. */
 export function WorkButton(props: ComponentProps<typeof Button>) {
-  const { tapHolds } = useAppState('tapHolds');
+  const { tapHolds } = useStoreState('tapHolds');
   return <Button {...props} disabled={tapHolds > 0} />;
 }

@@ -1,6 +1,9 @@
 import { startOptions, type StartOptions } from '@/domain/work/startOptions';
-import { useAppState, useMoment } from '@/state/hooks';
+import { useStoreState, useZonedNow } from '@/state/hooks';
 
 export function useStartOptions(): StartOptions[] {
-  return startOptions(useAppState('workplaces', 'templates', 'histories', 'latest'), useMoment());
+  return startOptions(
+    useStoreState('workplaces', 'templates', 'histories', 'latest'),
+    useZonedNow(),
+  );
 }

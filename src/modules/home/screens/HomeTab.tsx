@@ -9,7 +9,7 @@ import { countMonth } from '@/domain/counting';
 import { monthOf } from '@/domain/time/calendar';
 import { dayAt } from '@/domain/time/zone';
 import { formatDay } from '@/lib/i18n/dates';
-import { useAppState, useMoment } from '@/state/hooks';
+import { useStoreState, useZonedNow } from '@/state/hooks';
 
 import { BackupBanner } from '../components/BackupBanner';
 import { MonthCard } from '../components/MonthCard';
@@ -19,17 +19,17 @@ import { StopActions } from '../components/StopActions';
 import { TwoWeekBars } from '../components/TwoWeekBars';
 
 export function HomeTab() {
-  const { t, running, recent } = useAppState('t', 'running', 'recent');
-  const moment = useMoment();
+  const { t, running, recent } = useStoreState('t', 'running', 'recent');
+  const zonedNow = useZonedNow();
   const navigation = useNavigation();
-  const today = dayAt(moment.now, moment.zone);
-  const month = countMonth(recent, monthOf(today), moment);
+  const today = dayAt(zonedNow.now, zonedNow.zone);
+  const month = countMonth(recent, monthOf(today), zonedNow);
 
   const header = (
     <TabHeader overline={formatDay(t, today, 'long')} title={t('common.appName')}>
       <IconButton
         testID="settings"
-        glyph={Settings}
+        icon={Settings}
         label={t('settings.title')}
         onPress={() => navigation.navigate('Settings')}
       />

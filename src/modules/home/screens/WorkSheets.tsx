@@ -1,11 +1,11 @@
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 import { FinishSheet } from '../components/FinishSheet';
 import { StartSheet } from '../components/StartSheet';
 
 /** Home's sheets. They are drawn beside the tabs, so that they cover the tab bar too. */
 export function WorkSheets() {
-  const { sheet } = useAppState('sheet');
+  const { sheet } = useStoreState('sheet');
   if (!sheet) return null;
   if (sheet.kind === 'finish') return <FinishSheet running={sheet.running} ending={sheet.ending} />;
   return <StartSheet action={sheet.kind} />;

@@ -1,28 +1,28 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState } from 'react';
 
-import { useTask } from '@/components/hooks/useAsyncTask';
+import { useAsyncTask } from '@/components/hooks/useAsyncTask';
 import { Screen } from '@/components/Screen';
 import { Button, EmptyState, ErrorNotice, Notice } from '@/components/ui';
 import { removePinWithDevice, requestPinReset } from '@/state/actions/pin';
-import { useApp, useAppState } from '@/state/hooks';
-import type { App } from '@/state/store/runtime';
+import { useRuntime, useStoreState } from '@/state/hooks';
+import type { AppRuntime } from '@/state/store/runtime';
 
 import { PendingReset } from './PendingReset';
 
 export function ForgotPin({ onBack }: { onBack: () => void }) {
-  const app = useApp();
-  const { t, settings } = useAppState('t', 'settings');
+  const runtime = useRuntime();
+  const { t, settings } = useStoreState('t', 'settings');
   const [hasDeviceLock, setHasDeviceLock] = useState<boolean>();
   const [hasFailed, setHasFailed] = useState(false);
-  const { run } = useTask();
+  const { run } = useAsyncTask();
 
   useEffect(() => {
-    void app.services.deviceAuth.isAvailable().then(setHasDeviceLock);
-  }, [app]);
+    void runtime.services.deviceAuth.isAvailable().then(setHasDeviceLock);
+  }, [runtime]);
 
-  const tryTo = (action: (app: App) => Promise<boolean>) =>
-    run(async () => setHasFailed(!(await action(app))));
+  const tryTo = (action: (runtime: AppRuntime) => Promise<boolean>) =>
+    run(async () => setHasFailed(!(await action(runtime))));
 
   const footer = (
     <>
@@ -42,7 +42,7 @@ export function ForgotPin({ onBack }: { onBack: () => void }) {
 
   return (
     <Screen footer={footer}>
-      <EmptyState glyph={Lock} title={t('pin.forgot')} text={t('pin.forgotText')} />
+      <EmptyState icon={Lock} title={t('pin.forgot')} text={t('pin.forgotText')} />
       {hasDeviceLock === false && <Notice text={t('pin.noDeviceLock')} />}
       <PendingReset />
       <ErrorNotice text={hasFailed ? t('pin.stillSet') : undefined} />

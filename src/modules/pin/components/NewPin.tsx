@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 import { PinPad } from './PinPad';
 
 /** Asks for a new PIN twice. */
 export function NewPin({ onChosen }: { onChosen: (pin: string) => Promise<void> }) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const [first, setFirst] = useState<string | null>(null);
   const [hasMismatch, setHasMismatch] = useState(false);
 

@@ -3,26 +3,26 @@ import { useCallback, useState, useSyncExternalStore } from 'react';
 import { Button } from '@/components/ui';
 import { secondsUntilNextTry } from '@/domain/pin';
 import { SECOND } from '@/domain/time/instant';
-import { checkPin, passWithDevice, type PinVerdict } from '@/state/actions/pin';
-import { useApp, useAppState, useTranslate } from '@/state/hooks';
+import { checkPin, passWithDevice, type PinCheckResult } from '@/state/actions/pin';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { PinPad } from './PinPad';
 
 /** Asks for the current PIN, or for the phone's own lock when the PIN cannot be checked. */
 export function PinCheck({ prompt, onPassed }: { prompt: string; onPassed: () => void }) {
-  const app = useApp();
-  const t = useTranslate();
-  const [verdict, setVerdict] = useState<PinVerdict>();
+  const runtime = useRuntime();
+  const { t } = useStoreState('t');
+  const [verdict, setVerdict] = useState<PinCheckResult>();
   const seconds = useSecondsToWait();
 
   async function check(pin: string) {
-    const answer = await checkPin(app, pin);
+    const answer = await checkPin(runtime, pin);
     setVerdict(answer);
     if (answer === 'right') onPassed();
   }
 
   async function askDevice() {
-    if (await passWithDevice(app)) onPassed();
+    if (await passWithDevice(runtime)) onPassed();
   }
 
   const refusal = verdict === 'wrong' || verdict === 'unreadable' ? t(`pin.${verdict}`) : undefined;
@@ -40,8 +40,8 @@ export function PinCheck({ prompt, onPassed }: { prompt: string; onPassed: () =>
 
 /** Counts down each second, but only while there is a wait and the app is in front. */
 function useSecondsToWait(): number {
-  const { clock } = useApp().services;
-  const { settings, isInFront } = useAppState('settings', 'isInFront');
+  const { clock } = useRuntime().services;
+  const { settings, isInFront } = useStoreState('settings', 'isInFront');
 
   const subscribe = useCallback(
     (onSecond: () => void) => {

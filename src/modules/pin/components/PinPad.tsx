@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
-import { useTask } from '@/components/hooks/useAsyncTask';
-import { Button, Column, IconButton, makeStyles, Row, Tappable, Text } from '@/components/ui';
+import { useAsyncTask } from '@/components/hooks/useAsyncTask';
+import { Button, Column, IconButton, makeStyles, Row, Text, Touchable } from '@/components/ui';
 import { PIN_LENGTH } from '@/domain/pin';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { radius, spacing } from '@/theme';
 
 const DIGIT_ROWS = ['123', '456', '789'];
@@ -22,10 +22,10 @@ interface Props {
 }
 
 export function PinPad({ prompt, error, waitText, onSubmit, children }: Props) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const styles = useStyles();
   const [pin, setPin] = useState('');
-  const { run, isBusy } = useTask();
+  const { run, isBusy } = useAsyncTask();
   const isWaiting = waitText !== undefined;
   const isLongEnough = pin.length >= PIN_LENGTH.min;
   const shownError = pin === '' ? error : undefined;
@@ -38,14 +38,14 @@ export function PinPad({ prompt, error, waitText, onSubmit, children }: Props) {
     });
 
   const digitKey = (digit: string) => (
-    <Tappable
+    <Touchable
       key={digit}
       disabled={isWaiting || isBusy}
       onPress={() => setPin((typed) => (typed + digit).slice(0, PIN_LENGTH.max))}
       style={[styles.key, styles.digit, isWaiting && styles.off]}
     >
       <Text variant="title">{digit}</Text>
-    </Tappable>
+    </Touchable>
   );
 
   return (
@@ -75,7 +75,7 @@ export function PinPad({ prompt, error, waitText, onSubmit, children }: Props) {
         ))}
         <Row>
           <IconButton
-            glyph={Delete}
+            icon={Delete}
             label={t('pin.erase')}
             onPress={() => setPin(pin.slice(0, -1))}
             style={styles.key}

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, Layer, makeStyles } from '@/components/ui';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 import { PinLock } from './PinLock';
 
 /** Puts the lock and the app switcher's cover over the screens, which keep their state beneath. */
 export function PinGate({ children }: { children: ReactNode }) {
-  const { t, isLocked, isInFront, settings } = useAppState(
+  const { t, isLocked, isInFront, settings } = useStoreState(
     't',
     'isLocked',
     'isInFront',
@@ -26,7 +26,7 @@ export function PinGate({ children }: { children: ReactNode }) {
       )}
       {settings.pinSet && !isInFront && (
         <View testID="cover" style={[StyleSheet.absoluteFill, styles.cover]}>
-          <EmptyState glyph={Lock} title={t('common.appName')} />
+          <EmptyState icon={Lock} title={t('common.appName')} />
         </View>
       )}
     </>

@@ -5,19 +5,21 @@ import { useBackButton } from '@/components/hooks/useBackButton';
 import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui';
 import { unlock } from '@/state/actions/pin';
-import { useApp, useTranslate } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { ForgotPin } from '../components/ForgotPin';
 import { PendingReset } from '../components/PendingReset';
 import { PinCheck } from '../components/PinCheck';
 
 export function PinLock() {
-  const app = useApp();
-  const t = useTranslate();
+  const runtime = useRuntime();
+  const { t } = useStoreState('t');
   const [hasForgotten, setHasForgotten] = useState(false);
 
   // The screens beneath must get neither the back button nor the keyboard.
-  useBackButton(() => (hasForgotten ? setHasForgotten(false) : app.services.backButton.leaveApp()));
+  useBackButton(() =>
+    hasForgotten ? setHasForgotten(false) : runtime.services.backButton.leaveApp(),
+  );
   useEffect(() => Keyboard.dismiss(), []);
 
   if (hasForgotten) return <ForgotPin onBack={() => setHasForgotten(false)} />;
@@ -33,7 +35,7 @@ export function PinLock() {
       }
     >
       <PendingReset />
-      <PinCheck prompt={t('pin.enter')} onPassed={() => unlock(app)} />
+      <PinCheck prompt={t('pin.enter')} onPassed={() => unlock(runtime)} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Screen } from '@/components/Screen';
 import { Button, EmptyState } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/routes';
 import { removePin, setPin } from '@/state/actions/pin';
-import { useApp, useAppState } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { NewPin } from '../components/NewPin';
 import { PinCheck } from '../components/PinCheck';
@@ -14,8 +14,8 @@ import { PinCheck } from '../components/PinCheck';
 type Step = 'menu' | 'checkToChange' | 'checkToRemove' | 'choose';
 
 export function PinSettings({ navigation }: ScreenProps<'Pin'>) {
-  const app = useApp();
-  const { t, settings } = useAppState('t', 'settings');
+  const runtime = useRuntime();
+  const { t, settings } = useStoreState('t', 'settings');
   const [step, setStep] = useState<Step>('menu');
 
   async function leaveAfter(change: Promise<boolean>) {
@@ -41,14 +41,14 @@ export function PinSettings({ navigation }: ScreenProps<'Pin'>) {
       header={<BackHeader title={t('pin.title')} />}
       footer={step === 'menu' && menu}
     >
-      {step === 'menu' && <EmptyState glyph={Lock} text={t('pin.about')} />}
+      {step === 'menu' && <EmptyState icon={Lock} text={t('pin.about')} />}
       {step === 'checkToChange' && (
         <PinCheck prompt={t('pin.enterCurrent')} onPassed={() => setStep('choose')} />
       )}
       {step === 'checkToRemove' && (
-        <PinCheck prompt={t('pin.enterCurrent')} onPassed={() => leaveAfter(removePin(app))} />
+        <PinCheck prompt={t('pin.enterCurrent')} onPassed={() => leaveAfter(removePin(runtime))} />
       )}
-      {step === 'choose' && <NewPin onChosen={(pin) => leaveAfter(setPin(app, pin))} />}
+      {step === 'choose' && <NewPin onChosen={(pin) => leaveAfter(setPin(runtime, pin))} />}
     </Screen>
   );
 }

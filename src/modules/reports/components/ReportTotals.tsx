@@ -5,11 +5,11 @@ import { Card, Field, makeStyles, SplitRow, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
 import type { Report } from '@/domain/report';
 import { formatMoney } from '@/lib/i18n/money';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 export function ReportTotals({ report }: { report: Report }) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const styles = useStyles();
   const hasEarnings = report.grosze !== null;
 

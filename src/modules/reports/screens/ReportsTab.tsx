@@ -5,38 +5,38 @@ import { ExportButtons } from '@/components/ExportButtons';
 import { MonthHeader } from '@/components/Header';
 import { useEntriesDuring } from '@/components/hooks/useEntriesDuring';
 import { useMonthInView } from '@/components/hooks/useMonthInView';
-import { ReadFailure } from '@/components/QueryError';
+import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { ChoiceField, Field } from '@/components/ui';
 import { useWorkplaceFilter, WorkplaceFilter } from '@/components/WorkplaceFilter';
 import { isComplete, profileOf } from '@/domain/forms/profileForm';
 import { buildReport } from '@/domain/report';
 import { spanOfMonth } from '@/domain/time/zone';
-import { exportReport, REPORT_FORMATS, type ReportOrder } from '@/state/actions/reports';
-import { useApp, useAppState, useMoment } from '@/state/hooks';
-import type { Delivery } from '@/state/store/state';
+import { exportReport, REPORT_FORMATS, type ReportExport } from '@/state/actions/reports';
+import { useRuntime, useStoreState, useZonedNow } from '@/state/hooks';
+import type { ExportMethod } from '@/state/store/state';
 
 import { ReportTotals } from '../components/ReportTotals';
 
 export function ReportsTab() {
-  const app = useApp();
-  const { t, settings, workplaces } = useAppState('t', 'settings', 'workplaces');
-  const moment = useMoment();
+  const runtime = useRuntime();
+  const { t, settings, workplaces } = useStoreState('t', 'settings', 'workplaces');
+  const zonedNow = useZonedNow();
   const navigation = useNavigation();
   const [month, setMonth] = useMonthInView();
   const [workplace, setWorkplaceId] = useWorkplaceFilter();
-  const [format, setFormat] = useState<ReportOrder['format']>('pdf');
-  const query = useEntriesDuring(spanOfMonth(month, moment.zone));
+  const [format, setFormat] = useState<ReportExport['format']>('pdf');
+  const query = useEntriesDuring(spanOfMonth(month, zonedNow.zone));
 
   const profile = profileOf(settings);
   const scope = { month, workplaceId: workplace?.id ?? null };
   const report =
-    query.data && buildReport({ ...scope, profile }, { workplaces, entries: query.data }, moment);
+    query.data && buildReport({ ...scope, profile }, { workplaces, entries: query.data }, zonedNow);
 
-  async function send(delivery: Delivery) {
-    const order = { ...scope, format, delivery };
-    if (isComplete(profile)) await exportReport(app, order);
-    else navigation.navigate('Profile', { thenExport: order });
+  async function send(method: ExportMethod) {
+    const request = { ...scope, format, method };
+    if (isComplete(profile)) await exportReport(runtime, request);
+    else navigation.navigate('Profile', { thenExport: request });
   }
 
   return (
@@ -53,7 +53,7 @@ export function ReportsTab() {
         value={format}
         onChange={setFormat}
       />
-      <ReadFailure query={query} />
+      <QueryError query={query} />
       {report && <ReportTotals report={report} />}
     </Screen>
   );

@@ -1,21 +1,21 @@
 import { Button, Notice, RowGroup, Section, SwitchRow } from '@/components/ui';
 import { changeSettings } from '@/state/actions/settings';
-import { useApp, useAppState } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 import { openNotificationSettings, requestNotificationAccess } from '@/state/store/notifications';
 
 const SWITCHES = ['notifyRunning', 'remindStart', 'remindStop', 'remindBackup'] as const;
 
 /** Without permission every switch shows off, but the stored choices are kept for when it comes. */
 export function NotificationSwitches() {
-  const app = useApp();
-  const { t, settings, notificationAccess } = useAppState('t', 'settings', 'notificationAccess');
+  const runtime = useRuntime();
+  const { t, settings, notificationAccess } = useStoreState('t', 'settings', 'notificationAccess');
   const isAllowed = notificationAccess === 'granted';
   const canAsk = notificationAccess === 'askable';
   const seekAccess = () =>
-    canAsk ? requestNotificationAccess(app) : openNotificationSettings(app);
+    canAsk ? requestNotificationAccess(runtime) : openNotificationSettings(runtime);
 
   async function turn(name: (typeof SWITCHES)[number], isOn: boolean) {
-    await changeSettings(app, { [name]: isOn });
+    await changeSettings(runtime, { [name]: isOn });
     if (!isAllowed) await seekAccess();
   }
 

@@ -7,11 +7,11 @@ import { Button, Text, TextField } from '@/components/ui';
 import { problemOf, readNumber } from '@/domain/forms/parse';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
 import { changeSettings } from '@/state/actions/settings';
-import { useApp, useAppState } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 export function LimitEditor() {
-  const app = useApp();
-  const { t, settings } = useAppState('t', 'settings');
+  const runtime = useRuntime();
+  const { t, settings } = useStoreState('t', 'settings');
   const { draft, setDraft, finish } = useEditor(() => String(settings.monthlyLimitH));
   const [hasTried, setHasTried] = useState(false);
   const hours = readNumber('monthlyLimitH', draft);
@@ -19,7 +19,7 @@ export function LimitEditor() {
   const save = () =>
     finish(async () => {
       setHasTried(true);
-      return hours.ok && (await changeSettings(app, { monthlyLimitH: hours.value })).ok;
+      return hours.ok && (await changeSettings(runtime, { monthlyLimitH: hours.value })).ok;
     });
 
   return (

@@ -9,12 +9,12 @@ import { explainProblem } from '@/lib/i18n/fieldProblems';
 import type { ScreenProps } from '@/navigation/routes';
 import { exportReport } from '@/state/actions/reports';
 import { saveProfile } from '@/state/actions/settings';
-import { useApp, useAppState } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 export function ProfileEditor({ route }: ScreenProps<'Profile'>) {
   const { thenExport } = route.params;
-  const app = useApp();
-  const { t, settings } = useAppState('t', 'settings');
+  const runtime = useRuntime();
+  const { t, settings } = useStoreState('t', 'settings');
   const { draft, setDraft, finish } = useEditor(() => profileOf(settings));
   const [hasTried, setHasTried] = useState(false);
   const profile = readProfileForm(draft, { required: thenExport !== undefined });
@@ -22,8 +22,8 @@ export function ProfileEditor({ route }: ScreenProps<'Profile'>) {
 
   async function save() {
     setHasTried(true);
-    const isSaved = profile.ok && (await saveProfile(app, profile.value)).ok;
-    if (isSaved && thenExport) void exportReport(app, thenExport);
+    const isSaved = profile.ok && (await saveProfile(runtime, profile.value)).ok;
+    if (isSaved && thenExport) void exportReport(runtime, thenExport);
     return isSaved;
   }
 

@@ -12,31 +12,31 @@ import { formatDuration } from '@/lib/i18n/durations';
 import { describeLastBackup } from '@/lib/i18n/names';
 import type { ScreenProps } from '@/navigation/routes';
 import { changeSettings } from '@/state/actions/settings';
-import { useApp, useAppState } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { NotificationSwitches } from '../components/NotificationSwitches';
 
 export function SettingsMenu({ navigation }: ScreenProps<'Settings'>) {
-  const app = useApp();
-  const { t, settings, zone } = useAppState('t', 'settings', 'zone');
+  const runtime = useRuntime();
+  const { t, settings, zone } = useStoreState('t', 'settings', 'zone');
 
   return (
     <Screen header={<BackHeader title={t('settings.title')} />}>
       <Section title={t('settings.work')}>
         <RowGroup>
           <LinkRow
-            leading={<Icon glyph={Hospital} />}
+            leading={<Icon icon={Hospital} />}
             label={t('workplaces.title')}
             onPress={() => navigation.navigate('Workplaces')}
           />
           <LinkRow
-            leading={<Icon glyph={Gauge} />}
+            leading={<Icon icon={Gauge} />}
             label={t('settings.limit')}
             detail={formatDuration(settings.monthlyLimitH * 60)}
             onPress={() => navigation.navigate('Limit')}
           />
           <LinkRow
-            leading={<Icon glyph={User} />}
+            leading={<Icon icon={User} />}
             label={t('profile.title')}
             detail={settings.fullName ?? t('profile.notSet')}
             onPress={() => navigation.navigate('Profile', {})}
@@ -47,13 +47,13 @@ export function SettingsMenu({ navigation }: ScreenProps<'Settings'>) {
       <Section title={t('settings.privacy')}>
         <RowGroup>
           <LinkRow
-            leading={<Icon glyph={DatabaseBackup} />}
+            leading={<Icon icon={DatabaseBackup} />}
             label={t('backup.title')}
             detail={describeLastBackup(t, settings, zone)}
             onPress={() => navigation.navigate('Backup')}
           />
           <LinkRow
-            leading={<Icon glyph={Lock} />}
+            leading={<Icon icon={Lock} />}
             label={t('pin.title')}
             detail={t(settings.pinSet ? 'pin.on' : 'pin.off')}
             onPress={() => navigation.navigate('Pin')}
@@ -62,7 +62,7 @@ export function SettingsMenu({ navigation }: ScreenProps<'Settings'>) {
             label={t('location.recognition')}
             detail={t('location.recognitionHint')}
             isOn={settings.locationEnabled}
-            onChange={(locationEnabled) => changeSettings(app, { locationEnabled })}
+            onChange={(locationEnabled) => changeSettings(runtime, { locationEnabled })}
           />
         </RowGroup>
       </Section>
@@ -74,7 +74,7 @@ export function SettingsMenu({ navigation }: ScreenProps<'Settings'>) {
           label={t('settings.theme')}
           options={THEME_CHOICES.map((value) => ({ value, label: t(`settings.${value}`) }))}
           value={settings.theme}
-          onChange={(theme) => changeSettings(app, { theme })}
+          onChange={(theme) => changeSettings(runtime, { theme })}
         />
       </Section>
 

@@ -2,19 +2,19 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 
-import { useTask } from '@/components/hooks/useAsyncTask';
+import { useAsyncTask } from '@/components/hooks/useAsyncTask';
 import { Button, Card, Column, ErrorNotice, Field, Text, TextField } from '@/components/ui';
 import type { FormPartProps } from '@/components/workplaceForm/NameAndColorFields';
 import { writeCoordinates } from '@/domain/forms/workplaceForm';
 import type { Position } from '@/domain/recognition';
 import type { Result } from '@/domain/result';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
-import { useApp, useAppState, useTranslate } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 type Miss = 'denied' | 'noFix' | 'notFound';
 
 export function LocationFields({ form, problems, onChange }: FormPartProps) {
-  const { t, settings } = useAppState('t', 'settings');
+  const { t, settings } = useStoreState('t', 'settings');
   const onFound = (position: Position) => onChange({ coordinates: writeCoordinates(position) });
 
   return (
@@ -60,15 +60,15 @@ interface FinderProps {
 }
 
 function CurrentPosition({ onFound }: FinderProps) {
-  const { locator } = useApp().services;
-  const t = useTranslate();
+  const { locator } = useRuntime().services;
+  const { t } = useStoreState('t');
   const { find, isBusy, error } = useFinder(() => locator.currentPosition(), onFound);
   return (
     <Column>
       <Button
         variant="tinted"
         size="small"
-        glyph={LocateFixed}
+        icon={LocateFixed}
         label={t('location.useCurrent')}
         isBusy={isBusy}
         onPress={find}
@@ -82,8 +82,8 @@ function CurrentPosition({ onFound }: FinderProps) {
 }
 
 function AddressSearch({ onFound }: FinderProps) {
-  const { locator } = useApp().services;
-  const t = useTranslate();
+  const { locator } = useRuntime().services;
+  const { t } = useStoreState('t');
   const [address, setAddress] = useState('');
   const { find, isBusy, error } = useFinder(() => locator.findAddress(address.trim()), onFound);
   return (
@@ -99,7 +99,7 @@ function AddressSearch({ onFound }: FinderProps) {
       <Button
         variant="tinted"
         size="small"
-        glyph={Search}
+        icon={Search}
         label={t('location.search')}
         isBusy={isBusy}
         onPress={find}
@@ -110,8 +110,8 @@ function AddressSearch({ onFound }: FinderProps) {
 }
 
 function useFinder(look: () => Promise<Result<Position, Miss>>, onFound: FinderProps['onFound']) {
-  const t = useTranslate();
-  const { run, isBusy } = useTask();
+  const { t } = useStoreState('t');
+  const { run, isBusy } = useAsyncTask();
   const [miss, setMiss] = useState<Miss>();
 
   const find = () =>

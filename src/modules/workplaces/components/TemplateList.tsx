@@ -17,7 +17,7 @@ import { asTemplateHours } from '@/domain/templates';
 import { formatHours } from '@/lib/i18n/dates';
 import { formatDuration } from '@/lib/i18n/durations';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
-import { useTranslate } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 interface Props {
@@ -27,7 +27,7 @@ interface Props {
 
 /** Each template opens in place. One that breaks a rule stays open, with its message. */
 export function TemplateList({ templates, onChange }: Props) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
   function add() {
@@ -67,13 +67,13 @@ export function TemplateList({ templates, onChange }: Props) {
           )}
         </RowGroup>
       )}
-      <Button variant="tinted" size="small" glyph={Plus} label={t('templates.add')} onPress={add} />
+      <Button variant="tinted" size="small" icon={Plus} label={t('templates.add')} onPress={add} />
     </Field>
   );
 }
 
 function ClosedTemplate({ template, onOpen }: { template: TemplateForm; onOpen: () => void }) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   const hours = asTemplateHours(template.hours);
   return (
     <LinkRow
@@ -92,7 +92,7 @@ interface OpenProps {
 }
 
 function OpenTemplate({ template, onChange, onDelete, onClose }: OpenProps) {
-  const t = useTranslate();
+  const { t } = useStoreState('t');
   return (
     <Column gap="lg" style={styles.open}>
       <TextField

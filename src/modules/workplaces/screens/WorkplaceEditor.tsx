@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { BackHeader } from '@/components/Header';
 import { useEditor } from '@/components/hooks/useEditor';
-import { useWorkplaceSaving } from '@/components/hooks/useSaveWorkplace';
+import { useSaveWorkplace } from '@/components/hooks/useSaveWorkplace';
 import { Screen } from '@/components/Screen';
 import { Button, TextField } from '@/components/ui';
 import { NameAndColorFields } from '@/components/workplaceForm/NameAndColorFields';
@@ -11,11 +11,11 @@ import {
   workplaceFormOf,
   type WorkplaceForm,
 } from '@/domain/forms/workplaceForm';
-import { isKept, workplaceOf, type Workplace } from '@/domain/records';
+import { isDeleted, workplaceOf, type Workplace } from '@/domain/records';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
 import type { ScreenProps } from '@/navigation/routes';
 import { deleteWorkplace } from '@/state/actions/workplaces';
-import { useApp, useAppState } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 import { workplaceColors } from '@/theme';
 
 import { LocationFields } from '../components/LocationFields';
@@ -23,8 +23,8 @@ import { TemplateList } from '../components/TemplateList';
 
 export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
   const { workplaceId } = route.params;
-  const app = useApp();
-  const { t, workplaces, templates } = useAppState('t', 'workplaces', 'templates');
+  const runtime = useRuntime();
+  const { t, workplaces, templates } = useStoreState('t', 'workplaces', 'templates');
   const {
     draft: form,
     setDraft,
@@ -38,7 +38,7 @@ export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
           t('fields.decimalMark'),
         ),
   );
-  const { problems, save } = useWorkplaceSaving(workplaceId, form);
+  const { problems, save } = useSaveWorkplace(workplaceId, form);
   const onChange = (changes: Partial<WorkplaceForm>) =>
     setDraft((current) => ({ ...current, ...changes }));
 
@@ -66,9 +66,9 @@ export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
       {workplaceId !== null && (
         <Button
           variant="plainDanger"
-          glyph={Trash}
+          icon={Trash}
           label={t('workplaces.delete')}
-          onPress={() => finish(() => deleteWorkplace(app, workplaceId))}
+          onPress={() => finish(() => deleteWorkplace(runtime, workplaceId))}
         />
       )}
     </Screen>
@@ -77,7 +77,7 @@ export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
 
 function leastUsedColor(workplaces: Workplace[]): string {
   const uses = (color: string) =>
-    workplaces.filter((each) => isKept(each) && each.color === color).length;
+    workplaces.filter((each) => !isDeleted(each) && each.color === color).length;
   return Object.values(workplaceColors).reduce((best, color) =>
     uses(color) < uses(best) ? color : best,
   );

@@ -4,16 +4,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { BackHeader } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Button, Dot, EmptyState, LinkRow, RowGroup } from '@/components/ui';
-import { isKept, type Workplace } from '@/domain/records';
+import { withoutDeleted, type Workplace } from '@/domain/records';
 import { rateInGrosze } from '@/domain/report';
 import { templatesAt } from '@/domain/templates';
 import { formatMoney } from '@/lib/i18n/money';
 import type { ScreenProps } from '@/navigation/routes';
-import { useAppState } from '@/state/hooks';
+import { useStoreState } from '@/state/hooks';
 
 export function WorkplaceList({ navigation }: ScreenProps<'Workplaces'>) {
-  const { t, workplaces, templates } = useAppState('t', 'workplaces', 'templates');
-  const kept = workplaces.filter(isKept);
+  const { t, workplaces, templates } = useStoreState('t', 'workplaces', 'templates');
+  const kept = withoutDeleted(workplaces);
   const open = (workplaceId: string | null) => navigation.navigate('Workplace', { workplaceId });
 
   function describe(workplace: Workplace): string {
@@ -29,10 +29,10 @@ export function WorkplaceList({ navigation }: ScreenProps<'Workplaces'>) {
   return (
     <Screen
       header={<BackHeader title={t('workplaces.title')} />}
-      footer={<Button glyph={Plus} label={t('common.addWorkplace')} onPress={() => open(null)} />}
+      footer={<Button icon={Plus} label={t('common.addWorkplace')} onPress={() => open(null)} />}
     >
       {kept.length === 0 ? (
-        <EmptyState glyph={Hospital} text={t('home.noWorkplace')} />
+        <EmptyState icon={Hospital} text={t('home.noWorkplace')} />
       ) : (
         <RowGroup>
           {kept.map((workplace) => (
