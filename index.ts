@@ -19,11 +19,10 @@ import { NativePicker } from '@/lib/device/picker';
 import { securePinVault } from '@/lib/device/pinVault';
 import { appStatePresence } from '@/lib/device/presence';
 import { nativeAppSwitcher } from '@/lib/device/privacy';
-import type { Services } from '@/lib/device/services';
-import { openSqlite } from '@/lib/device/sqlite';
+import { sqliteFile } from '@/lib/device/sqlite';
+import { createRuntime } from '@/state/store/runtime';
 
-const services: Services = {
-  openDatabase: openSqlite,
+const runtime = createRuntime({
   languageTags: () => getLocales().map((locale) => locale.languageTag),
   // eslint-disable-next-line no-console -- The one place that writes to the device's log.
   logFailure: (error) => console.warn(error),
@@ -31,6 +30,7 @@ const services: Services = {
   backButton: hardwareBackButton,
   clock: deviceClock,
   crypto: expoCrypto,
+  databaseFile: sqliteFile,
   deviceAuth: expoDeviceAuth,
   dialogs: nativeDialogs,
   display: nativeDisplay,
@@ -42,7 +42,7 @@ const services: Services = {
   pinVault: securePinVault,
   presence: appStatePresence,
   Picker: NativePicker,
-};
+});
 
 void preventAutoHideAsync();
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { runtime }));

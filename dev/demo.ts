@@ -1,15 +1,16 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-
 import type { Services } from '@/lib/device/services';
 import { createDatabase } from '@/lib/storage/database';
 import { readZonedNow } from '@/state/store/runtime';
 
 import { demoRecords } from './demoRecords';
+import { browserDatabaseFile } from './standIns/databaseFile';
 
 /** The demo has a database of its own, filled on its first use, and skips the guide. */
 export function withDemoData(services: Services): Services {
-  async function openDatabase() {
-    const connection = await openDatabaseAsync('demo.db');
+  const demoFile = browserDatabaseFile('demo.db');
+
+  async function open() {
+    const connection = await demoFile.open();
     await createDatabase(() => Promise.resolve(connection)).transaction(async (repository) => {
       if ((await repository.workplaces.all()).length > 0) return;
       await repository.saveRecords(
@@ -21,7 +22,7 @@ export function withDemoData(services: Services): Services {
 
   return {
     ...services,
-    openDatabase,
+    databaseFile: { ...demoFile, open },
     flags: { ...services.flags, isSet: () => Promise.resolve(true) },
   };
 }

@@ -1,11 +1,11 @@
 import { registerRootComponent } from 'expo';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import { App } from '@/App';
 import { expoCrypto } from '@/lib/device/crypto';
 import { storedFlags } from '@/lib/device/flags';
 import { appStatePresence } from '@/lib/device/presence';
 import type { Services } from '@/lib/device/services';
+import { createRuntime } from '@/state/store/runtime';
 
 import { withDemoData } from './demo';
 import {
@@ -16,23 +16,22 @@ import {
   localPinVault,
 } from './standIns/basics';
 import { BrowserPicker } from './standIns/BrowserPicker';
+import { browserDatabaseFile } from './standIns/databaseFile';
+import { browserDeviceAuth } from './standIns/deviceAuth';
 import { browserFiles } from './standIns/files';
 import { createStripNotifier } from './standIns/notifier';
 
 const nothing = () => Promise.resolve();
 
 const services: Services = {
-  openDatabase: () => openDatabaseAsync('doba.db'),
   languageTags: () => navigator.languages,
   logFailure: console.warn,
   appSwitcher: { setPreviewHidden: nothing },
   backButton: escapeKey,
   clock: browserClock,
   crypto: expoCrypto,
-  deviceAuth: {
-    isAvailable: () => Promise.resolve(true),
-    authenticate: (prompt) => Promise.resolve(window.confirm(prompt)),
-  },
+  databaseFile: browserDatabaseFile('doba.db'),
+  deviceAuth: browserDeviceAuth,
   dialogs: browserDialogs,
   display: { setTheme() {}, hideSplash() {}, announce() {} },
   files: browserFiles,
@@ -46,6 +45,6 @@ const services: Services = {
 };
 
 const isDemo = new URLSearchParams(location.search).has('demo');
-const chosen = isDemo ? withDemoData(services) : services;
+const runtime = createRuntime(isDemo ? withDemoData(services) : services);
 
-registerRootComponent(() => <App services={chosen} />);
+registerRootComponent(() => <App runtime={runtime} />);

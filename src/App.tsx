@@ -4,7 +4,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -12,15 +12,13 @@ import { DatabaseErrorScreen } from '@/components/DatabaseErrorScreen';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastTimer } from '@/components/ToastView';
 import { SchemeContext } from '@/components/ui';
-import type { Services } from '@/lib/device/services';
 import { PinGate } from '@/modules/pin/screens/PinGate';
 import { Navigation } from '@/navigation/Navigation';
 import { RuntimeContext, useRuntime, useStoreState } from '@/state/hooks';
 import { startLifecycle } from '@/state/store/lifecycle';
-import { createRuntime } from '@/state/store/runtime';
+import type { AppRuntime } from '@/state/store/runtime';
 
-export function App({ services }: { services: Services }) {
-  const [runtime] = useState(() => createRuntime(services));
+export function App({ runtime }: { runtime: AppRuntime }) {
   useEffect(() => startLifecycle(runtime), [runtime]);
 
   return (

@@ -4,6 +4,7 @@ import { BackHandler, TextInput } from 'react-native';
 import { App } from '@/App';
 import { hardwareBackButton } from '@/lib/device/backButton';
 import type { PickerProps } from '@/lib/device/picker';
+import { createRuntime } from '@/state/store/runtime';
 
 import { at } from './builders';
 import { aPhone, type FakePhone, type PhoneContents } from './fakes/phone';
@@ -33,7 +34,7 @@ export async function openAppOn(phone: FakePhone, time: string) {
   phone.services.backButton.intercept = hardwareBackButton.intercept;
   phone.services.Picker = TypedPicker;
 
-  render(<App services={phone.services} />);
+  render(<App runtime={createRuntime(phone.services)} />);
   await wait();
   return phone;
 }

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { NewerDatabaseError } from '@/lib/storage/migrations';
+import { SimulatedFailure, takeLoggedFailures } from '@test/failures';
 import { aPhone } from '@test/fakes/phone';
 import { control, openApp, openAppOn, openTab, tap } from '@test/screens';
 
@@ -7,7 +9,7 @@ const NOW = '2026-10-05T12:00';
 
 async function openWithBrokenDatabase() {
   const phone = await aPhone();
-  jest.spyOn(phone.services, 'openDatabase').mockRejectedValueOnce(new Error('Cannot open'));
+  jest.spyOn(phone.databaseFile, 'open').mockRejectedValueOnce(new SimulatedFailure('Cannot open'));
   await openAppOn(phone, NOW);
 }
 
@@ -34,6 +36,7 @@ it('leaves a database from a newer version untouched, and says so', async () => 
 
   expect(screen.getByText('Your data is from a newer Doba')).toBeOnTheScreen();
   expect(before.equals(phone.sqlite.engine.export())).toBe(true);
+  expect(takeLoggedFailures()).toEqual([expect.any(NewerDatabaseError)]);
 });
 
 it('offers a way back after a render error', async () => {

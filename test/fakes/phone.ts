@@ -11,9 +11,11 @@ import type { Services } from '@/lib/device/services';
 import { createDatabase } from '@/lib/storage/database';
 
 import { CLINIC, newId, NIGHT_DUTY, WARD, WARD_DAY, WARSAW } from '../builders';
+import { FakeDeviceAuth } from './deviceAuth';
 import { FakeFiles } from './files';
 import { FakeNotifier } from './notifier';
-import { openMemorySqlite, type MemorySqlite } from './sqlite';
+import { FakeDatabaseFile, openMemorySqlite } from './sqlite';
+import { logFailure } from '../failures';
 
 /** A phone outlives the app on it. Tests set its fields, and read what the app did to it. */
 export class FakePhone {
@@ -31,67 +33,70 @@ export class FakePhone {
   address: Awaited<ReturnType<Locator['findAddress']>> = refuse('notFound');
   positionReads = 0;
   pinSecret: PinSecret | null = null;
-  deviceLock: 'none' | 'passes' | 'fails' = 'none';
+  deviceAuth = new FakeDeviceAuth();
   isPreviewHidden = false;
   hasLeftApp = false;
   private presenceListeners = new Set<(isInFront: boolean) => void>();
 
-  constructor(public sqlite: MemorySqlite) {}
+  services: Services;
 
-  services: Services = {
-    openDatabase: async () => this.sqlite.connection,
-    languageTags: () => [this.language],
-    logFailure: () => {},
-    appSwitcher: { setPreviewHidden: async (isHidden) => void (this.isPreviewHidden = isHidden) },
-    backButton: { intercept: () => () => {}, leaveApp: () => void (this.hasLeftApp = true) },
-    clock: { now: () => Date.now(), zone: () => this.zone },
-    crypto: {
-      newId,
-      newSalt: async () => randomUUID(),
-      sha256: async (text) => createHash('sha256').update(text).digest('hex'),
-    },
-    deviceAuth: {
-      isAvailable: async () => this.deviceLock !== 'none',
-      authenticate: async () => this.deviceLock === 'passes',
-    },
-    dialogs: {
-      confirm: async (question) => {
-        this.questions.push(question);
-        return this.saysYes;
+  constructor(public databaseFile: FakeDatabaseFile) {
+    this.services = {
+      databaseFile: this.databaseFile,
+      languageTags: () => [this.language],
+      logFailure,
+      appSwitcher: { setPreviewHidden: async (isHidden) => void (this.isPreviewHidden = isHidden) },
+      backButton: { intercept: () => () => {}, leaveApp: () => void (this.hasLeftApp = true) },
+      clock: { now: () => Date.now(), zone: () => this.zone },
+      crypto: {
+        newId,
+        newSalt: async () => randomUUID(),
+        sha256: async (text) => createHash('sha256').update(text).digest('hex'),
       },
-    },
-    display: {
-      setTheme: (theme) => void (this.theme = theme),
-      hideSplash: () => {},
-      announce: () => {},
-    },
-    files: this.files,
-    flags: {
-      isSet: async (flag) => this.flags.has(flag),
-      set: async (flag) => void this.flags.add(flag),
-    },
-    haptics: { tick: async () => void (this.hapticTicks += 1) },
-    locator: {
-      currentPosition: async () => {
-        this.positionReads += 1;
-        return this.position;
+      deviceAuth: this.deviceAuth,
+      dialogs: {
+        confirm: async (question) => {
+          this.questions.push(question);
+          return this.saysYes;
+        },
       },
-      findAddress: async () => this.address,
-    },
-    notifier: this.notifier,
-    pinVault: {
-      read: async () => this.pinSecret,
-      write: async (secret) => void (this.pinSecret = secret),
-      clear: async () => void (this.pinSecret = null),
-    },
-    presence: {
-      subscribe: (listener) => {
-        this.presenceListeners.add(listener);
-        return () => this.presenceListeners.delete(listener);
+      display: {
+        setTheme: (theme) => void (this.theme = theme),
+        hideSplash: () => {},
+        announce: () => {},
       },
-    },
-    Picker: () => null,
-  };
+      files: this.files,
+      flags: {
+        isSet: async (flag) => this.flags.has(flag),
+        set: async (flag) => void this.flags.add(flag),
+      },
+      haptics: { tick: async () => void (this.hapticTicks += 1) },
+      locator: {
+        currentPosition: async () => {
+          this.positionReads += 1;
+          return this.position;
+        },
+        findAddress: async () => this.address,
+      },
+      notifier: this.notifier,
+      pinVault: {
+        read: async () => this.pinSecret,
+        write: async (secret) => void (this.pinSecret = secret),
+        clear: async () => void (this.pinSecret = null),
+      },
+      presence: {
+        subscribe: (listener) => {
+          this.presenceListeners.add(listener);
+          return () => this.presenceListeners.delete(listener);
+        },
+      },
+      Picker: () => null,
+    };
+  }
+
+  get sqlite() {
+    return this.databaseFile.sqlite;
+  }
 
   setAppInFront(isInFront: boolean) {
     this.presenceListeners.forEach((listener) => listener(isInFront));
@@ -118,7 +123,7 @@ export interface PhoneContents extends Partial<Records> {
 
 /** Doba has just been installed on it. */
 export async function aNewPhone(): Promise<FakePhone> {
-  const phone = new FakePhone(await openMemorySqlite());
+  const phone = new FakePhone(new FakeDatabaseFile(await openMemorySqlite()));
   phone.notifier.permission = 'askable';
   return phone;
 }
@@ -128,7 +133,7 @@ export async function aPhone({
   settings = {},
   ...records
 }: PhoneContents = {}): Promise<FakePhone> {
-  const phone = new FakePhone(await openMemorySqlite());
+  const phone = new FakePhone(new FakeDatabaseFile(await openMemorySqlite()));
   phone.flags.add('onboardingDone');
   await phone.database.transaction(async (repository) => {
     await repository.saveRecords({

@@ -2,7 +2,10 @@ import { readFileSync } from 'node:fs';
 
 import initSqlJs from 'sql.js';
 
+import type { DatabaseFile } from '@/lib/device/sqlite';
 import type { Connection, SqlValue } from '@/lib/storage/connection';
+
+import { SimulatedFailure } from '../failures';
 
 const wasm = readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'));
 const loading = initSqlJs({ wasmBinary: new Uint8Array(wasm).buffer });
@@ -24,13 +27,8 @@ export async function openMemorySqlite(file?: Uint8Array) {
         run(sql, values, () => rowsOf(sql, values) as Row[]),
     } satisfies Connection,
 
-    /** Makes the statement with this index fail, counting from 0 at the next one. */
-    failStatement(index: number): void {
-      let seen = 0;
-      sqlite.onStatement = () => {
-        if (seen++ === index) throw new Error('disk I/O error');
-      };
-    },
+    failNextRead: () => failNext(/^\s*SELECT/),
+    failNextWrite: () => failNext(/^\s*(INSERT|UPDATE|DELETE)/),
 
     recordStatements() {
       const statements: { sql: string; values: SqlValue[] }[] = [];
@@ -38,6 +36,14 @@ export async function openMemorySqlite(file?: Uint8Array) {
       return statements;
     },
   };
+
+  function failNext(statement: RegExp): void {
+    sqlite.onStatement = (sql) => {
+      if (!statement.test(sql)) return;
+      sqlite.onStatement = undefined;
+      throw new SimulatedFailure('disk I/O error');
+    };
+  }
 
   function run<T>(sql: string, values: SqlValue[], execute: () => T): Promise<T> {
     return new Promise((resolve) => {
@@ -59,4 +65,12 @@ export async function openMemorySqlite(file?: Uint8Array) {
   }
 
   return sqlite;
+}
+
+export class FakeDatabaseFile implements DatabaseFile {
+  constructor(public sqlite: MemorySqlite) {}
+
+  async open() {
+    return this.sqlite.connection;
+  }
 }

@@ -15,11 +15,10 @@ import type { PickerProps } from './picker';
 import type { PinVault } from './pinVault';
 import type { Presence } from './presence';
 import type { AppSwitcher } from './privacy';
-import type { Connection } from '../storage/connection';
+import type { DatabaseFile } from './sqlite';
 
 /** Everything that the app needs from the phone. This is its only seam. */
 export interface Services {
-  openDatabase: () => Promise<Connection>;
   /** The user's languages, most wanted first, as tags such as `pl-PL`. */
   languageTags: () => readonly string[];
   /** Notes a failure that the app has handled, for a developer to find. It stays on the device. */
@@ -28,6 +27,7 @@ export interface Services {
   backButton: BackButton;
   clock: Clock;
   crypto: Crypto;
+  databaseFile: DatabaseFile;
   deviceAuth: DeviceAuth;
   dialogs: Dialogs;
   display: Display;

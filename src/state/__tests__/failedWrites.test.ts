@@ -1,5 +1,6 @@
 import { OCTOBER } from '@test/backups';
 import { anEntry, at, CLINIC, WARD } from '@test/builders';
+import { SimulatedFailure } from '@test/failures';
 import { launchAt, wait } from '@test/story';
 
 import { saveEntry } from '../actions/entries';
@@ -36,7 +37,10 @@ it.each([
   for (let index = 0; index < count; index += 1) {
     const { runtime, phone, state } = await launchAt(NOW, { entries });
     const before = { stored: await phone.stored(), shown: state().recent };
-    phone.sqlite.failStatement(index);
+    let seen = 0;
+    phone.sqlite.onStatement = () => {
+      if (seen++ === index) throw new SimulatedFailure('disk I/O error');
+    };
 
     await act(runtime);
 
@@ -47,7 +51,7 @@ it.each([
 
 it('works on the next try after a failure', async () => {
   const { runtime, phone, state } = await launchAt(NOW, { entries: [running] });
-  phone.sqlite.failStatement(3);
+  phone.sqlite.failNextWrite();
   await stopWork(runtime);
 
   await wait(1000);

@@ -1,5 +1,6 @@
 import { aBackup } from '@test/backups';
 import { anEntry, at, CLINIC, WARD } from '@test/builders';
+import { SimulatedFailure } from '@test/failures';
 import { aPhone } from '@test/fakes/phone';
 import { launchAt, launchOn, setClock, wait } from '@test/story';
 
@@ -47,7 +48,7 @@ describe('the running notification', () => {
 
   it('is posted even when the permission cannot be read', async () => {
     const phone = await aPhone({ entries: [running] });
-    jest.spyOn(phone.notifier, 'access').mockRejectedValue(new Error('No'));
+    jest.spyOn(phone.notifier, 'access').mockRejectedValue(new SimulatedFailure('No'));
 
     await launchOn(phone, '2026-10-05T12:00');
 
@@ -134,7 +135,7 @@ it.each([
     'throwing',
     (notifier) =>
       ['prepare', 'showOngoing', 'clearOngoing', 'reminderIds'].forEach((method) =>
-        jest.spyOn(notifier, method).mockRejectedValue(new Error('No')),
+        jest.spyOn(notifier, method).mockRejectedValue(new SimulatedFailure('No')),
       ),
   ],
 ])('starts and stops work with notifications %s', async (_, spoil) => {

@@ -24,7 +24,7 @@ export function createRuntime(services: Services): AppRuntime {
       ...readZonedNow(services),
       t: readLanguage(services),
     })),
-    database: createDatabase(services.openDatabase),
+    database: createDatabase(() => services.databaseFile.open()),
     notificationQueue: createQueue(),
   };
 }

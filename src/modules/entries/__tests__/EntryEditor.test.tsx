@@ -140,7 +140,7 @@ it.each([0, 50, 300])('saves once for two taps %i ms apart', async (gap) => {
 it('keeps what was typed when the write fails', async () => {
   const phone = await editing(monday);
   enter('Note', 'Busy');
-  phone.sqlite.failStatement(3);
+  phone.sqlite.failNextWrite();
 
   await tap('Save');
 

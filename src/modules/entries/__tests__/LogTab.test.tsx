@@ -71,7 +71,7 @@ it('adds the next page at the end of the list', async () => {
 
 it('offers to try again when it cannot read', async () => {
   const phone = await openApp('2026-10-23T12:00', { entries });
-  phone.sqlite.failStatement(0);
+  phone.sqlite.failNextRead();
 
   await openTab('log');
   await tap('Try again');

@@ -51,7 +51,7 @@ it('closes the Start sheet with Android’s back button', async () => {
 it('keeps the Start sheet open and says so when the write fails', async () => {
   const phone = await openApp('2026-10-05T07:50');
   await tap('Start');
-  phone.sqlite.failStatement(2);
+  phone.sqlite.failNextWrite();
 
   await tap('Start Clinic now');
 

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { at } from '@test/builders';
+import { SimulatedFailure } from '@test/failures';
 import { aPhoneWithPin, PIN } from '@test/pin';
 import { control, enterPin, openAppOn, reopenApp, tap } from '@test/screens';
 
 const NOW = '2026-10-05T12:00';
 const DEVICE_LOCK = 'Use the phone’s screen lock';
 
-async function locked(deviceLock, settings) {
+async function locked(screenLock, settings) {
   const phone = await aPhoneWithPin({ settings });
-  phone.deviceLock = deviceLock;
+  phone.deviceAuth.screenLock = screenLock;
   return openAppOn(phone, NOW);
 }
 
@@ -20,8 +21,8 @@ it.each([
   ['fails', true],
 ])(
   'removes a forgotten PIN only when device authentication passes: it %s',
-  async (deviceLock, isStillSet) => {
-    const phone = await locked(deviceLock);
+  async (screenLock, isStillSet) => {
+    const phone = await locked(screenLock);
 
     await tap('Forgot PIN');
     await tap(DEVICE_LOCK);
@@ -66,7 +67,9 @@ describe('a pending reset', () => {
 
   it('works when secure storage fails', async () => {
     const phone = await withReset();
-    jest.spyOn(phone.services.pinVault, 'clear').mockRejectedValue(new Error('Keystore'));
+    jest
+      .spyOn(phone.services.pinVault, 'clear')
+      .mockRejectedValue(new SimulatedFailure('Keystore'));
 
     await reopenApp(phone, '2026-10-06T12:00');
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { OCTOBER } from '@test/backups';
+import { SimulatedFailure } from '@test/failures';
 import { PROFILE } from '@test/reports';
 import { control, openApp, openTab, tap } from '@test/screens';
 
@@ -66,7 +67,7 @@ it('shows progress while the file is made', async () => {
 
 it('says when the file cannot be made', async () => {
   const phone = await openOctober();
-  jest.spyOn(phone.files, 'writePdf').mockRejectedValue(new Error('No space'));
+  jest.spyOn(phone.files, 'writePdf').mockRejectedValue(new SimulatedFailure('No space'));
 
   await tap('Share');
 
