@@ -119,6 +119,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/modules/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^(services|database|repository)$/]',
+          message: 'Screens call actions and queries.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/{domain,theme}/**', 'src/lib/{i18n,report}/**'],
     ignores: TESTS,
     rules: {

@@ -1,6 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
@@ -9,7 +10,9 @@ import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DatabaseErrorScreen } from '@/components/DatabaseErrorScreen';
+import { LastTouchProvider } from '@/components/DoubleTapShield';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { TapPauseProvider } from '@/components/TapPause';
 import { ToastTimer } from '@/components/ToastView';
 import { SchemeContext } from '@/components/ui';
 import { PinGate } from '@/modules/pin/screens/PinGate';
@@ -23,12 +26,14 @@ export function App({ runtime }: { runtime: AppRuntime }) {
 
   return (
     <RuntimeContext value={runtime}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Themed>
-          <Content />
-          <ToastTimer />
-        </Themed>
-      </SafeAreaProvider>
+      <QueryClientProvider client={runtime.queryClient}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <Themed>
+            <Content />
+            <ToastTimer />
+          </Themed>
+        </SafeAreaProvider>
+      </QueryClientProvider>
     </RuntimeContext>
   );
 }
@@ -65,9 +70,13 @@ function Content() {
   if (status !== 'ready') return <DatabaseErrorScreen cause={status} />;
   return (
     <ErrorBoundary>
-      <PinGate>
-        <Navigation />
-      </PinGate>
+      <LastTouchProvider>
+        <TapPauseProvider>
+          <PinGate>
+            <Navigation />
+          </PinGate>
+        </TapPauseProvider>
+      </LastTouchProvider>
     </ErrorBoundary>
   );
 }

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { workedSpan } from '@/domain/counting';
-import { workplaceOf, type Entry } from '@/domain/records';
+import type { Entry, Workplace } from '@/domain/records';
 import { minutesIn } from '@/domain/time/instant';
 import { clockChangeIn } from '@/domain/time/zone';
 import { formatEntryTimes } from '@/lib/i18n/dates';
@@ -16,17 +16,17 @@ import { Card, makeStyles, Row, SplitRow, Text, Touchable } from './ui';
 
 interface Props {
   entry: Entry;
+  workplace: Workplace;
   /** The entry's minutes on the day in view. */
   minutesOnDay?: number;
 }
 
-export const EntryCard = memo(function EntryCard({ entry, minutesOnDay }: Props) {
-  const { t, workplaces } = useStoreState('t', 'workplaces');
+export const EntryCard = memo(function EntryCard({ entry, workplace, minutesOnDay }: Props) {
+  const { t } = useStoreState('t');
   const zonedNow = useZonedNow();
   const navigation = useNavigation();
   const styles = useStyles();
 
-  const workplace = workplaceOf(entry, workplaces);
   const span = workedSpan(entry, zonedNow.now);
   const minutes = minutesIn(span);
   const clockChange = clockChangeIn(span, zonedNow.zone);

@@ -1,8 +1,8 @@
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share2 from 'lucide-react-native/icons/share-2';
 
+import type { ExportMethod } from '@/state/actions/exporting';
 import { useStoreState } from '@/state/hooks';
-import type { ExportMethod } from '@/state/store/state';
 
 import { Button } from './ui';
 

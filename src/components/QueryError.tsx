@@ -1,18 +1,18 @@
 import { useStoreState } from '@/state/hooks';
+import type { QueryStatus } from '@/state/queries';
 
-import type { Query } from './hooks/useQuery';
 import { Button, Notice } from './ui';
 
-export function QueryError({ query }: { query: Omit<Query<unknown>, 'data'> }) {
+export function QueryError({ query }: { query: QueryStatus }) {
   const { t } = useStoreState('t');
-  if (!query.hasFailed) return null;
+  if (!query.isError) return null;
   return (
     <Notice variant="danger" text={t('common.notRead')}>
       <Button
         variant="plainDanger"
         size="small"
         label={t('common.tryAgain')}
-        onPress={query.retry}
+        onPress={query.refetch}
       />
     </Notice>
   );

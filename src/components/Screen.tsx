@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
 
-import { TapShield } from './TapShield';
+import { DoubleTapShield } from './DoubleTapShield';
 import { ToastView } from './ToastView';
 import { makeStyles } from './ui';
 
@@ -38,7 +38,7 @@ export function ScreenFrame({ header, footer, children }: Props) {
         </View>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
-      {!hasTabBar && <TapShield />}
+      {!hasTabBar && <DoubleTapShield />}
     </View>
   );
 }
@@ -66,7 +66,7 @@ export function Screen({ children, scrollRef, ...frame }: Props & { scrollRef?: 
 }
 
 const useStyles = makeStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   fill: { flex: 1 },
   divided: { borderBottomWidth: 1, borderBottomColor: colors.line },
   content: {

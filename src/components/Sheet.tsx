@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStoreState } from '@/state/hooks';
 import { radius, spacing } from '@/theme';
 
+import { DoubleTapShield } from './DoubleTapShield';
 import { useBackButton } from './hooks/useBackButton';
 import { ToastView } from './ToastView';
 import { IconButton, makeStyles, Row, Text } from './ui';
@@ -49,6 +50,7 @@ export function Sheet({ title, onClose, children }: Props) {
         </Row>
         <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
       </Animated.View>
+      <DoubleTapShield />
     </Animated.View>
   );
 }

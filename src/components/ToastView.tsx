@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
 
-import { undoWork } from '@/state/actions/work';
 import { useRuntime, useStoreState } from '@/state/hooks';
-import { requestScreen } from '@/state/store/pendingScreen';
-import type { Toast } from '@/state/store/state';
-import { hideToast, millisecondsShown } from '@/state/store/toast';
-import { radius, spacing, textScale } from '@/theme';
+import { hideToast, millisecondsShown, type Toast, type ToastAction } from '@/state/store/toast';
+import { radius, spacing, textScale, type ColorName } from '@/theme';
 
 import { useAnnouncement } from './hooks/useAnnouncement';
+import { useAreTapsPaused } from './TapPause';
 import { makeStyles, Row, Text, Touchable, useIsCovered } from './ui';
 
 /** A toast can name a workplace, so it waits behind the lock. */
@@ -50,31 +48,26 @@ export function ToastView() {
       >
         {toast.text}
       </Text>
-      <ToastAction toast={toast} />
+      {toast.action && (
+        <ToastButton {...toast.action} color={toast.isError ? 'onDanger' : 'toastAction'} />
+      )}
     </Row>
   );
 }
 
-function ToastAction({ toast: { undo, entry, isError } }: { toast: Toast }) {
+function ToastButton({ label, onPress, color }: ToastAction & { color: ColorName }) {
   const runtime = useRuntime();
   const styles = useStyles();
-  const { t, tapHolds } = useStoreState('t', 'tapHolds');
-  if (!undo && !entry) return null;
 
-  function act() {
-    if (undo) void undoWork(runtime, undo);
-    if (entry) requestScreen(runtime, { screen: 'Entry', entry });
+  function press() {
     hideToast(runtime);
+    onPress();
   }
 
   return (
-    <Touchable disabled={tapHolds > 0} onPress={act} style={styles.action}>
-      <Text
-        variant="strong"
-        maxFontSizeMultiplier={textScale.tight}
-        color={isError ? 'onDanger' : 'toastAction'}
-      >
-        {t(undo ? 'work.undo' : 'work.open')}
+    <Touchable disabled={useAreTapsPaused()} onPress={press} style={styles.action}>
+      <Text variant="strong" maxFontSizeMultiplier={textScale.tight} color={color}>
+        {label}
       </Text>
     </Touchable>
   );

@@ -10,7 +10,7 @@ import List from 'lucide-react-native/icons/list';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TapShield } from '@/components/TapShield';
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { Icon, Layer, useColors } from '@/components/ui';
 import { CalendarTab } from '@/modules/calendar/screens/CalendarTab';
 import { LogTab } from '@/modules/entries/screens/LogTab';
@@ -75,7 +75,7 @@ export function Tabs() {
             options={tab(t('report.tab'), FileText, 'tab-reports')}
           />
         </Tab.Navigator>
-        <TapShield />
+        <DoubleTapShield />
       </Layer>
       <WorkSheets />
     </>

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Layer } from '@/components/ui';
-import { useStoreState } from '@/state/hooks';
+import { HiddenTabContext } from '@/state/hooks';
 
 function FocusLayer({ children }: { children: ReactNode }) {
   return <Layer isCovered={!useIsFocused()}>{children}</Layer>;
@@ -13,12 +13,15 @@ export function screenLayout({ children }: { children: ReactNode }) {
   return <FocusLayer>{children}</FocusLayer>;
 }
 
-/** A restore can replace the workplaces, and then no tab may go on holding the old ones' entries. */
-function TabLayer({ children }: { children: ReactNode }) {
-  const { workplaces } = useStoreState('workplaces');
-  return <FocusLayer key={workplaces.map(({ id }) => id).join()}>{children}</FocusLayer>;
+function TabLayer({ routeKey, children }: { routeKey: string; children: ReactNode }) {
+  const isHidden = useNavigationState(({ routes, index }) => routes[index]?.key !== routeKey);
+  return (
+    <HiddenTabContext value={isHidden}>
+      <Layer isCovered={isHidden}>{children}</Layer>
+    </HiddenTabContext>
+  );
 }
 
-export function tabLayout({ children }: { children: ReactNode }) {
-  return <TabLayer>{children}</TabLayer>;
+export function tabLayout({ route, children }: { route: { key: string }; children: ReactNode }) {
+  return <TabLayer routeKey={route.key}>{children}</TabLayer>;
 }

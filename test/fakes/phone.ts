@@ -14,7 +14,7 @@ import { CLINIC, newId, NIGHT_DUTY, WARD, WARD_DAY, WARSAW } from '../builders';
 import { FakeDeviceAuth } from './deviceAuth';
 import { FakeFiles } from './files';
 import { FakeNotifier } from './notifier';
-import { FakeDatabaseFile, openMemorySqlite } from './sqlite';
+import { FakeDatabaseFile, openMemorySqlite, type MemorySqlite } from './sqlite';
 import { logFailure } from '../failures';
 
 /** A phone outlives the app on it. Tests set its fields, and read what the app did to it. */
@@ -38,9 +38,11 @@ export class FakePhone {
   hasLeftApp = false;
   private presenceListeners = new Set<(isInFront: boolean) => void>();
 
+  databaseFile: FakeDatabaseFile;
   services: Services;
 
-  constructor(public databaseFile: FakeDatabaseFile) {
+  constructor(sqlite: MemorySqlite) {
+    this.databaseFile = new FakeDatabaseFile(sqlite);
     this.services = {
       databaseFile: this.databaseFile,
       languageTags: () => [this.language],
@@ -123,7 +125,7 @@ export interface PhoneContents extends Partial<Records> {
 
 /** Doba has just been installed on it. */
 export async function aNewPhone(): Promise<FakePhone> {
-  const phone = new FakePhone(new FakeDatabaseFile(await openMemorySqlite()));
+  const phone = new FakePhone(await openMemorySqlite());
   phone.notifier.permission = 'askable';
   return phone;
 }
@@ -133,7 +135,7 @@ export async function aPhone({
   settings = {},
   ...records
 }: PhoneContents = {}): Promise<FakePhone> {
-  const phone = new FakePhone(new FakeDatabaseFile(await openMemorySqlite()));
+  const phone = new FakePhone(await openMemorySqlite());
   phone.flags.add('onboardingDone');
   await phone.database.transaction(async (repository) => {
     await repository.saveRecords({

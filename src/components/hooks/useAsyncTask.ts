@@ -6,7 +6,7 @@ export function useAsyncTask() {
   // A second tap can arrive before the render that shows the first.
   const isRunning = useRef(false);
 
-  async function run(task: () => Promise<unknown>): Promise<void> {
+  async function run(task: () => unknown): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsBusy(true);

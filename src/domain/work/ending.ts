@@ -39,8 +39,3 @@ export function endWork(
   }
   return accept(entries);
 }
-
-/** Takes back `endWork`, also where that discarded the entry. */
-export function reopenWork(ended: Entry, wasRunning: Entry, now: Instant): Entry {
-  return updateRecord(ended, { end: null, deletedAt: null, origin: wasRunning.origin }, now);
-}

@@ -1,4 +1,7 @@
-import { runningLast, type Entry } from '@/domain/records';
+import { blockedSpan, findOverlap } from '@/domain/entries/overlap';
+import type { EntryRefusal } from '@/domain/entries/refusal';
+import { runningLast, withoutDeleted, withRecords, type Entry } from '@/domain/records';
+import { accept, refuse, type Result } from '@/domain/result';
 import { HOUR, type Instant, type Span } from '@/domain/time/instant';
 
 import { selectValue, type Connection } from './connection';
@@ -42,32 +45,51 @@ export function entryTable(connection: Connection) {
         ]);
   }
 
+  /** Earliest first. Entries never overlap, so only one that starts before the span can reach in. */
+  function during({ start, end }: Span, limit = NO_LIMIT): Promise<Entry[]> {
+    const lastStartBefore =
+      'SELECT MAX(start) FROM entries WHERE deletedAt IS NULL AND start <= ?1';
+    return select(
+      `WHERE deletedAt IS NULL AND start >= COALESCE((${lastStartBefore}), ?1)
+       AND start < ?2 AND ("end" IS NULL OR "end" > ?1) ORDER BY start LIMIT ?3`,
+      [start, end, limit],
+    );
+  }
+
+  /** The running entry goes last, because the schema allows only one even for a moment. */
+  function saveUnchecked(entries: Entry[]): Promise<void> {
+    return save(runningLast(entries));
+  }
+
   return {
     all,
     page,
+    during,
+    saveUnchecked,
 
-    /** The running entry goes last, because the schema allows only one even for a moment. */
-    save: (entries: Entry[]) => save(runningLast(entries)),
+    /** Saves the entries, unless one of them would overlap other work. */
+    async save(entries: Entry[]): Promise<Result<Entry[], EntryRefusal>> {
+      for (const entry of withoutDeleted(entries)) {
+        // One more than are being replaced is enough to find an entry that stays.
+        const stored = await during(blockedSpan(entry), entries.length + 1);
+        const other = findOverlap(entry, withRecords(stored, entries));
+        if (other) return refuse({ kind: 'overlap', other });
+      }
+      await saveUnchecked(entries);
+      return accept(entries);
+    },
 
     async byId(id: string): Promise<Entry | null> {
       return (await select('WHERE id = ?', [id]))[0] ?? null;
     },
 
-    /** A running entry blocks everything after its start, so if there is one, this is it. */
+    /** A running entry is always the latest one. */
     async latest(): Promise<Entry | null> {
       return (await page({ before: AFTER_EVERYTHING, limit: 1 }, null))[0] ?? null;
     },
 
     firstStart: () =>
       selectValue<Instant>(connection, `SELECT MIN(start) FROM entries WHERE deletedAt IS NULL`),
-
-    /** Earliest first. Entries never overlap, so only one that starts before the span can reach in. */
-    during: ({ start, end }: Span, limit = NO_LIMIT) =>
-      select(
-        `WHERE deletedAt IS NULL AND start >= COALESCE((SELECT MAX(start) FROM entries WHERE deletedAt IS NULL AND start <= ?1), ?1)
-         AND start < ?2 AND ("end" IS NULL OR "end" > ?1) ORDER BY start LIMIT ?3`,
-        [start, end, limit],
-      ),
 
     /** The latest start at each workplace that has entries. */
     lastStarts: () =>

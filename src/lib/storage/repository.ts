@@ -51,10 +51,11 @@ export function createRepository(connection: Connection) {
       };
     },
 
+    /** The caller has already made sure that no entries overlap. */
     async saveRecords(records: Records): Promise<void> {
       await workplaces.save(records.workplaces);
       await templates.save(records.templates);
-      await entries.save(records.entries);
+      await entries.saveUnchecked(records.entries);
     },
 
     wipeRecords: () =>

@@ -1,3 +1,4 @@
+import { refuse } from '@/domain/result';
 import { OCTOBER } from '@test/backups';
 import { anEntry, at, CLINIC, WARD } from '@test/builders';
 import { SimulatedFailure } from '@test/failures';
@@ -6,6 +7,7 @@ import { launchAt, wait } from '@test/story';
 import { saveEntry } from '../actions/entries';
 import { restoreBackup } from '../actions/restore';
 import { startWork, stopWork, switchWork } from '../actions/work';
+import { write } from '../store/write';
 
 const NOW = '2026-11-05T15:20';
 const running = anEntry({ start: '2026-11-05T07:30' });
@@ -58,4 +60,16 @@ it('works on the next try after a failure', async () => {
   await stopWork(runtime);
 
   expect(state().running).toBeNull();
+});
+
+it('keeps nothing of a change that saves and then refuses', async () => {
+  const { runtime, phone } = await launchAt(NOW);
+
+  const result = await write(runtime, async (repository) => {
+    await repository.entries.save([running]);
+    return refuse('no');
+  });
+
+  expect(result).toEqual(refuse('no'));
+  expect(await phone.entries()).toEqual([]);
 });

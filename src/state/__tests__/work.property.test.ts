@@ -7,7 +7,7 @@ import { CLINIC, WARD } from '@test/builders';
 import { launchAt, wait } from '@test/story';
 
 import { deleteEntry, saveEntry } from '../actions/entries';
-import { answerFinish, startWork, stopWork, switchWork, undoWork } from '../actions/work';
+import { requestStop, startWork, stopWork, switchWork } from '../actions/work';
 import { ongoingKey } from '../store/notifications';
 
 const ago = (hours) => floorToMinute(Date.now()) - hours * HOUR;
@@ -17,9 +17,9 @@ const STEPS = {
   stop: ({ runtime }) => stopWork(runtime),
   endedAt: ({ runtime }, n) => stopWork(runtime, ago(n)),
   switch: ({ runtime }, n) => switchWork(runtime, CLINIC.id, ago(n)),
-  undo: ({ runtime, state }) => state().toast?.undo && undoWork(runtime, state().toast.undo),
+  undo: ({ runtime, state }) => state().toast?.action && state().toast.action.onPress(),
   workedAll: ({ runtime, state }) =>
-    state().sheet && answerFinish(runtime, { ...state().sheet.ending, isConfirmed: true }),
+    state().sheet && requestStop(runtime, { ...state().sheet.request, isConfirmed: true }),
   stopAction: ({ phone }) =>
     phone.notifier.respond({ kind: 'stop', key: phone.notifier.ongoing?.key }),
   add: ({ runtime }, n) =>

@@ -5,15 +5,15 @@ import { launchAt, setClock, wait } from '@test/story';
 
 import { saveEntry } from '../actions/entries';
 import { restoreBackup } from '../actions/restore';
-import { answerFinish, startWork, stopWork, switchWork, undoWork } from '../actions/work';
+import { requestStop, startWork, stopWork, switchWork } from '../actions/work';
 import { deleteWorkplace } from '../actions/workplaces';
 
 const wardDay = anEntry({ start: '2026-10-05T07:30' });
 const onWardAt = (time) => launchAt(time, { entries: [wardDay] });
 
-async function undo({ runtime, state }) {
+async function undo({ state }) {
   await wait(1000);
-  await undoWork(runtime, state().toast.undo);
+  await state().toast.action.onPress();
 }
 
 describe('Start', () => {
@@ -81,7 +81,7 @@ describe('Stop', () => {
 
     await write(runtime);
 
-    expect(state().toast?.undo).toBeUndefined();
+    expect(state().toast?.action).toBeUndefined();
   });
 
   it('is not undone by a tap that was queued behind a later write', async () => {
@@ -91,7 +91,7 @@ describe('Stop', () => {
 
     await Promise.all([
       saveEntry(runtime, { ...wardDay, note: 'Busy' }, wardDay),
-      undoWork(runtime, state().toast.undo),
+      state().toast.action.onPress(),
     ]);
 
     expect(await phone.entries()).toMatchObject([{ note: 'Busy', end: at('2026-10-05T15:05') }]);
@@ -139,7 +139,7 @@ describe('Switch', () => {
     await switchWork(runtime, CLINIC.id);
 
     await setClock('2026-10-09T07:35');
-    await answerFinish(runtime, { ...state().sheet.ending, isConfirmed: true });
+    await requestStop(runtime, { ...state().sheet.request, isConfirmed: true });
 
     const minutes = (await phone.entries()).map((entry) => minutesWorked(entry, Date.now()));
     expect(minutes).toEqual([72 * 60, 24 * 60, 5]);

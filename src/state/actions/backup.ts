@@ -3,10 +3,9 @@ import { backupFileName, writeBackup } from '@/domain/backup/write';
 import type { ExportedFile } from '@/lib/device/files';
 
 import { confirm } from './confirm';
-import { exportFile } from './exporting';
+import { exportFile, type ExportMethod } from './exporting';
 import { changeSettings } from './settings';
 import { readZonedNow, type AppRuntime } from '../store/runtime';
-import type { ExportMethod } from '../store/state';
 
 export async function exportBackup(runtime: AppRuntime, method: ExportMethod): Promise<void> {
   const outcome = await exportFile(runtime, method, () => makeBackupFile(runtime));

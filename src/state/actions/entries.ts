@@ -1,31 +1,30 @@
 import { addEntry, editEntry, type EntryFields } from '@/domain/entries/editing';
 import { differences, tombstone, type Entry } from '@/domain/records';
-import { accept } from '@/domain/result';
 
 import type { AppRuntime } from '../store/runtime';
 import { showToast } from '../store/toast';
-import { writeEntries } from '../store/writeEntries';
+import { write } from '../store/write';
 
 /**
  * Adds an entry, or changes the one that the editor `opened`. Only what the user changed is
  * applied, so saving a note does not restart work that the notification has stopped meanwhile.
  */
 export async function saveEntry(runtime: AppRuntime, fields: EntryFields, opened?: Entry) {
-  const result = await writeEntries(runtime, async (repository, context) => {
+  const result = await write(runtime, async (repository, context) => {
     const stored = opened && (await repository.entries.byId(opened.id));
     const entry = stored
       ? editEntry(stored, differences(opened, fields), context.now)
       : addEntry(fields, context);
-    return entry.ok ? accept({ saved: [entry.value] }) : entry;
+    return entry.ok ? repository.entries.save([entry.value]) : entry;
   });
   if (result.ok) showToast(runtime, { text: runtime.store.getState().t('entries.saved') });
   return result;
 }
 
 export async function deleteEntry(runtime: AppRuntime, id: string) {
-  const result = await writeEntries(runtime, async (repository, { now }) => {
+  const result = await write(runtime, async (repository, { now }) => {
     const stored = await repository.entries.byId(id);
-    return accept({ saved: stored ? [tombstone(stored, now)] : [] });
+    return repository.entries.save(stored ? [tombstone(stored, now)] : []);
   });
   if (result.ok) showToast(runtime, { text: runtime.store.getState().t('entries.deleted') });
   return result;

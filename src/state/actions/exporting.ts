@@ -1,8 +1,9 @@
 import type { ExportedFile } from '@/lib/device/files';
 
 import { tryOrLog, waitForUser, type AppRuntime } from '../store/runtime';
-import type { ExportMethod } from '../store/state';
 import { showError, showToast } from '../store/toast';
+
+export type ExportMethod = 'share' | 'save';
 
 /** The share sheet cannot tell a cancel, so `shared` means only that it was shown. */
 type ExportOutcome = 'shared' | 'saved' | 'cancelled' | 'failed';

@@ -13,3 +13,12 @@ export async function recogniseWorkplace(runtime: AppRuntime): Promise<Recogniti
   const workplace = workplaceAt(position.value, runtime.store.getState().workplaces);
   return workplace ? accept(workplace) : refuse('noMatch');
 }
+
+/** For "Use current position", which saves it as a workplace's location. */
+export function findCurrentPosition(runtime: AppRuntime) {
+  return runtime.services.locator.currentPosition();
+}
+
+export function findAddress(runtime: AppRuntime, address: string) {
+  return runtime.services.locator.findAddress(address.trim());
+}

@@ -1,7 +1,6 @@
 import type { NotificationResponse } from '@/lib/device/notifier';
 
-import { holdingTaps } from './doubleTap';
-import { endRunningWork, thisMinute } from './work';
+import { requestStop, thisMinute } from './work';
 import { ongoingKey, syncNotifications } from '../store/notifications';
 import { requestScreen } from '../store/pendingScreen';
 import { waitUntil, type AppRuntime } from '../store/runtime';
@@ -17,8 +16,7 @@ export async function handleNotificationResponse(
 
   const { running } = runtime.store.getState();
   if (response.kind === 'stop' && running && response.key === ongoingKey(running)) {
-    const ending = { entryId: running.id, end: askedAt, askedAt };
-    await holdingTaps(runtime, () => endRunningWork(runtime, ending));
+    await requestStop(runtime, { entryId: running.id, end: askedAt, askedAt });
   }
   // iOS removes a notification that is tapped.
   await syncNotifications(runtime);

@@ -27,7 +27,7 @@ export async function removePin(runtime: AppRuntime): Promise<boolean> {
 
   const { t, toast } = runtime.store.getState();
   // A Stop from the notification may be waiting behind the lock to show its Undo.
-  if (!toast?.undo) showToast(runtime, { text: t('pin.removed') });
+  if (!toast?.action) showToast(runtime, { text: t('pin.removed') });
   runtime.store.setState({ isLocked: false });
   await applyPinSetting(runtime);
   return true;
@@ -37,7 +37,7 @@ export async function removePin(runtime: AppRuntime): Promise<boolean> {
 export async function checkPin(runtime: AppRuntime, pin: string): Promise<PinCheckResult> {
   const now = runtime.services.clock.now();
   const { settings } = runtime.store.getState();
-  if (secondsUntilNextTry(settings, now) > 0) return 'mustWait';
+  if (secondsToWait(runtime) > 0) return 'mustWait';
 
   const isRight = await tryOrLog(runtime, async () => {
     const secret = await runtime.services.pinVault.read();
@@ -48,6 +48,19 @@ export async function checkPin(runtime: AppRuntime, pin: string): Promise<PinChe
   if (isRight) await clearWrongTries(runtime);
   else await saveTries(runtime, { pinWrongTries: settings.pinWrongTries + 1, pinLastWrongAt: now });
   return isRight ? 'right' : 'wrong';
+}
+
+/** How long the user has to wait after too many wrong tries. */
+export function secondsToWait({ services, store }: AppRuntime): number {
+  return secondsUntilNextTry(store.getState().settings, services.clock.now());
+}
+
+export function hasScreenLock(runtime: AppRuntime): Promise<boolean> {
+  return runtime.services.deviceAuth.isAvailable();
+}
+
+export function leaveApp(runtime: AppRuntime): void {
+  runtime.services.backButton.leaveApp();
 }
 
 export function unlock(runtime: AppRuntime): void {

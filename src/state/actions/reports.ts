@@ -6,9 +6,8 @@ import { reportAsCsv } from '@/lib/report/csv';
 import { reportFileName } from '@/lib/report/fileName';
 import { reportAsHtml } from '@/lib/report/html';
 
-import { exportFile } from './exporting';
+import { exportFile, type ExportMethod } from './exporting';
 import { readZonedNow, type AppRuntime } from '../store/runtime';
-import type { ExportMethod } from '../store/state';
 
 export const REPORT_FORMATS = ['pdf', 'csv'] as const;
 

@@ -5,13 +5,14 @@ import {
   type BackupFile,
   type BackupRefusal,
 } from '@/domain/backup/read';
-import { planRestore, type RestoreMode } from '@/domain/backup/restore';
+import { planRestore, type RestoreMode, type RestoreSummary } from '@/domain/backup/restore';
 import { accept, refuse, type Result } from '@/domain/result';
 
 import { tryOrLog, type AppRuntime } from '../store/runtime';
-import type { Restore } from '../store/state';
-import { withdrawUndo } from '../store/toast';
 import { write } from '../store/write';
+
+/** What the Restore screen shows: a file that waits for a yes, or what restoring it did. */
+export type Restore = { backup: BackupFile } | { outcome: RestoreSummary };
 
 /** Lets the user pick a file, and checks it whole. Null means that they cancelled. */
 export async function pickBackup(
@@ -32,14 +33,12 @@ export function setRestore(runtime: AppRuntime, restore: Restore | null): void {
   runtime.store.setState({ restore });
 }
 
-export async function restoreBackup(runtime: AppRuntime, backup: Backup, mode: RestoreMode) {
-  const result = await write(runtime, async (repository) => {
+export function restoreBackup(runtime: AppRuntime, backup: Backup, mode: RestoreMode) {
+  return write(runtime, async (repository) => {
     const plan = planRestore(await repository.everything(), backup, mode);
     if (mode === 'replace') await repository.wipeRecords();
     await repository.saveRecords(plan.writes);
     await repository.settings.change(plan.settings);
     return accept(plan.summary);
   });
-  if (result.ok) withdrawUndo(runtime);
-  return result;
 }

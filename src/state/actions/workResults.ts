@@ -1,74 +1,69 @@
-import type { EntryRefusal } from '@/domain/entries/refusal';
 import type { Entry } from '@/domain/records';
 import type { Result } from '@/domain/result';
 import { minutesIn } from '@/domain/time/instant';
-import type { EndQuestion } from '@/domain/work/ending';
 import type { StartRequest } from '@/domain/work/starting';
 import { formatDayAndTime, formatTime } from '@/lib/i18n/dates';
 import { formatUnbrokenDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 
+import { closeSheet, openSheet } from './sheets';
+import { undoWork, type WorkChange } from './undo';
+import type { StartRefusal, StopRefusal, StopRequest } from './work';
 import { requestScreen } from '../store/pendingScreen';
 import { tryOrLog, type AppRuntime } from '../store/runtime';
-import type { StopRequest, Toast, WorkChange } from '../store/state';
 import { showError, showToast } from '../store/toast';
-import type { NotSaved } from '../store/write';
 
-// What the user sees and feels after a Start, Stop or Switch.
-
-export type WorkEnded = WorkChange & { wasRunning: Entry };
-export type EndRefusal = EndQuestion | EntryRefusal | NotSaved | { kind: 'notRunning' };
+// The toast, the haptic tick or the question that follows a Start, Stop or Switch.
 
 export function showStartResult(
   runtime: AppRuntime,
   request: StartRequest,
-  result: Result<WorkChange, EntryRefusal | NotSaved>,
+  result: Result<WorkChange, StartRefusal>,
 ): void {
   if (!result.ok) return showRefusal(runtime, result.refusal);
 
   const { t, zone } = runtime.store.getState();
-  const text = t(result.value.wasRunning ? 'work.switched' : 'work.started', {
-    time: formatTime(t, request.start, zone),
-  });
-  showSuccess(runtime, { text, undo: result.value });
+  const time = formatTime(t, request.start, zone);
+  showSuccess(runtime, t('work.started', { time }), result.value);
 }
 
 export function showStopResult(
   runtime: AppRuntime,
-  ending: StopRequest,
-  result: Result<WorkEnded, EndRefusal>,
+  request: StopRequest,
+  result: Result<WorkChange<Entry>, StopRefusal>,
 ): void {
-  if (!result.ok) return showStopRefusal(runtime, ending, result.refusal);
-  if (ending.next) return showStartResult(runtime, ending.next, result);
+  if (!result.ok) return showStopRefusal(runtime, request, result.refusal);
 
-  const { t } = runtime.store.getState();
-  const minutes = minutesIn({
-    start: result.value.wasRunning.start,
-    end: ending.end,
-  });
-  if (minutes === 0) return showSuccess(runtime, { text: t('work.nothingKept') });
-  showSuccess(runtime, {
-    text: t('work.stopped', { duration: formatUnbrokenDuration(minutes) }),
-    undo: result.value,
-  });
+  const { t, zone } = runtime.store.getState();
+  const minutes = minutesIn({ start: result.value.before.start, end: request.end });
+  const duration = formatUnbrokenDuration(minutes);
+  if (request.next) {
+    const time = formatTime(t, request.next.start, zone);
+    showSuccess(runtime, t('work.switched', { time }), result.value);
+  } else if (minutes === 0) {
+    showSuccess(runtime, t('work.nothingKept'));
+  } else {
+    showSuccess(runtime, t('work.stopped', { duration }), result.value);
+  }
 }
 
-function showSuccess(runtime: AppRuntime, toast: Toast): void {
-  runtime.store.setState({ sheet: null });
-  showToast(runtime, toast);
+/** With a `change`, the toast offers to undo it. */
+function showSuccess(runtime: AppRuntime, text: string, change?: WorkChange): void {
+  const { t } = runtime.store.getState();
+  const action = change && { label: t('work.undo'), onPress: () => undoWork(runtime, change) };
+  closeSheet(runtime);
+  showToast(runtime, { text, action });
   void tryOrLog(runtime, () => runtime.services.haptics.tick());
 }
 
-function showStopRefusal(runtime: AppRuntime, ending: StopRequest, refusal: EndRefusal): void {
+function showStopRefusal(runtime: AppRuntime, request: StopRequest, refusal: StopRefusal): void {
   const state = runtime.store.getState();
   const { t } = state;
   switch (refusal.kind) {
     case 'notRunning':
       return;
     case 'whenFinished':
-      return runtime.store.setState({
-        sheet: { kind: 'finish', running: refusal.running, ending },
-      });
+      return openSheet(runtime, { kind: 'finish', running: refusal.running, request });
     case 'clockSetBack':
       requestScreen(runtime, { screen: 'Entry', entry: refusal.running });
       return showError(
@@ -80,12 +75,12 @@ function showStopRefusal(runtime: AppRuntime, ending: StopRequest, refusal: EndR
   }
 }
 
-function showRefusal(runtime: AppRuntime, refusal: EntryRefusal | NotSaved): void {
+function showRefusal(runtime: AppRuntime, refusal: StartRefusal): void {
   if (refusal.kind === 'notSaved') return;
   const state = runtime.store.getState();
-  showToast(runtime, {
-    text: explainEntryRefusal(state.t, refusal, state),
-    isError: true,
-    entry: refusal.kind === 'overlap' ? refusal.other : undefined,
-  });
+  const text = explainEntryRefusal(state.t, refusal, state);
+  if (refusal.kind !== 'overlap') return showError(runtime, text);
+
+  const onPress = () => requestScreen(runtime, { screen: 'Entry', entry: refusal.other });
+  showToast(runtime, { text, isError: true, action: { label: state.t('work.open'), onPress } });
 }

@@ -6,7 +6,7 @@ import { addWorkplace, updateTemplates } from '@/domain/workplaces';
 
 import { confirmDeletion } from './confirm';
 import type { AppRuntime } from '../store/runtime';
-import { showError, withdrawUndo } from '../store/toast';
+import { showError } from '../store/toast';
 import { write } from '../store/write';
 
 /** Adds a workplace when `workplaceId` is null. Its templates become exactly those given. */
@@ -37,8 +37,6 @@ export async function deleteWorkplace(runtime: AppRuntime, workplaceId: string):
     showError(runtime, t('workplaces.workRuns'));
     return false;
   }
-  // Undoing a Stop would set work running at the deleted workplace.
-  withdrawUndo(runtime);
   if (!(await confirmDeletion(runtime, 'workplaces'))) return false;
 
   const result = await write(runtime, async (repository, { now }) => {

@@ -2,8 +2,10 @@ import { NewerDatabaseError } from '@/lib/storage/migrations';
 
 import { syncNotifications } from './notifications';
 import { readOverview } from './overview';
-import { readZonedNow, tryOrLog, type AppRuntime } from './runtime';
+import { tryOrLog, type AppRuntime } from './runtime';
 import { applyPinSetting, resetPinIfDue } from '../actions/pin';
+
+export type LaunchStatus = 'opening' | 'ready' | 'unreadable' | 'fromNewerVersion';
 
 /** Reads what the first screen needs. A database that will not open is left exactly as it is. */
 export async function launch(runtime: AppRuntime): Promise<void> {
@@ -11,11 +13,9 @@ export async function launch(runtime: AppRuntime): Promise<void> {
   const onboardingDone =
     (await tryOrLog(runtime, () => services.flags.isSet('onboardingDone'))) ?? false;
   try {
-    const zonedNow = readZonedNow(services);
-    const overview = await database.read((repository) => readOverview(repository, zonedNow));
+    const overview = await database.read((repository) => readOverview(repository, services.clock));
     // The lock arrives together with the data, so no frame of data shows first.
     store.setState({
-      ...zonedNow,
       ...overview,
       onboardingDone,
       isLocked: overview.settings.pinSet,

@@ -10,7 +10,7 @@ import { hideToastIfOverdue, showError } from './toast';
 import { handleNotificationResponse } from '../actions/notifications';
 import { coverAppSwitcher, resetPinIfDue } from '../actions/pin';
 
-/** Launches the app and keeps it in step with the clock and the phone. The result stops that. */
+/** Launches the app and keeps it in step with the clock and the phone. Returns a cleanup function. */
 export function startLifecycle(runtime: AppRuntime): () => void {
   const { clock, notifier, presence } = runtime.services;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -82,9 +82,9 @@ async function updateClock(runtime: AppRuntime): Promise<void> {
     runtime.store.setState(zonedNow);
   } else {
     const overview = await tryOrLog(runtime, () =>
-      runtime.database.read((repository) => readOverview(repository, zonedNow)),
+      runtime.database.read((repository) => readOverview(repository, runtime.services.clock)),
     );
-    if (overview) runtime.store.setState({ ...zonedNow, ...overview });
+    if (overview) runtime.store.setState(overview);
     else showError(runtime, shown.t('common.notRead'));
   }
   await resetPinIfDue(runtime);

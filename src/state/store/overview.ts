@@ -1,11 +1,49 @@
-import { isRunning, withoutDeleted } from '@/domain/records';
+import {
+  isRunning,
+  withoutDeleted,
+  type Entry,
+  type Template,
+  type Workplace,
+} from '@/domain/records';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { addDays, daysFromTo, type Day } from '@/domain/time/calendar';
-import type { Span } from '@/domain/time/instant';
+import type { Instant, Span } from '@/domain/time/instant';
 import { dayAt, monthAt, spanOfMonth, startOfDay, type ZonedNow } from '@/domain/time/zone';
+import type { History } from '@/domain/work/history';
+import type { Clock } from '@/lib/device/clock';
 import type { Repository } from '@/lib/storage/repository';
 
 import { readHistories } from './histories';
-import type { Overview } from './state';
+
+/** The part of the database that is kept in the store. Its size does not grow with history. */
+export interface Overview extends ZonedNow {
+  /** Deleted ones too, because their entries still count. */
+  workplaces: Workplace[];
+  templates: Template[];
+  settings: Settings;
+  latest: Entry | null;
+  running: Entry | null;
+  /** The entries that touch this month or the last two weeks. */
+  recent: Entry[];
+  histories: Map<string, History>;
+  /** The start of the oldest entry. */
+  firstStart: Instant | null;
+}
+
+export function emptyOverview(clock: Clock): Overview {
+  return {
+    now: clock.now(),
+    zone: clock.zone(),
+    workplaces: [],
+    templates: [],
+    settings: DEFAULT_SETTINGS,
+    latest: null,
+    running: null,
+    recent: [],
+    histories: new Map(),
+    firstStart: null,
+  };
+}
 
 const DAYS_BEFORE_TODAY = 13;
 
@@ -13,10 +51,12 @@ export function lastTwoWeeks(today: Day): Day[] {
   return daysFromTo(addDays(today, -DAYS_BEFORE_TODAY), today);
 }
 
-export async function readOverview(repository: Repository, zonedNow: ZonedNow): Promise<Overview> {
+export async function readOverview(repository: Repository, clock: Clock): Promise<Overview> {
+  const zonedNow = { now: clock.now(), zone: clock.zone() };
   const workplaces = await repository.workplaces.all();
   const latest = await repository.entries.latest();
   return {
+    ...zonedNow,
     workplaces,
     templates: withoutDeleted(await repository.templates.all()),
     settings: await repository.settings.read(),

@@ -1,5 +1,8 @@
+import type { Entry } from '@/domain/records';
+
 import type { AppRuntime } from './runtime';
-import type { PendingScreen } from './state';
+
+export type PendingScreen = { screen: 'Home' } | { screen: 'Entry'; entry: Entry };
 
 export function requestScreen(runtime: AppRuntime, pendingScreen: PendingScreen): void {
   runtime.store.setState({ pendingScreen, sheet: null });

@@ -1,3 +1,4 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ZonedNow } from '@/domain/time/zone';
@@ -6,6 +7,7 @@ import { chooseLanguage, translators, type Translate } from '@/lib/i18n/translat
 import { createQueue, type Queue } from '@/lib/queue';
 import { createDatabase, type Database } from '@/lib/storage/database';
 
+import { emptyOverview } from './overview';
 import { INITIAL_STATE, type StoreState } from './state';
 
 /** What every action takes as its first argument. */
@@ -13,6 +15,7 @@ export interface AppRuntime {
   services: Services;
   store: StoreApi<StoreState>;
   database: Database;
+  queryClient: QueryClient;
   notificationQueue: Queue;
 }
 
@@ -21,10 +24,17 @@ export function createRuntime(services: Services): AppRuntime {
     services,
     store: createStore(() => ({
       ...INITIAL_STATE,
-      ...readZonedNow(services),
+      ...emptyOverview(services.clock),
       t: readLanguage(services),
     })),
     database: createDatabase(() => services.databaseFile.open()),
+    queryClient: new QueryClient({
+      queryCache: new QueryCache({ onError: (error) => services.logFailure(error) }),
+      // The queries read SQLite, so they need no network, and only a write makes them stale.
+      defaultOptions: {
+        queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: Infinity },
+      },
+    }),
     notificationQueue: createQueue(),
   };
 }
@@ -64,7 +74,7 @@ export function waitUntil(
   });
 }
 
-/** Until the app is in front and unlocked. */
+/** Resolves once the app is in front and unlocked. */
 export function waitForUser(runtime: AppRuntime): Promise<void> {
   return waitUntil(runtime, ({ isInFront, isLocked }) => isInFront && !isLocked);
 }

@@ -1,5 +1,21 @@
+import type { Instant } from '@/domain/time/instant';
+
 import type { AppRuntime } from './runtime';
-import type { Toast } from './state';
+
+export interface ToastAction {
+  label: string;
+  onPress: () => unknown;
+}
+
+export interface Toast {
+  text: string;
+  isError?: boolean;
+  action?: ToastAction;
+}
+
+export interface PostedToast extends Toast {
+  postedAt: Instant;
+}
 
 export function millisecondsShown({ isError }: Toast): number {
   return isError ? 8000 : 5000;
@@ -17,8 +33,8 @@ export function hideToast(runtime: AppRuntime): void {
   runtime.store.setState({ toast: null });
 }
 
-export function withdrawUndo(runtime: AppRuntime): void {
-  if (runtime.store.getState().toast?.undo) hideToast(runtime);
+export function hideToastWithAction(runtime: AppRuntime): void {
+  if (runtime.store.getState().toast?.action) hideToast(runtime);
 }
 
 /** Timers pause in the background. A toast that waits behind the lock has not had its time yet. */

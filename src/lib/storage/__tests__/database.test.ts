@@ -7,7 +7,7 @@ import { aPhone, FakePhone } from '@test/fakes/phone';
 import { openMemorySqlite } from '@test/fakes/sqlite';
 
 const save = (phone, ...entries) =>
-  phone.database.transaction((repository) => repository.entries.save(entries));
+  phone.database.transaction((repository) => repository.entries.saveUnchecked(entries));
 
 it('opens a version 1 database whole', async () => {
   const file = readFileSync('test/fixtures/database-v1.sqlite');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { aBackupText, OCTOBER, OCTOBER_TEXT } from '@test/backups';
 import { anEntry } from '@test/builders';
+import { takeLoggedFailures } from '@test/failures';
 import { aPhoneWithPin, PIN } from '@test/pin';
 import { control, enterPin, openApp, openAppOn, openTab, tap } from '@test/screens';
 
@@ -72,6 +73,7 @@ describe('a backup', () => {
     await tap('Share');
 
     expect(phone.files.shared).toEqual([]);
+    expect(takeLoggedFailures()).toHaveLength(1);
   });
 });
 

@@ -1,19 +1,18 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { BackHeader } from '@/components/Header';
 import { useAsyncTask } from '@/components/hooks/useAsyncTask';
-import { useQuery } from '@/components/hooks/useQuery';
 import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { Button, ChoiceField, Notice, Text, useColors } from '@/components/ui';
 import type { BackupFile } from '@/domain/backup/read';
-import { planRestore, type RestoreMode } from '@/domain/backup/restore';
+import type { RestoreMode } from '@/domain/backup/restore';
 import { dayAt } from '@/domain/time/zone';
 import { formatDay } from '@/lib/i18n/dates';
-import type { Repository } from '@/lib/storage/repository';
 import { restoreBackup, setRestore } from '@/state/actions/restore';
 import { useRuntime, useStoreState } from '@/state/hooks';
+import { useRestorePreview } from '@/state/queries';
 
 import { SummaryCards } from './SummaryCards';
 
@@ -25,13 +24,9 @@ export function RestorePreview({ backup }: { backup: BackupFile }) {
   const colors = useColors();
   const [mode, setMode] = useState<RestoreMode>('merge');
   const { run, isBusy } = useAsyncTask();
-  const plan = useCallback(
-    async (repository: Repository) =>
-      planRestore(await repository.everything(), backup, mode).summary,
-    [backup, mode],
-  );
+
   // The restore's own write would otherwise have the whole file planned once more.
-  const { data: summary, ...query } = useQuery(plan, { isPaused: isBusy });
+  const { data: summary, ...query } = useRestorePreview(backup, mode, !isBusy);
   const isMerge = mode === 'merge';
 
   const restore = () =>
@@ -62,7 +57,7 @@ export function RestorePreview({ backup }: { backup: BackupFile }) {
         onChange={setMode}
       />
       <QueryError query={query} />
-      {!summary && !query.hasFailed && <ActivityIndicator size="large" color={colors.primary} />}
+      {!summary && !query.isError && <ActivityIndicator size="large" color={colors.primary} />}
       {summary && !isMerge && summary.entriesOnlyOnPhone > 0 && (
         <Notice
           variant="danger"

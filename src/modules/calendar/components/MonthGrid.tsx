@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Dot, makeStyles, Text, Touchable } from '@/components/ui';
 import { totalsByWorkplace, type DayCount } from '@/domain/counting';
-import { workplaceOf } from '@/domain/records';
+import { workplaceOf, type Workplace } from '@/domain/records';
 import { dayOfMonth, weeksOf, type Day, type Month } from '@/domain/time/calendar';
 import { dayAt } from '@/domain/time/zone';
 import { formatDay, weekdayNames } from '@/lib/i18n/dates';
@@ -19,7 +19,13 @@ const ONE_LINE = {
   centered: true,
 };
 
-export function MonthGrid({ month, days }: { month: Month; days: DayCount[] }) {
+interface Props {
+  month: Month;
+  days: DayCount[];
+  workplaces: Workplace[];
+}
+
+export function MonthGrid({ month, days, workplaces }: Props) {
   const { t, now, zone } = useStoreState('t', 'now', 'zone');
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < 360;
@@ -40,7 +46,12 @@ export function MonthGrid({ month, days }: { month: Month; days: DayCount[] }) {
             {week.map((day, column) => (
               <View key={column} style={styles.slot}>
                 {day !== null && (
-                  <GridDay day={day} count={days[dayOfMonth(day) - 1]} isToday={day === today} />
+                  <GridDay
+                    day={day}
+                    count={days[dayOfMonth(day) - 1]}
+                    workplaces={workplaces}
+                    isToday={day === today}
+                  />
                 )}
               </View>
             ))}
@@ -54,13 +65,15 @@ export function MonthGrid({ month, days }: { month: Month; days: DayCount[] }) {
 function GridDay({
   day,
   count,
+  workplaces,
   isToday,
 }: {
   day: Day;
   count: DayCount | undefined;
+  workplaces: Workplace[];
   isToday: boolean;
 }) {
-  const { t, workplaces } = useStoreState('t', 'workplaces');
+  const { t } = useStoreState('t');
   const navigation = useNavigation();
   const styles = useStyles();
   const spoken = [

@@ -5,22 +5,23 @@ import { Duration } from '@/components/Duration';
 import { EntryCard } from '@/components/EntryCard';
 import { BackHeader } from '@/components/Header';
 import { useAddEntry } from '@/components/hooks/useAddEntry';
-import { useEntriesDuring } from '@/components/hooks/useEntriesDuring';
 import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { Button, Column, EmptyState, Notice, SplitRow, Text } from '@/components/ui';
 import { countDays, type DayCount } from '@/domain/counting';
+import { workplaceOf, type Workplace } from '@/domain/records';
 import { dayAt, spanOfDay } from '@/domain/time/zone';
 import { capitalize, formatDay } from '@/lib/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { useStoreState, useZonedNow } from '@/state/hooks';
+import { useEntriesDuring } from '@/state/queries';
 
 export function DayDetail({ route }: ScreenProps<'Day'>) {
   const { day } = route.params;
   const { t } = useStoreState('t');
   const zonedNow = useZonedNow();
   const query = useEntriesDuring(spanOfDay(day, zonedNow.zone));
-  const count = query.data && countDays(query.data, [day], zonedNow)[0];
+  const count = query.data && countDays(query.data.entries, [day], zonedNow)[0];
   const add = useAddEntry({ day });
   const isInFuture = day > dayAt(zonedNow.now, zonedNow.zone);
 
@@ -32,12 +33,12 @@ export function DayDetail({ route }: ScreenProps<'Day'>) {
       }
     >
       <QueryError query={query} />
-      {count && <DayEntries {...count} />}
+      {query.data && count && <DayEntries {...count} workplaces={query.data.workplaces} />}
     </Screen>
   );
 }
 
-function DayEntries({ minutes, segments }: DayCount) {
+function DayEntries({ minutes, segments, workplaces }: DayCount & { workplaces: Workplace[] }) {
   const { t } = useStoreState('t');
   if (segments.length === 0) {
     return <EmptyState icon={CalendarDays} text={t('calendar.noWorkOnDay')} />;
@@ -50,7 +51,12 @@ function DayEntries({ minutes, segments }: DayCount) {
       </SplitRow>
       <Column>
         {segments.map((segment) => (
-          <EntryCard key={segment.entry.id} entry={segment.entry} minutesOnDay={segment.minutes} />
+          <EntryCard
+            key={segment.entry.id}
+            entry={segment.entry}
+            workplace={workplaceOf(segment.entry, workplaces)}
+            minutesOnDay={segment.minutes}
+          />
         ))}
       </Column>
     </>

@@ -19,7 +19,7 @@ async function openLog(contents) {
 }
 
 const shownTimes = () => screen.getAllByText(/Oct \d\d:\d\d/).map((text) => text.props.children);
-const loaded = () => screen.getByTestId('log').props.data;
+const loaded = () => screen.getByTestId('log').props.data.map((row) => row.entry);
 
 it('says what to do when it is empty', async () => {
   await openLog();

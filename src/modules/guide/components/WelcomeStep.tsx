@@ -9,9 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { useBackupPicker } from '@/components/hooks/useBackupPicker';
 import { Screen } from '@/components/Screen';
 import { Button, ErrorNotice, Icon, IconBadge, Row, Text } from '@/components/ui';
-import { restoreBackup, setRestore } from '@/state/actions/restore';
+import { restoreBackup, setRestore, type Restore } from '@/state/actions/restore';
 import { useRuntime, useStoreState } from '@/state/hooks';
-import type { Restore } from '@/state/store/state';
 
 const PROMISES = [
   { name: 'private', icon: Smartphone },

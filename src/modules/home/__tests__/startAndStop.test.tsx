@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { anEntry, at, aTemplate, aWorkplace, WARD } from '@test/builders';
 import {
@@ -183,11 +183,13 @@ describe.each([50, 300])('a second tap after %i ms', (gap) => {
     expect(await phone.entries()).toHaveLength(1);
   });
 
-  it('does not choose an option in the sheet that has just opened', async () => {
-    const phone = await openApp('2026-10-05T07:50');
+  it('does not start again after the notification’s Stop', async () => {
+    const phone = await onWardAt('2026-10-05T15:05');
 
-    await doubleTap('Start', 'Start Clinic now');
+    act(() => phone.notifier.respond({ kind: 'stop', key: phone.notifier.ongoing.key }));
+    await wait(gap);
+    await tap('Start Ward A now');
 
-    expect(await phone.entries()).toEqual([]);
+    expect(await phone.entries()).toHaveLength(1);
   });
 });

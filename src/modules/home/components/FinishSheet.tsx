@@ -12,23 +12,23 @@ import { possibleEnds, resolveFinish } from '@/domain/work/forgottenStop';
 import { formatDayAndTime } from '@/lib/i18n/dates';
 import { formatUnbrokenDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
-import { answerFinish, closeSheet } from '@/state/actions/work';
+import { closeSheet } from '@/state/actions/sheets';
+import { requestStop, type StopRequest } from '@/state/actions/work';
 import { useRuntime, useStoreState } from '@/state/hooks';
-import type { StopRequest } from '@/state/store/state';
 
 import { WorkButton } from './WorkButton';
 
 /** What Stop and Switch ask when work has run for more than 72 hours. */
-export function FinishSheet({ running, ending }: { running: Entry; ending: StopRequest }) {
+export function FinishSheet({ running, request }: { running: Entry; request: StopRequest }) {
   const runtime = useRuntime();
   const state = useStoreState('t', 'now', 'zone', 'workplaces', 'templates');
   const { t, zone } = state;
   const usualEnds = possibleEnds(running, state.templates, zone);
   const [picked, setPicked] = useState(() => pickedAt(usualEnds[0] ?? running.start + DAY, zone));
-  const ran = { start: running.start, end: ending.end };
+  const ran = { start: running.start, end: request.end };
   const pickedEnd = resolveFinish(picked, ran, zone);
 
-  const finishAt = (end: Instant) => answerFinish(runtime, { ...ending, end, isConfirmed: true });
+  const finishAt = (end: Instant) => requestStop(runtime, { ...request, end, isConfirmed: true });
   const lengthUntil = (end: Instant) =>
     formatUnbrokenDuration(minutesIn({ start: running.start, end }));
 
@@ -37,7 +37,7 @@ export function FinishSheet({ running, ending }: { running: Entry; ending: StopR
       <Text color="muted">
         {t('work.ranTooLong', {
           workplace: workplaceOf(running, state.workplaces).name,
-          duration: lengthUntil(ending.end),
+          duration: lengthUntil(request.end),
           time: formatDayAndTime(t, running.start, state),
         })}
       </Text>
@@ -72,7 +72,7 @@ export function FinishSheet({ running, ending }: { running: Entry; ending: StopR
         <ErrorNotice
           text={
             pickedEnd.refusal.kind === 'tooLate'
-              ? t('work.pickedTooLate', { time: formatDayAndTime(t, ending.end, state) })
+              ? t('work.pickedTooLate', { time: formatDayAndTime(t, request.end, state) })
               : explainEntryRefusal(t, pickedEnd.refusal, state)
           }
         />
@@ -80,7 +80,7 @@ export function FinishSheet({ running, ending }: { running: Entry; ending: StopR
       <WorkButton
         variant="outline"
         label={t('work.workedAll')}
-        onPress={() => finishAt(ending.end)}
+        onPress={() => finishAt(request.end)}
       />
       <Text variant="small" color="muted" centered>
         {t('work.workedAllHint', { hours: LIMITS.entryHours })}

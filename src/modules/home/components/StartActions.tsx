@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Card, Row, Section, SplitRow, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
 import type { StartOptions } from '@/domain/work/startOptions';
-import { openSheet } from '@/state/actions/work';
+import { openSheet } from '@/state/actions/sheets';
 import { useRuntime, useStoreState } from '@/state/hooks';
 import { spacing } from '@/theme';
 
@@ -42,7 +42,7 @@ export function StartActions() {
         size="huge"
         icon={Play}
         label={t('work.start')}
-        onPress={() => openSheet(runtime, 'start')}
+        onPress={() => openSheet(runtime, { kind: 'start' })}
       />
     </>
   );

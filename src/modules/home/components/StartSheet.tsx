@@ -1,5 +1,5 @@
 import { Sheet } from '@/components/Sheet';
-import { closeSheet } from '@/state/actions/work';
+import { closeSheet } from '@/state/actions/sheets';
 import { useRuntime, useStoreState } from '@/state/hooks';
 
 import type { StartAction } from './OptionButton';

@@ -1,7 +1,8 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Square from 'lucide-react-native/icons/square';
 
-import { openSheet, stopWork } from '@/state/actions/work';
+import { openSheet } from '@/state/actions/sheets';
+import { stopWork } from '@/state/actions/work';
 import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { WorkButton } from './WorkButton';
@@ -16,7 +17,7 @@ export function StopActions() {
         variant="outline"
         icon={ArrowLeftRight}
         label={t('work.switchTo')}
-        onPress={() => openSheet(runtime, 'switch')}
+        onPress={() => openSheet(runtime, { kind: 'switch' })}
       />
       <WorkButton
         testID="stop"

@@ -7,6 +7,8 @@ import { StartSheet } from '../components/StartSheet';
 export function WorkSheets() {
   const { sheet } = useStoreState('sheet');
   if (!sheet) return null;
-  if (sheet.kind === 'finish') return <FinishSheet running={sheet.running} ending={sheet.ending} />;
+  if (sheet.kind === 'finish') {
+    return <FinishSheet running={sheet.running} request={sheet.request} />;
+  }
   return <StartSheet action={sheet.kind} />;
 }

@@ -78,7 +78,7 @@ describe('a pending reset', () => {
 });
 
 describe.each([
-  ['throws', () => Promise.reject(new Error('Keystore'))],
+  ['throws', () => Promise.reject(new SimulatedFailure('Keystore'))],
   ['has lost the PIN', () => Promise.resolve(null)],
 ])('when secure storage %s', (_, read) => {
   async function tryPin() {

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useAsyncTask } from '@/components/hooks/useAsyncTask';
 import { Screen } from '@/components/Screen';
 import { Button, EmptyState, ErrorNotice, Notice } from '@/components/ui';
-import { removePinWithDevice, requestPinReset } from '@/state/actions/pin';
+import { hasScreenLock, removePinWithDevice, requestPinReset } from '@/state/actions/pin';
 import { useRuntime, useStoreState } from '@/state/hooks';
 import type { AppRuntime } from '@/state/store/runtime';
 
@@ -18,7 +18,7 @@ export function ForgotPin({ onBack }: { onBack: () => void }) {
   const { run } = useAsyncTask();
 
   useEffect(() => {
-    void runtime.services.deviceAuth.isAvailable().then(setHasDeviceLock);
+    void hasScreenLock(runtime).then(setHasDeviceLock);
   }, [runtime]);
 
   const tryTo = (action: (runtime: AppRuntime) => Promise<boolean>) =>

@@ -1,12 +1,11 @@
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 
 import { Button } from '@/components/ui';
-import { secondsUntilNextTry } from '@/domain/pin';
-import { SECOND } from '@/domain/time/instant';
 import { checkPin, passWithDevice, type PinCheckResult } from '@/state/actions/pin';
 import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { PinPad } from './PinPad';
+import { useSecondsToWait } from '../hooks/useSecondsToWait';
 
 /** Asks for the current PIN, or for the phone's own lock when the PIN cannot be checked. */
 export function PinCheck({ prompt, onPassed }: { prompt: string; onPassed: () => void }) {
@@ -36,22 +35,4 @@ export function PinCheck({ prompt, onPassed }: { prompt: string; onPassed: () =>
       {verdict === 'unreadable' && <Button label={t('pin.useDevice')} onPress={askDevice} />}
     </PinPad>
   );
-}
-
-/** Counts down each second, but only while there is a wait and the app is in front. */
-function useSecondsToWait(): number {
-  const { clock } = useRuntime().services;
-  const { settings, isInFront } = useStoreState('settings', 'isInFront');
-
-  const subscribe = useCallback(
-    (onSecond: () => void) => {
-      const timer = setInterval(() => {
-        onSecond();
-        if (!isInFront || secondsUntilNextTry(settings, clock.now()) === 0) clearInterval(timer);
-      }, SECOND);
-      return () => clearInterval(timer);
-    },
-    [clock, isInFront, settings],
-  );
-  return useSyncExternalStore(subscribe, () => secondsUntilNextTry(settings, clock.now()));
 }

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useBackButton } from '@/components/hooks/useBackButton';
 import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui';
-import { unlock } from '@/state/actions/pin';
+import { leaveApp, unlock } from '@/state/actions/pin';
 import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { ForgotPin } from '../components/ForgotPin';
@@ -17,9 +17,7 @@ export function PinLock() {
   const [hasForgotten, setHasForgotten] = useState(false);
 
   // The screens beneath must get neither the back button nor the keyboard.
-  useBackButton(() =>
-    hasForgotten ? setHasForgotten(false) : runtime.services.backButton.leaveApp(),
-  );
+  useBackButton(() => (hasForgotten ? setHasForgotten(false) : leaveApp(runtime)));
   useEffect(() => Keyboard.dismiss(), []);
 
   if (hasForgotten) return <ForgotPin onBack={() => setHasForgotten(false)} />;

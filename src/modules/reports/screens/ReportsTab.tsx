@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import { ExportButtons } from '@/components/ExportButtons';
 import { MonthHeader } from '@/components/Header';
-import { useEntriesDuring } from '@/components/hooks/useEntriesDuring';
 import { useMonthInView } from '@/components/hooks/useMonthInView';
 import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
@@ -12,15 +11,16 @@ import { useWorkplaceFilter, WorkplaceFilter } from '@/components/WorkplaceFilte
 import { isComplete, profileOf } from '@/domain/forms/profileForm';
 import { buildReport } from '@/domain/report';
 import { spanOfMonth } from '@/domain/time/zone';
+import type { ExportMethod } from '@/state/actions/exporting';
 import { exportReport, REPORT_FORMATS, type ReportExport } from '@/state/actions/reports';
 import { useRuntime, useStoreState, useZonedNow } from '@/state/hooks';
-import type { ExportMethod } from '@/state/store/state';
+import { useEntriesDuring } from '@/state/queries';
 
 import { ReportTotals } from '../components/ReportTotals';
 
 export function ReportsTab() {
   const runtime = useRuntime();
-  const { t, settings, workplaces } = useStoreState('t', 'settings', 'workplaces');
+  const { t, settings } = useStoreState('t', 'settings');
   const zonedNow = useZonedNow();
   const navigation = useNavigation();
   const [month, setMonth] = useMonthInView();
@@ -30,8 +30,7 @@ export function ReportsTab() {
 
   const profile = profileOf(settings);
   const scope = { month, workplaceId: workplace?.id ?? null };
-  const report =
-    query.data && buildReport({ ...scope, profile }, { workplaces, entries: query.data }, zonedNow);
+  const report = query.data && buildReport({ ...scope, profile }, query.data, zonedNow);
 
   async function send(method: ExportMethod) {
     const request = { ...scope, format, method };

@@ -9,6 +9,7 @@ import { writeCoordinates } from '@/domain/forms/workplaceForm';
 import type { Position } from '@/domain/recognition';
 import type { Result } from '@/domain/result';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
+import { findAddress, findCurrentPosition } from '@/state/actions/location';
 import { useRuntime, useStoreState } from '@/state/hooks';
 
 type Miss = 'denied' | 'noFix' | 'notFound';
@@ -60,9 +61,9 @@ interface FinderProps {
 }
 
 function CurrentPosition({ onFound }: FinderProps) {
-  const { locator } = useRuntime().services;
+  const runtime = useRuntime();
   const { t } = useStoreState('t');
-  const { find, isBusy, error } = useFinder(() => locator.currentPosition(), onFound);
+  const { find, isBusy, error } = useFinder(() => findCurrentPosition(runtime), onFound);
   return (
     <Column>
       <Button
@@ -82,10 +83,10 @@ function CurrentPosition({ onFound }: FinderProps) {
 }
 
 function AddressSearch({ onFound }: FinderProps) {
-  const { locator } = useRuntime().services;
+  const runtime = useRuntime();
   const { t } = useStoreState('t');
   const [address, setAddress] = useState('');
-  const { find, isBusy, error } = useFinder(() => locator.findAddress(address.trim()), onFound);
+  const { find, isBusy, error } = useFinder(() => findAddress(runtime, address), onFound);
   return (
     <Column>
       <TextField

@@ -1,0 +1,26 @@
+import { tombstone, updateRecord, type Entry } from '@/domain/records';
+import { refuse } from '@/domain/result';
+
+import type { AppRuntime } from '../store/runtime';
+import { write } from '../store/write';
+
+/** What a tap did to the entries, which is all that Undo needs. */
+export interface WorkChange<Before extends Entry | null = Entry | null> {
+  /** The entry that it changed, as it was. A Start changes none. */
+  before: Before;
+  saved: Entry[];
+}
+
+/** Puts the changed entry back as it was, and deletes the entries that the change added. */
+export async function undoWork(runtime: AppRuntime, { before, saved }: WorkChange): Promise<void> {
+  await write<unknown, unknown>(runtime, async (repository, { now }) => {
+    for (const entry of saved) {
+      const stored = await repository.entries.byId(entry.id);
+      if (stored?.updatedAt !== entry.updatedAt) return refuse({ kind: 'changedSince' });
+    }
+    const undone = saved.map((entry) =>
+      entry.id === before?.id ? updateRecord(entry, before, now) : tombstone(entry, now),
+    );
+    return repository.entries.save(undone);
+  });
+}
