@@ -1,6 +1,5 @@
 import type { Services } from '@/lib/device/services';
 import { createDatabase } from '@/lib/storage/database';
-import { readZonedNow } from '@/state/store/runtime';
 
 import { demoRecords } from './demoRecords';
 import { browserDatabaseFile } from './standIns/databaseFile';
@@ -14,7 +13,11 @@ export function withDemoData(services: Services): Services {
     await createDatabase(() => Promise.resolve(connection)).transaction(async (repository) => {
       if ((await repository.workplaces.all()).length > 0) return;
       await repository.saveRecords(
-        demoRecords({ ...readZonedNow(services), newId: services.crypto.newId }),
+        demoRecords({
+          now: services.clock.now(),
+          zone: services.clock.zone(),
+          newId: services.crypto.newId,
+        }),
       );
     });
     return connection;

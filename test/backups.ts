@@ -16,7 +16,14 @@ export function aBackup({ settings = {}, ...records } = {}) {
     templates: [],
     entries: [],
     ...records,
-    settings: { monthlyLimitH: 320, fullName: null, licenseNo: null, theme: 'system', ...settings },
+    settings: {
+      monthlyLimitH: 320,
+      fullName: null,
+      licenseNo: null,
+      theme: 'system',
+      zone: null,
+      ...settings,
+    },
   };
 }
 

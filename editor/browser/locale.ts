@@ -1,11 +1,16 @@
+import { createContext } from 'react';
+
 import type { WriteContext } from '@/domain/records';
-import type { ZonedNow } from '@/domain/time/zone';
+import type { Zone } from '@/domain/time/zone';
 import { chooseLanguage, translators } from '@/lib/i18n/translate';
 
 export const t = translators[chooseLanguage(navigator.languages)];
 
-export const zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+export const computerZone: Zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-export function present(): ZonedNow & WriteContext {
-  return { now: Date.now(), zone, newId: () => crypto.randomUUID() };
+/** The zone that the open backup counts its days in. */
+export const ZoneContext = createContext(computerZone);
+
+export function writeContext(): WriteContext {
+  return { now: Date.now(), newId: () => crypto.randomUUID() };
 }

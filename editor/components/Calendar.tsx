@@ -1,4 +1,4 @@
-import { useRef, type KeyboardEvent, type Ref } from 'react';
+import { use, useRef, type KeyboardEvent, type Ref } from 'react';
 import { flushSync } from 'react-dom';
 
 import { totalsByWorkplace, type DayCount, type MonthCount } from '@/domain/counting';
@@ -16,7 +16,7 @@ import { formatShortDuration, speakDuration } from '@/lib/i18n/durations';
 
 import { Dot } from './controls';
 import { DayInput } from './TypedInput';
-import { t, zone } from '../browser/locale';
+import { t, ZoneContext } from '../browser/locale';
 
 interface Props {
   count: MonthCount;
@@ -26,6 +26,7 @@ interface Props {
 }
 
 export function Calendar({ count: { month, days }, workplaces, day, onChoose }: Props) {
+  const zone = use(ZoneContext);
   const chosenButton = useRef<HTMLButtonElement>(null);
   const previousMonth = firstDayOf(addMonths(month, -1));
   const nextMonth = firstDayOf(addMonths(month, 1));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 
 import type { BackupFile } from '@/domain/backup/read';
 import { minutesWorked, workedSpan, type DayCount, type EntrySegment } from '@/domain/counting';
@@ -8,7 +8,7 @@ import { clockChangeIn } from '@/domain/time/zone';
 import { capitalize, formatDay, formatEntryTimes } from '@/lib/i18n/dates';
 import { formatDuration, labelClockChange } from '@/lib/i18n/durations';
 
-import { present, t, zone } from '../browser/locale';
+import { t, writeContext, ZoneContext } from '../browser/locale';
 import { deleteEntry, type CopyProps } from '../workingCopy';
 import { EntryDialog } from './EntryDialog';
 
@@ -17,19 +17,20 @@ export function DayPanel({
   copy,
   onChange,
 }: CopyProps & { count: DayCount }) {
+  const zone = use(ZoneContext);
   const { backup } = copy;
   const [editing, setEditing] = useState<{ entry?: Entry; initial: EntryDraft }>();
   const firstWorkplace = withoutDeleted(backup.workplaces)[0];
 
   function add(workplaceId: string) {
     setEditing({
-      initial: newDraft({ workplaceId, day }, backup.templates, present()),
+      initial: newDraft({ workplaceId, day }, backup.templates, { now: writeContext().now, zone }),
     });
   }
 
   function remove(entry: Entry) {
     const isSure = confirm(`${t('entries.deleteTitle')}\n\n${t('entries.deleteMessage')}`);
-    if (isSure) onChange(deleteEntry(copy, entry, present().now));
+    if (isSure) onChange(deleteEntry(copy, entry, writeContext().now));
   }
 
   return (
@@ -80,6 +81,7 @@ function EntryItem({
   onEdit,
   onDelete,
 }: ItemProps) {
+  const zone = use(ZoneContext);
   const { name, color } = workplaceOf(entry, workplaces);
   const whole = minutesWorked(entry, exportedAt);
   const clockChange = clockChangeIn(workedSpan(entry, exportedAt), zone);

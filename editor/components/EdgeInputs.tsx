@@ -1,10 +1,12 @@
+import { use } from 'react';
+
 import { repick, type PickedTime } from '@/domain/entries/draft';
 import type { EntryEdge } from '@/domain/entries/refusal';
 import { possibleInstants } from '@/domain/time/zone';
 import { formatTime } from '@/lib/i18n/dates';
 
 import { DayInput, TimeInput } from './TypedInput';
-import { t, zone } from '../browser/locale';
+import { t, ZoneContext } from '../browser/locale';
 
 interface Props {
   edge: EntryEdge;
@@ -13,6 +15,7 @@ interface Props {
 }
 
 export function EdgeInputs({ edge, value, onChange }: Props) {
+  const zone = use(ZoneContext);
   const instants = possibleInstants(value, zone);
   return (
     <fieldset>

@@ -4,7 +4,7 @@ import { checkBackupSize, type BackupRefusal } from '@/domain/backup/read';
 import { refuse, type Result } from '@/domain/result';
 import { explainBackupRefusal } from '@/lib/i18n/backupRefusals';
 
-import { t } from '../browser/locale';
+import { computerZone, t, ZoneContext } from '../browser/locale';
 import { downloadJson } from '../browser/output';
 import { useDiscardGuard } from '../browser/unsaved';
 import { openCopy, textOf, type WorkingCopy } from '../workingCopy';
@@ -71,11 +71,13 @@ export function Editor() {
         {refusal && <Notice variant="danger" text={explainBackupRefusal(t, refusal)} />}
         {file?.wasDownloaded && !hasChanges && <Notice text={t('editor.downloaded')} />}
         {file ? (
-          <Workspace
-            key={file.key}
-            copy={file.copy}
-            onChange={(copy) => setFile({ ...file, copy })}
-          />
+          <ZoneContext value={file.copy.backup.settings.zone ?? computerZone}>
+            <Workspace
+              key={file.key}
+              copy={file.copy}
+              onChange={(copy) => setFile({ ...file, copy })}
+            />
+          </ZoneContext>
         ) : (
           <Welcome onPick={open} />
         )}

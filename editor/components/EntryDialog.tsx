@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 
 import { minutesWorked, workedSpan } from '@/domain/counting';
 import {
@@ -20,7 +20,7 @@ import { explainClockChange, formatDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 import { nameTemplate } from '@/lib/i18n/names';
 
-import { present, t, zone } from '../browser/locale';
+import { t, writeContext, ZoneContext } from '../browser/locale';
 import { useDiscardGuard } from '../browser/unsaved';
 import { saveEntry, type CopyProps } from '../workingCopy';
 import { Notice } from './controls';
@@ -36,8 +36,9 @@ interface Props extends CopyProps {
 }
 
 export function EntryDialog({ entry, initial, copy, onChange, onClose }: Props) {
+  const zone = use(ZoneContext);
   const { workplaces, templates } = copy.backup;
-  const [{ now }] = useState(present);
+  const [{ now }] = useState(writeContext);
   const [draft, setDraft] = useState(initial);
   const [refused, setRefused] = useState<{ draft: EntryDraft; refusal: EntryRefusal }>();
   const mayDiscard = useDiscardGuard(draft !== initial);
@@ -46,7 +47,7 @@ export function EntryDialog({ entry, initial, copy, onChange, onClose }: Props) 
   const refusal = fields.ok ? refusalOfSave : fields.refusal;
 
   function save() {
-    const saved = fields.ok ? saveEntry(copy, fields.value, entry, present()) : fields;
+    const saved = fields.ok ? saveEntry(copy, fields.value, entry, writeContext()) : fields;
     if (!saved.ok) return setRefused({ draft, refusal: saved.refusal });
     onChange(saved.value);
     onClose();
@@ -106,6 +107,7 @@ export function EntryDialog({ entry, initial, copy, onChange, onClose }: Props) 
 }
 
 function Outcome({ fields, now }: { fields: EntryFields; now: Instant }) {
+  const zone = use(ZoneContext);
   const clockChange = clockChangeIn(workedSpan(fields, now), zone);
   return (
     <>

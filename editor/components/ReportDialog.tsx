@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 
 import {
   isComplete,
@@ -12,7 +12,7 @@ import { formatMonth } from '@/lib/i18n/dates';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
 import { reportAsHtml } from '@/lib/report/html';
 
-import { present, t, zone } from '../browser/locale';
+import { t, writeContext, ZoneContext } from '../browser/locale';
 import { printHtml } from '../browser/output';
 import { saveProfile, type CopyProps } from '../workingCopy';
 import { FormDialog } from './FormDialog';
@@ -27,6 +27,7 @@ export function ReportDialog({
   onChange,
   onClose,
 }: CopyProps & { month: Month; onClose: () => void }) {
+  const zone = use(ZoneContext);
   const { backup } = copy;
   const [scope, setScope] = useState(ALL);
   const [form, setForm] = useState(() => profileOf(backup.settings));
@@ -40,7 +41,7 @@ export function ReportDialog({
 
     const request = { month, workplaceId: scope === ALL ? null : scope, profile: profile.value };
     const report = buildReport(request, backup, { now: backup.exportedAt, zone });
-    printHtml(reportAsHtml(t, { ...report, madeAt: present().now }));
+    printHtml(reportAsHtml(t, { ...report, madeAt: writeContext().now }));
     onClose();
   }
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { use, useMemo, useState } from 'react';
 
 import type { BackupFile } from '@/domain/backup/read';
 import { countMonth } from '@/domain/counting';
@@ -7,11 +7,11 @@ import { firstOverlap } from '@/domain/entries/timeline';
 import { withoutDeleted, type Entry } from '@/domain/records';
 import { dayOfMonth, monthOf, type Day, type Month } from '@/domain/time/calendar';
 import { overlaps } from '@/domain/time/instant';
-import { dayAt, spanOfMonth } from '@/domain/time/zone';
+import { dayAt, spanOfMonth, type Zone } from '@/domain/time/zone';
 import { explainEntryRefusal, nameEntry } from '@/lib/i18n/entryRefusals';
 import { limitWarning } from '@/lib/i18n/limit';
 
-import { t, zone } from '../browser/locale';
+import { t, ZoneContext } from '../browser/locale';
 import type { CopyProps } from '../workingCopy';
 import { Calendar } from './Calendar';
 import { Notice } from './controls';
@@ -19,10 +19,14 @@ import { DayPanel } from './DayPanel';
 import { MonthTotals } from './MonthTotals';
 
 export function Workspace({ copy, onChange }: CopyProps) {
+  const zone = use(ZoneContext);
   const { backup } = copy;
-  const [day, setDay] = useState(() => lastDayWorked(backup));
+  const [day, setDay] = useState(() => lastDayWorked(backup, zone));
   const month = monthOf(day);
-  const entries = useMemo(() => entriesIn(month, backup.entries), [month, backup.entries]);
+  const entries = useMemo(
+    () => entriesIn(month, backup.entries, zone),
+    [month, backup.entries, zone],
+  );
 
   // The file knows nothing after its export, so running work is counted until then.
   const context = { now: backup.exportedAt, zone, workplaces: backup.workplaces };
@@ -54,7 +58,7 @@ export function Workspace({ copy, onChange }: CopyProps) {
   );
 }
 
-function lastDayWorked({ entries, exportedAt }: BackupFile): Day {
+function lastDayWorked({ entries, exportedAt }: BackupFile, zone: Zone): Day {
   const lastStart = withoutDeleted(entries).reduce(
     (last, { start }) => Math.max(last, start),
     -Infinity,
@@ -62,7 +66,7 @@ function lastDayWorked({ entries, exportedAt }: BackupFile): Day {
   return dayAt(Number.isFinite(lastStart) ? lastStart : exportedAt, zone);
 }
 
-function entriesIn(month: Month, entries: Entry[]): Entry[] {
+function entriesIn(month: Month, entries: Entry[], zone: Zone): Entry[] {
   const span = spanOfMonth(month, zone);
   return entries.filter((entry) => overlaps(blockedSpan(entry), span));
 }

@@ -11,6 +11,7 @@ import { useStoreState } from '@/state/hooks';
 import { spacing, textScale } from '@/theme';
 
 import { IconButton, makeStyles, Text } from './ui';
+import { ZoneBanner } from './ZoneBanner';
 
 interface TabHeaderProps {
   overline: string;
@@ -22,22 +23,25 @@ interface TabHeaderProps {
 export function TabHeader({ overline, title, children }: TabHeaderProps) {
   const styles = useStyles();
   return (
-    <Bar>
-      <View style={styles.titles}>
-        <Text
-          variant="overline"
-          color="muted"
-          numberOfLines={2}
-          maxFontSizeMultiplier={textScale.tight}
-        >
-          {overline}
-        </Text>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-      </View>
-      {children}
-    </Bar>
+    <>
+      <Bar>
+        <View style={styles.titles}>
+          <Text
+            variant="overline"
+            color="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={textScale.tight}
+          >
+            {overline}
+          </Text>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+        </View>
+        {children}
+      </Bar>
+      <ZoneBanner />
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Instant } from './time/instant';
+import type { Zone } from './time/zone';
 
 export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
@@ -8,6 +9,8 @@ export interface Settings {
   theme: ThemeChoice;
   fullName: string | null;
   licenseNo: string | null;
+  /** Days are counted in this zone: the phone's when work last started. Null until the first launch. */
+  zone: Zone | null;
   notifyRunning: boolean;
   remindStart: boolean;
   remindStop: boolean;
@@ -27,6 +30,7 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   fullName: null,
   licenseNo: null,
+  zone: null,
   notifyRunning: true,
   remindStart: false,
   remindStop: false,

@@ -144,7 +144,7 @@ export async function aPhone({
       entries: [],
       ...records,
     });
-    await repository.settings.change(settings);
+    await repository.settings.change({ zone: WARSAW, ...settings });
   });
   return phone;
 }

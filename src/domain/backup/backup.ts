@@ -13,7 +13,10 @@ export interface Records {
 /** An entry's keys in the file. */
 export type EntryKey = Exclude<keyof Entry, 'start' | 'end'> | 'startUtc' | 'endUtc';
 
-export type BackupSettings = Pick<Settings, 'monthlyLimitH' | 'fullName' | 'licenseNo' | 'theme'>;
+export type BackupSettings = Pick<
+  Settings,
+  'monthlyLimitH' | 'fullName' | 'licenseNo' | 'theme' | 'zone'
+>;
 
 /** All that a backup holds, tombstones included. */
 export interface Backup extends Records {

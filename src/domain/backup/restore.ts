@@ -67,7 +67,10 @@ export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): Res
 
   return {
     writes,
-    settings: mode === 'merge' ? filledProfile(phone.settings, file.settings) : file.settings,
+    settings:
+      mode === 'merge'
+        ? filledProfile(phone.settings, file.settings)
+        : { ...file.settings, zone: file.settings.zone ?? phone.settings.zone },
     summary: {
       workplaces: tallyOf('workplaces'),
       templates: tallyOf('templates'),

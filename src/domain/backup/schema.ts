@@ -7,6 +7,7 @@ import { THEME_CHOICES } from '../settings';
 import { BACKUP_FORMAT, BACKUP_VERSION, type BackupSettings, type EntryKey } from './backup';
 import { readTimestamp } from './timestamp';
 import { floorToMinute } from '../time/instant';
+import { isKnownZone } from '../time/zone';
 
 export const id = v.pipe(v.string(), v.minLength(1), v.maxLength(64));
 const timestamp = v.pipe(v.string(), v.transform(readTimestamp), v.number());
@@ -87,5 +88,7 @@ export const backupSchema = v.object({
     fullName: v.nullable(v.pipe(fields.fullName, nullIfEmpty)),
     licenseNo: v.nullable(v.pipe(fields.licenseNo, nullIfEmpty)),
     theme: v.picklist(THEME_CHOICES),
+    // With no zone, or one that this device does not know, the device's own stays in force.
+    zone: v.fallback(v.nullable(v.pipe(v.string(), v.check(isKnownZone))), null),
   } satisfies Record<keyof BackupSettings, unknown>),
 });

@@ -61,8 +61,8 @@ function templateAsJson(template: Template): Record<keyof Template, unknown> {
 }
 
 function settingsAsJson(settings: BackupSettings): Record<keyof BackupSettings, unknown> {
-  const { monthlyLimitH, fullName, licenseNo, theme } = settings;
-  return { monthlyLimitH, fullName, licenseNo, theme };
+  const { monthlyLimitH, fullName, licenseNo, theme, zone } = settings;
+  return { monthlyLimitH, fullName, licenseNo, theme, zone };
 }
 
 function stampsAsJson({ updatedAt, deletedAt }: StoredRecord) {

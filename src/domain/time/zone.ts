@@ -22,6 +22,20 @@ export interface ZonedNow {
   zone: Zone;
 }
 
+export function isKnownZone(zone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: zone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Whether the phone shows another time than the zone that days are counted in. */
+export function clocksDiffer({ now, zone, phoneZone }: ZonedNow & { phoneZone: Zone }): boolean {
+  return offsetAt(now, zone) !== offsetAt(now, phoneZone);
+}
+
 export function wallClockAt(instant: Instant, zone: Zone): WallClock {
   return readUtc(instant + offsetAt(instant, zone));
 }

@@ -93,6 +93,12 @@ export function formatEntryTimes(
   return `${dated(start)} – ${dated(end)}`;
 }
 
+/** "New York" for `America/New_York`. Only Warsaw has a translation. */
+export function nameZone(t: Translate, zone: Zone): string {
+  if (zone === 'Europe/Warsaw') return t('time.warsaw');
+  return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
 /** "07:30–15:05" */
 export function formatHours(hours: TemplateHours): string {
   const { from, to } = asFromTo(hours);

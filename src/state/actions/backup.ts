@@ -17,8 +17,9 @@ export async function dismissBackupBanner(runtime: AppRuntime): Promise<void> {
   await changeSettings(runtime, { backupBannerDismissedAt: runtime.services.clock.now() });
 }
 
-async function makeBackupFile({ database, services }: AppRuntime): Promise<ExportedFile> {
-  const zonedNow = readZonedNow(services);
+async function makeBackupFile(runtime: AppRuntime): Promise<ExportedFile> {
+  const { database, services } = runtime;
+  const zonedNow = readZonedNow(runtime);
   const text = writeBackup(
     await database.read((repository) => repository.everything()),
     zonedNow.now,

@@ -25,7 +25,7 @@ export async function exportReport(
 ): Promise<void> {
   await exportFile(runtime, method, async () => {
     const { t, workplaces, settings } = runtime.store.getState();
-    const zonedNow = readZonedNow(runtime.services);
+    const zonedNow = readZonedNow(runtime);
     const entries = await runtime.database.read((repository) =>
       repository.entries.during(spanOfMonth(month, zonedNow.zone)),
     );

@@ -1,5 +1,6 @@
 import { tombstone, updateRecord, type Entry } from '@/domain/records';
 import { refuse } from '@/domain/result';
+import type { Zone } from '@/domain/time/zone';
 
 import type { AppRuntime } from '../store/runtime';
 import { write } from '../store/write';
@@ -9,10 +10,15 @@ export interface WorkChange<Before extends Entry | null = Entry | null> {
   /** The entry that it changed, as it was. A Start changes none. */
   before: Before;
   saved: Entry[];
+  /** The zone that days were counted in, which starting work can change. */
+  zone: Zone;
 }
 
 /** Puts the changed entry back as it was, and deletes the entries that the change added. */
-export async function undoWork(runtime: AppRuntime, { before, saved }: WorkChange): Promise<void> {
+export async function undoWork(
+  runtime: AppRuntime,
+  { before, saved, zone }: WorkChange,
+): Promise<void> {
   await write<unknown, unknown>(runtime, async (repository, { now }) => {
     for (const entry of saved) {
       const stored = await repository.entries.byId(entry.id);
@@ -21,6 +27,7 @@ export async function undoWork(runtime: AppRuntime, { before, saved }: WorkChang
     const undone = saved.map((entry) =>
       entry.id === before?.id ? updateRecord(entry, before, now) : tombstone(entry, now),
     );
+    await repository.settings.change({ zone });
     return repository.entries.save(undone);
   });
 }

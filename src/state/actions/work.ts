@@ -31,12 +31,14 @@ export async function startWork(
 }
 
 export function saveStart(runtime: AppRuntime, request: StartRequest) {
+  const { zone } = runtime.store.getState();
   return write<WorkChange, StartRefusal>(runtime, async (repository, context) => {
     const entry = beginWork(request, context);
     if (!entry.ok) return entry;
 
+    await repository.settings.change({ zone: runtime.services.clock.zone() });
     const saved = await repository.entries.save([entry.value]);
-    return saved.ok ? accept({ before: null, saved: saved.value }) : saved;
+    return saved.ok ? accept({ before: null, saved: saved.value, zone }) : saved;
   });
 }
 
@@ -67,6 +69,7 @@ export async function requestStop(runtime: AppRuntime, request: StopRequest): Pr
 }
 
 export function saveStop(runtime: AppRuntime, request: StopRequest) {
+  const { zone } = runtime.store.getState();
   return write<WorkChange<Entry>, StopRefusal>(runtime, async (repository, context) => {
     const running = await repository.entries.byId(request.entryId);
     if (!running || !isRunning(running)) return refuse({ kind: 'notRunning' });
@@ -79,10 +82,11 @@ export function saveStop(runtime: AppRuntime, request: StopRequest) {
       const next = beginWork(request.next, context);
       if (!next.ok) return next;
       entries.push(next.value);
+      await repository.settings.change({ zone: runtime.services.clock.zone() });
     }
 
     const saved = await repository.entries.save(entries);
-    return saved.ok ? accept({ before: running, saved: saved.value }) : saved;
+    return saved.ok ? accept({ before: running, saved: saved.value, zone }) : saved;
   });
 }
 

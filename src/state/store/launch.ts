@@ -4,6 +4,7 @@ import { syncNotifications } from './notifications';
 import { readOverview } from './overview';
 import { tryOrLog, type AppRuntime } from './runtime';
 import { applyPinSetting, resetPinIfDue } from '../actions/pin';
+import { changeSettings } from '../actions/settings';
 
 export type LaunchStatus = 'opening' | 'ready' | 'unreadable' | 'fromNewerVersion';
 
@@ -29,6 +30,8 @@ export async function launch(runtime: AppRuntime): Promise<void> {
     return;
   }
 
+  const { settings, phoneZone } = store.getState();
+  if (settings.zone === null) await changeSettings(runtime, { zone: phoneZone });
   await Promise.all([
     resetPinIfDue(runtime),
     applyPinSetting(runtime),

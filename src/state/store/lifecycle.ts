@@ -58,6 +58,7 @@ async function resume(runtime: AppRuntime, isLongAbsence: boolean): Promise<void
   runtime.store.setState(({ isLocked, settings }) => ({
     isInFront: true,
     isLocked: isLocked || (settings.pinSet && isLongAbsence),
+    phoneZone: runtime.services.clock.zone(),
     t: readLanguage(runtime.services),
   }));
   const { status, isLocked } = runtime.store.getState();
@@ -69,16 +70,13 @@ async function resume(runtime: AppRuntime, isLongAbsence: boolean): Promise<void
   await syncNotifications(runtime);
 }
 
-/** Within one day this only moves `now`. A new day or zone needs other entries, so it reads them. */
+/** Within one day this only moves `now`. A new day needs other entries, so it reads them. */
 async function updateClock(runtime: AppRuntime): Promise<void> {
   const shown = runtime.store.getState();
   if (shown.status !== 'ready') return;
 
-  const zonedNow = readZonedNow(runtime.services);
-  if (
-    zonedNow.zone === shown.zone &&
-    dayAt(zonedNow.now, zonedNow.zone) === dayAt(shown.now, shown.zone)
-  ) {
+  const zonedNow = readZonedNow(runtime);
+  if (dayAt(zonedNow.now, zonedNow.zone) === dayAt(shown.now, shown.zone)) {
     runtime.store.setState(zonedNow);
   } else {
     const overview = await tryOrLog(runtime, () =>

@@ -58,19 +58,17 @@ async function makePlan(runtime: AppRuntime): Promise<NotificationPlan> {
     habitEntries: [],
     usualLength: null,
   };
-  return planNotifications(
-    { ...runtime.store.getState(), ...habits },
-    readZonedNow(runtime.services),
-  );
+  return planNotifications({ ...runtime.store.getState(), ...habits }, readZonedNow(runtime));
 }
 
 /** Reads only what a reminder that is switched on needs. */
-function readHabits({ database, services, store }: AppRuntime) {
+function readHabits(runtime: AppRuntime) {
+  const { database, store } = runtime;
   const { settings, running } = store.getState();
   return database.read(async ({ entries }) => ({
     habitEntries:
       settings.remindStart && !running
-        ? await entries.during(habitSpan(readZonedNow(services)))
+        ? await entries.during(habitSpan(readZonedNow(runtime)))
         : [],
     usualLength:
       settings.remindStop && running ? await entries.medianLength(running.workplaceId) : null,

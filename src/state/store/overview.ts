@@ -8,7 +8,14 @@ import {
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { addDays, daysFromTo, type Day } from '@/domain/time/calendar';
 import type { Instant, Span } from '@/domain/time/instant';
-import { dayAt, monthAt, spanOfMonth, startOfDay, type ZonedNow } from '@/domain/time/zone';
+import {
+  dayAt,
+  monthAt,
+  spanOfMonth,
+  startOfDay,
+  type Zone,
+  type ZonedNow,
+} from '@/domain/time/zone';
 import type { History } from '@/domain/work/history';
 import type { Clock } from '@/lib/device/clock';
 import type { Repository } from '@/lib/storage/repository';
@@ -17,6 +24,7 @@ import { readHistories } from './histories';
 
 /** The part of the database that is kept in the store. Its size does not grow with history. */
 export interface Overview extends ZonedNow {
+  phoneZone: Zone;
   /** Deleted ones too, because their entries still count. */
   workplaces: Workplace[];
   templates: Template[];
@@ -34,6 +42,7 @@ export function emptyOverview(clock: Clock): Overview {
   return {
     now: clock.now(),
     zone: clock.zone(),
+    phoneZone: clock.zone(),
     workplaces: [],
     templates: [],
     settings: DEFAULT_SETTINGS,
@@ -52,14 +61,17 @@ export function lastTwoWeeks(today: Day): Day[] {
 }
 
 export async function readOverview(repository: Repository, clock: Clock): Promise<Overview> {
-  const zonedNow = { now: clock.now(), zone: clock.zone() };
+  const settings = await repository.settings.read();
+  const phoneZone = clock.zone();
+  const zonedNow = { now: clock.now(), zone: settings.zone ?? phoneZone };
   const workplaces = await repository.workplaces.all();
   const latest = await repository.entries.latest();
   return {
     ...zonedNow,
+    phoneZone,
     workplaces,
     templates: withoutDeleted(await repository.templates.all()),
-    settings: await repository.settings.read(),
+    settings,
     latest,
     running: latest && isRunning(latest) ? latest : null,
     recent: await repository.entries.during(recentSpan(zonedNow)),

@@ -39,8 +39,8 @@ export function createRuntime(services: Services): AppRuntime {
   };
 }
 
-export function readZonedNow({ clock }: Services): ZonedNow {
-  return { now: clock.now(), zone: clock.zone() };
+export function readZonedNow({ services, store }: AppRuntime): ZonedNow {
+  return { now: services.clock.now(), zone: store.getState().zone };
 }
 
 export function readLanguage(services: Services): Translate {

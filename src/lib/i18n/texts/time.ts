@@ -12,6 +12,9 @@ export const en = {
   forwardOther: 'Clocks went forward at %{time}. The skipped %{duration} is not counted.',
   backLabel: 'clock change +%{duration}',
   forwardLabel: 'clock change −%{duration}',
+  warsaw: 'Warsaw',
+  timesAreIn: 'Times are in %{city} time',
+  useZone: 'Use %{city} time',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -27,4 +30,7 @@ export const pl: Polish<typeof en> = {
     'O %{time} przestawiono zegary do przodu. Pominięty czas (%{duration}) nie jest wliczony.',
   backLabel: 'zmiana czasu +%{duration}',
   forwardLabel: 'zmiana czasu −%{duration}',
+  warsaw: 'Warszawa',
+  timesAreIn: 'Strefa czasowa: %{city}',
+  useZone: 'Zmień na: %{city}',
 };

@@ -69,11 +69,11 @@ describe('when the phone’s zone changes in mid-duty', () => {
     expect(screen.getByTestId('elapsed')).toHaveTextContent('12 h');
   });
 
-  it('the days follow the new zone', async () => {
+  it('the days stay', async () => {
     await flyToNewYork();
 
-    expect(screen.getByText('Sun 10 h')).toBeOnTheScreen();
-    expect(screen.getByText('Mon 2 h')).toBeOnTheScreen();
+    expect(screen.getByText('Sun 4 h')).toBeOnTheScreen();
+    expect(screen.getByText('Mon 8 h')).toBeOnTheScreen();
   });
 });
 
