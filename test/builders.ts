@@ -30,6 +30,7 @@ export function aWorkplace(fields: Partial<Workplace> = {}): Workplace {
     name: 'Ward A',
     color: '#2563EB',
     hourlyRate: null,
+    earlierRates: null,
     lat: null,
     lon: null,
     radiusM: 300,

@@ -1,4 +1,4 @@
-import type { ClockTime } from './time/calendar';
+import type { ClockTime, Month } from './time/calendar';
 import type { Instant } from './time/instant';
 
 /** A deleted record stays as a tombstone, so that merging an old backup cannot bring it back. */
@@ -8,11 +8,19 @@ export interface StoredRecord {
   deletedAt: Instant | null;
 }
 
+export interface EarlierRate {
+  /** The last month in which it held. */
+  untilMonth: Month;
+  hourlyRate: number | null;
+}
+
 export interface Workplace extends StoredRecord {
   name: string;
   color: string;
-  /** In PLN. */
+  /** In PLN. It holds for the months after the last of the earlier rates. */
   hourlyRate: number | null;
+  /** Oldest first. Null if the rate has never been changed. */
+  earlierRates: EarlierRate[] | null;
   lat: number | null;
   lon: number | null;
   radiusM: number;
@@ -79,7 +87,11 @@ export function tombstone<T extends StoredRecord>(record: T, now: Instant): T {
 }
 
 function differingKeys<T extends object>(record: T, wanted: T): (keyof T)[] {
-  return (Object.keys(wanted) as (keyof T)[]).filter((key) => record[key] !== wanted[key]);
+  return (Object.keys(wanted) as (keyof T)[]).filter((key) => !isEqual(record[key], wanted[key]));
+}
+
+function isEqual(a: unknown, b: unknown): boolean {
+  return Array.isArray(a) ? JSON.stringify(a) === JSON.stringify(b) : a === b;
 }
 
 export function differs<T extends object>(record: NoInfer<T>, wanted: T): boolean {

@@ -6,6 +6,7 @@ import {
   type WorkplaceTotal,
 } from './counting';
 import type { Profile } from './forms/profileForm';
+import { rateIn, toGrosze } from './rates';
 import { isRunning, workplaceOf, type Entry, type Origin, type Workplace } from './records';
 import type { Day, Month } from './time/calendar';
 import type { Instant, Span } from './time/instant';
@@ -33,6 +34,8 @@ export interface ReportRow extends Span {
 interface ReportTotal {
   workplace: Workplace;
   minutes: number;
+  /** That month's hourly rate in hundredths of a złoty, or null if there was none. */
+  rateInGrosze: number | null;
   /** Earnings in hundredths of a złoty, or null without a rate. */
   grosze: number | null;
 }
@@ -60,7 +63,7 @@ export function buildReport(
   );
   const { days, workplaceTotals, minutes } = countMonth(inScope, month, zonedNow);
   const totals = (workplaceId === null ? workplaceTotals : [{ workplaceId, minutes }]).map(
-    (workplaceTotal) => totalOf(workplaceTotal, workplaces),
+    (workplaceTotal) => totalOf(workplaceTotal, workplaces, month),
   );
   const earnings = totals.flatMap((total) => total.grosze ?? []);
 
@@ -79,16 +82,16 @@ export function buildReport(
   };
 }
 
-export function rateInGrosze({ hourlyRate }: Workplace): number | null {
-  return hourlyRate === null ? null : Math.round(hourlyRate * 100);
-}
-
 /** Money is rounded once for each workplace, after its minutes are summed. */
-function totalOf(workplaceTotal: WorkplaceTotal, workplaces: Workplace[]): ReportTotal {
+function totalOf(
+  workplaceTotal: WorkplaceTotal,
+  workplaces: Workplace[],
+  month: Month,
+): ReportTotal {
   const workplace = workplaceOf(workplaceTotal, workplaces);
-  const rate = rateInGrosze(workplace);
+  const rate = toGrosze(rateIn(month, workplace));
   const grosze = rate === null ? null : Math.round((rate * workplaceTotal.minutes) / 60);
-  return { workplace, minutes: workplaceTotal.minutes, grosze };
+  return { workplace, minutes: workplaceTotal.minutes, rateInGrosze: rate, grosze };
 }
 
 function rowOf(

@@ -7,7 +7,7 @@ import {
   type WriteContext,
 } from './records';
 
-export type WorkplaceFields = Omit<Workplace, keyof StoredRecord | 'createdAt'>;
+export type WorkplaceFields = Omit<Workplace, keyof StoredRecord | 'createdAt' | 'earlierRates'>;
 
 export type TemplateFields = Pick<Template, 'label' | 'startTime' | 'durationMin'> & {
   /** Null until the template is saved. */
@@ -15,7 +15,14 @@ export type TemplateFields = Pick<Template, 'label' | 'startTime' | 'durationMin
 };
 
 export function addWorkplace(fields: WorkplaceFields, { now, newId }: WriteContext): Workplace {
-  return { ...fields, id: newId(), createdAt: now, updatedAt: now, deletedAt: null };
+  return {
+    ...fields,
+    earlierRates: null,
+    id: newId(),
+    createdAt: now,
+    updatedAt: now,
+    deletedAt: null,
+  };
 }
 
 /** The records that turn a workplace's `stored` templates into the `wanted` ones. */

@@ -45,7 +45,9 @@ export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): Res
 
   const entriesAfter = withRecords(base.entries, taken);
   const running = entriesAfter.find(isRunning);
-  const workplaces = winners(base.workplaces, file.workplaces);
+  const workplaces = winners(base.workplaces, file.workplaces).map((workplace) =>
+    keepingEarlierRates(workplace, base.workplaces),
+  );
   const isDeletedByFile = (id: string) =>
     workplaces.some((each) => each.id === id && isDeleted(each));
   const spared = base.workplaces.filter(
@@ -95,6 +97,12 @@ function beats(record: StoredRecord, other: StoredRecord | undefined): boolean {
 function winners<T extends StoredRecord>(own: T[], incoming: T[]): T[] {
   const ownById = byId(own);
   return incoming.filter((record) => beats(record, ownById.get(record.id)));
+}
+
+/** A copy that says nothing about earlier rates, as in a file from Doba 1.0, does not erase them. */
+function keepingEarlierRates(incoming: Workplace, own: Workplace[]): Workplace {
+  const ownRates = own.find(({ id }) => id === incoming.id)?.earlierRates ?? null;
+  return { ...incoming, earlierRates: incoming.earlierRates ?? ownRates };
 }
 
 function filledProfile(own: BackupSettings, file: BackupSettings): Partial<BackupSettings> {

@@ -15,11 +15,23 @@ const minute = v.pipe(timestamp, v.transform(floorToMinute));
 const stamps = { updatedAt: timestamp, deletedAt: v.nullable(timestamp) };
 const nullIfEmpty = v.transform((text: string) => text || null);
 
+const earlierRates = v.pipe(
+  v.array(
+    v.object({
+      untilMonth: v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/)),
+      hourlyRate: v.nullable(fields.hourlyRate),
+    }),
+  ),
+  v.check((rates) => new Set(rates.map((rate) => rate.untilMonth)).size === rates.length),
+  v.sortItems((a, b) => a.untilMonth.localeCompare(b.untilMonth)),
+);
+
 const workplace = v.object({
   id,
   name: fields.workplaceName,
   color: fields.color,
   hourlyRate: v.nullable(fields.hourlyRate),
+  earlierRates: v.nullish(earlierRates, null),
   lat: v.nullable(fields.lat),
   lon: v.nullable(fields.lon),
   radiusM: fields.radiusM,

@@ -51,8 +51,21 @@ export function entryAsJson(entry: Entry): Record<EntryKey, unknown> {
 
 function workplaceAsJson(workplace: Workplace): Record<keyof Workplace, unknown> {
   const { id, name, color, hourlyRate, lat, lon, radiusM } = workplace;
+  // JSON leaves out a key whose value is undefined.
+  const earlierRates = workplace.earlierRates ?? undefined;
   const createdAt = writeTimestamp(workplace.createdAt);
-  return { id, name, color, hourlyRate, lat, lon, radiusM, createdAt, ...stampsAsJson(workplace) };
+  return {
+    id,
+    name,
+    color,
+    hourlyRate,
+    earlierRates,
+    lat,
+    lon,
+    radiusM,
+    createdAt,
+    ...stampsAsJson(workplace),
+  };
 }
 
 function templateAsJson(template: Template): Record<keyof Template, unknown> {

@@ -12,6 +12,7 @@ import {
   type FieldProblem,
   type Parsed,
 } from './parse';
+import type { RateFrom } from '../rates';
 
 export interface TemplateForm {
   /** Null until the template is saved. */
@@ -25,6 +26,8 @@ export interface WorkplaceForm {
   name: string;
   color: string;
   rate: string;
+  /** From when a changed rate holds. */
+  rateFrom: RateFrom;
   coordinates: string;
   radius: string;
   templates: TemplateForm[];
@@ -34,6 +37,7 @@ export type WorkplaceProblems = Partial<Record<keyof WorkplaceForm, FieldProblem
 
 export interface WorkplaceDetails {
   fields: WorkplaceFields;
+  rateFrom: RateFrom;
   templates: TemplateFields[];
 }
 
@@ -42,6 +46,7 @@ export function emptyWorkplaceForm(color: string): WorkplaceForm {
     name: '',
     color,
     rate: '',
+    rateFrom: 'thisMonth',
     coordinates: '',
     radius: String(DEFAULT_RADIUS_M),
     templates: [],
@@ -58,6 +63,7 @@ export function workplaceFormOf(
     name,
     color,
     rate: hourlyRate?.toFixed(2).replace('.', decimalMark) ?? '',
+    rateFrom: 'thisMonth',
     coordinates: lat === null || lon === null ? '' : `${lat}, ${lon}`,
     radius: String(radiusM),
     templates: templatesAt(workplace.id, templates).map((template) => ({
@@ -79,7 +85,7 @@ export function readWorkplaceForm(
   defaultLabel: (hours: FromTo) => string,
 ): Result<WorkplaceDetails, WorkplaceProblems> {
   const name = readRequiredText('workplaceName', form.name);
-  const rate = isBlank(form.rate) ? accept(null) : readNumber('hourlyRate', form.rate);
+  const rate = readRate(form.rate);
   const position = isBlank(form.coordinates) ? accept(null) : readCoordinates(form.coordinates);
   const radius = isBlank(form.radius)
     ? accept(DEFAULT_RADIUS_M)
@@ -103,7 +109,11 @@ export function readWorkplaceForm(
     lon: position.value?.lon ?? null,
     radiusM: radius.value,
   };
-  return accept({ fields, templates: templates.value });
+  return accept({ fields, rateFrom: form.rateFrom, templates: templates.value });
+}
+
+export function readRate(typed: string): Parsed<number | null> {
+  return isBlank(typed) ? accept(null) : readNumber('hourlyRate', typed);
 }
 
 export function readTemplateForm({ id, label, hours }: TemplateForm): Parsed<TemplateFields> {

@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import { rateInGrosze, type Report } from '@/domain/report';
+import type { Report } from '@/domain/report';
 import { dayAt, timeAt } from '@/domain/time/zone';
 
 import { endTimeOf, footnotes, headerDetails, remarksOn } from './wording';
@@ -58,11 +58,11 @@ function totalLines(t: Translate, report: Report) {
     `${t('report.rate')} (PLN)`,
     `${t('report.earnings')} (PLN)`,
   ];
-  const cells = report.totals.map(({ workplace, minutes, grosze }) => [
+  const cells = report.totals.map(({ workplace, minutes, rateInGrosze, grosze }) => [
     workplace.name,
     minutes,
     hours(minutes),
-    amount(rateInGrosze(workplace)),
+    amount(rateInGrosze),
     amount(grosze),
   ]);
   return [

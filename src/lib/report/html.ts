@@ -1,4 +1,4 @@
-import { rateInGrosze, type Report, type ReportRow } from '@/domain/report';
+import type { Report, ReportRow } from '@/domain/report';
 import { weeksOf } from '@/domain/time/calendar';
 import { dayAt, timeAt, type Zone } from '@/domain/time/zone';
 
@@ -41,11 +41,11 @@ function details(t: Translate, report: Report): Markup {
 }
 
 function totalsTable(t: Translate, report: Report): Markup {
-  const rows = report.totals.map(({ workplace, minutes, grosze }) =>
+  const rows = report.totals.map(({ workplace, minutes, rateInGrosze, grosze }) =>
     cells([
       workplace.name,
       formatDuration(minutes),
-      formatMoney(t, rateInGrosze(workplace)),
+      formatMoney(t, rateInGrosze),
       formatMoney(t, grosze),
     ]),
   );

@@ -58,6 +58,10 @@ const MIGRATIONS = [
   ) STRICT;
   INSERT INTO settings VALUES (1, '{}');
   `,
+  `
+  ALTER TABLE workplaces ADD COLUMN earlierRates TEXT NOT NULL DEFAULT 'null';
+  DROP INDEX entriesByLength;
+  `,
 ];
 
 export class NewerDatabaseError extends Error {}

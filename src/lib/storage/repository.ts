@@ -1,23 +1,12 @@
 import type { Backup, Records } from '@/domain/backup/backup';
-import type { Template, Workplace } from '@/domain/records';
+import type { Template } from '@/domain/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 
 import { selectValue, type Connection } from './connection';
 import { entryTable } from './entryTable';
 import { recordTable, type Columns } from './table';
+import { workplaceTable } from './workplaceTable';
 
-const WORKPLACE_COLUMNS: Columns<Workplace> = {
-  id: true,
-  name: true,
-  color: true,
-  hourlyRate: true,
-  lat: true,
-  lon: true,
-  radiusM: true,
-  createdAt: true,
-  updatedAt: true,
-  deletedAt: true,
-};
 const TEMPLATE_COLUMNS: Columns<Template> = {
   id: true,
   workplaceId: true,
@@ -31,7 +20,7 @@ const TEMPLATE_COLUMNS: Columns<Template> = {
 export type Repository = ReturnType<typeof createRepository>;
 
 export function createRepository(connection: Connection) {
-  const workplaces = recordTable<Workplace>(connection, 'workplaces', WORKPLACE_COLUMNS);
+  const workplaces = workplaceTable(connection);
   const templates = recordTable<Template>(connection, 'templates', TEMPLATE_COLUMNS);
   const entries = entryTable(connection);
   const settings = settingsRow(connection);

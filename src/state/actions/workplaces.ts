@@ -1,7 +1,9 @@
 import type { WorkplaceDetails } from '@/domain/forms/workplaceForm';
+import { changeRate } from '@/domain/rates';
 import { isRunning, tombstone, updateIfChanged, workplaceOf } from '@/domain/records';
 import { accept, refuse } from '@/domain/result';
 import { templatesAt } from '@/domain/templates';
+import { monthAt } from '@/domain/time/zone';
 import { addWorkplace, updateTemplates } from '@/domain/workplaces';
 
 import { confirmDeletion } from './confirm';
@@ -13,12 +15,17 @@ import { write } from '../store/write';
 export function saveWorkplace(
   runtime: AppRuntime,
   workplaceId: string | null,
-  { fields, templates }: WorkplaceDetails,
+  { fields, rateFrom, templates }: WorkplaceDetails,
 ) {
   return write(runtime, async (repository, context) => {
     const stored = (await repository.workplaces.all()).find(({ id }) => id === workplaceId);
+    const thisMonth = monthAt(context.now, runtime.store.getState().zone);
     const workplace = stored
-      ? updateIfChanged(stored, fields, context.now)
+      ? updateIfChanged(
+          stored,
+          { ...fields, ...changeRate(stored, fields.hourlyRate, rateFrom, thisMonth) },
+          context.now,
+        )
       : addWorkplace(fields, context);
     const storedTemplates = templatesAt(workplace.id, await repository.templates.all());
 

@@ -19,6 +19,10 @@ export const en = {
   deleteTitle: 'Delete this workplace?',
   deleteMessage: 'Its entries stay in your log and reports. This cannot be undone.',
   workRuns: 'Work is running here. Stop it before you delete this workplace.',
+  rateFrom: 'This rate applies from',
+  rateFromHint: 'Earlier months keep the rate they had.',
+  allMonths: 'All months',
+  earlierRate: '%{month} and before: %{amount}',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -40,4 +44,8 @@ export const pl: Polish<typeof en> = {
   deleteTitle: 'Usunąć to miejsce pracy?',
   deleteMessage: 'Jego wpisy zostaną w dzienniku i raportach. Tego nie można cofnąć.',
   workRuns: 'Tutaj trwa praca. Zakończ ją, zanim usuniesz to miejsce pracy.',
+  rateFrom: 'Ta stawka obowiązuje od',
+  rateFromHint: 'Wcześniejsze miesiące zachowują swoją stawkę.',
+  allMonths: 'Wszystkie miesiące',
+  earlierRate: '%{month} i wcześniej: %{amount}',
 };

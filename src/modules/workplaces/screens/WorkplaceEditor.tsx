@@ -4,39 +4,36 @@ import { BackHeader } from '@/components/Header';
 import { useEditor } from '@/components/hooks/useEditor';
 import { useSaveWorkplace } from '@/components/hooks/useSaveWorkplace';
 import { Screen } from '@/components/Screen';
-import { Button, TextField } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { NameAndColorFields } from '@/components/workplaceForm/NameAndColorFields';
 import {
   emptyWorkplaceForm,
   workplaceFormOf,
   type WorkplaceForm,
 } from '@/domain/forms/workplaceForm';
-import { isDeleted, workplaceOf, type Workplace } from '@/domain/records';
-import { explainProblem } from '@/lib/i18n/fieldProblems';
+import { isDeleted, type Workplace } from '@/domain/records';
 import type { ScreenProps } from '@/navigation/routes';
 import { deleteWorkplace } from '@/state/actions/workplaces';
 import { useRuntime, useStoreState } from '@/state/hooks';
 import { workplaceColors } from '@/theme';
 
 import { LocationFields } from '../components/LocationFields';
+import { RateFields } from '../components/RateFields';
 import { TemplateList } from '../components/TemplateList';
 
 export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
   const { workplaceId } = route.params;
   const runtime = useRuntime();
   const { t, workplaces, templates } = useStoreState('t', 'workplaces', 'templates');
+  const stored = workplaces.find(({ id }) => id === workplaceId);
   const {
     draft: form,
     setDraft,
     finish,
   } = useEditor(() =>
-    workplaceId === null
-      ? emptyWorkplaceForm(leastUsedColor(workplaces))
-      : workplaceFormOf(
-          workplaceOf({ workplaceId }, workplaces),
-          templates,
-          t('fields.decimalMark'),
-        ),
+    stored
+      ? workplaceFormOf(stored, templates, t('fields.decimalMark'))
+      : emptyWorkplaceForm(leastUsedColor(workplaces)),
   );
   const { problems, save } = useSaveWorkplace(workplaceId, form);
   const onChange = (changes: Partial<WorkplaceForm>) =>
@@ -50,14 +47,7 @@ export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
       footer={<Button testID="save" label={t('common.save')} onPress={() => finish(save)} />}
     >
       <NameAndColorFields form={form} problems={problems} onChange={onChange} />
-      <TextField
-        label={t('workplaces.rate')}
-        placeholder={t('common.optional')}
-        value={form.rate}
-        error={explainProblem(t, problems.rate)}
-        onChangeText={(rate) => onChange({ rate })}
-        inputMode="decimal"
-      />
+      <RateFields form={form} problems={problems} onChange={onChange} rates={stored} />
       <TemplateList
         templates={form.templates}
         onChange={(changed) => onChange({ templates: changed })}

@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { BackHeader } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Button, Dot, EmptyState, LinkRow, RowGroup } from '@/components/ui';
+import { toGrosze } from '@/domain/rates';
 import { withoutDeleted, type Workplace } from '@/domain/records';
-import { rateInGrosze } from '@/domain/report';
 import { templatesAt } from '@/domain/templates';
 import { formatMoney } from '@/lib/i18n/money';
 import type { ScreenProps } from '@/navigation/routes';
@@ -17,7 +17,7 @@ export function WorkplaceList({ navigation }: ScreenProps<'Workplaces'>) {
   const open = (workplaceId: string | null) => navigation.navigate('Workplace', { workplaceId });
 
   function describe(workplace: Workplace): string {
-    const rate = rateInGrosze(workplace);
+    const rate = toGrosze(workplace.hourlyRate);
     const hours = t('workplaces.templateCount', {
       count: templatesAt(workplace.id, templates).length,
     });
