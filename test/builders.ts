@@ -1,4 +1,5 @@
 import type { Entry, Template, Workplace } from '@/domain/records';
+import { HOUR } from '@/domain/time/instant';
 import { wallClockToInstant } from '@/domain/time/zone';
 
 export const WARSAW = 'Europe/Warsaw';
@@ -81,4 +82,9 @@ export function anEntry({ start, end, ...fields }: EntryOutline): Entry {
     deletedAt: null,
     ...fields,
   };
+}
+
+/** An entry of that many hours. */
+export function aShift(start: string, hours: number, { id }: Workplace = WARD): Entry {
+  return anEntry({ workplaceId: id, start, end: at(start) + hours * HOUR });
 }

@@ -1,11 +1,15 @@
 import type { Records } from '@/domain/backup/backup';
+import { timelineOf } from '@/domain/entries/timeline';
+import type { LastEntries } from '@/domain/habits/history';
 import type { Entry } from '@/domain/records';
 import { shiftOn } from '@/domain/templates';
 import { addDays, weekdayOf } from '@/domain/time/calendar';
 import { MINUTE } from '@/domain/time/instant';
+import type { StartFacts } from '@/domain/work/startOptions';
 
 import {
   anEntry,
+  at,
   aTemplate,
   aWorkplace,
   CLINIC,
@@ -48,5 +52,29 @@ export function aHistoryOf(count: number): Records {
     workplaces: [WARD, CLINIC, EMERGENCY],
     templates: [WARD_DAY, NIGHT_DUTY, AFTERNOON, WEEKEND],
     entries: newestFirst.slice(0, count).reverse(),
+  };
+}
+
+/** What the rules about habits take, as the store would hold it with these entries. */
+export function historyAt(
+  now: string,
+  { entries = [], ...facts }: Partial<StartFacts & Records> = {},
+): StartFacts {
+  const recent = timelineOf(entries);
+  const lastEntries = new Map<string, LastEntries>();
+  for (const { workplaceId } of recent) {
+    const times = recent.filter((entry) => entry.workplaceId === workplaceId).reverse();
+    lastEntries.set(workplaceId, { times, weekdayStarts: times.map(({ start }) => start) });
+  }
+  return {
+    now: at(now),
+    zone: WARSAW,
+    phoneZone: WARSAW,
+    workplaces: [WARD, CLINIC],
+    templates: [WARD_DAY],
+    recent,
+    lastEntries,
+    latest: recent.at(-1) ?? null,
+    ...facts,
   };
 }

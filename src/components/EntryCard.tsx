@@ -8,6 +8,7 @@ import { minutesIn } from '@/domain/time/instant';
 import { clockChangeIn } from '@/domain/time/zone';
 import { formatEntryTimes } from '@/lib/i18n/dates';
 import { formatDuration, labelClockChange } from '@/lib/i18n/durations';
+import { nameWorkplace } from '@/lib/i18n/names';
 import { useStoreState, useZonedNow } from '@/state/hooks';
 import { radius, spacing } from '@/theme';
 
@@ -35,7 +36,7 @@ export const EntryCard = memo(function EntryCard({ entry, workplace, minutesOnDa
     <Touchable onPress={() => navigation.navigate('Entry', { entry })}>
       <Card accentColor={workplace.color} style={styles.card}>
         <SplitRow>
-          <Text variant="strong">{workplace.name}</Text>
+          <Text variant="strong">{nameWorkplace(t, workplace)}</Text>
           <Row gap="xs" wrap>
             <Duration minutes={minutesOnDay ?? minutes} />
             {minutesOnDay !== undefined && minutesOnDay < minutes && (

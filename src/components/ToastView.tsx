@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 
 import { useRuntime, useStoreState } from '@/state/hooks';
-import { hideToast, millisecondsShown, type Toast, type ToastAction } from '@/state/store/toast';
+import { hideToast, millisecondsLeft, type Toast, type ToastAction } from '@/state/store/toast';
 import { radius, spacing, textScale, type ColorName } from '@/theme';
 
 import { useAnnouncement } from './hooks/useAnnouncement';
 import { useAreTapsPaused } from './TapPause';
 import { makeStyles, Row, Text, Touchable, useIsCovered } from './ui';
 
-/** A toast can name a workplace, so it waits behind the lock. */
+/** A toast can name a workplace, so the lock hides it. */
 function useVisibleToast(): Toast | null {
   const { toast, isLocked } = useStoreState('toast', 'isLocked');
   return isLocked ? null : toast;
@@ -17,14 +17,14 @@ function useVisibleToast(): Toast | null {
 /** Mounted once, at the root, so that a toast's time runs on from screen to screen. */
 export function ToastTimer() {
   const runtime = useRuntime();
-  const toast = useVisibleToast();
-  useAnnouncement(toast?.text);
+  const { toast, isLocked } = useStoreState('toast', 'isLocked');
+  useAnnouncement(useVisibleToast()?.text);
 
   useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(() => hideToast(runtime), millisecondsShown(toast));
+    if (!toast || (toast.isError && isLocked)) return;
+    const timer = setTimeout(() => hideToast(runtime), millisecondsLeft(runtime, toast));
     return () => clearTimeout(timer);
-  }, [runtime, toast]);
+  }, [isLocked, runtime, toast]);
 
   return null;
 }

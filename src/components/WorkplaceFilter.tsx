@@ -38,6 +38,6 @@ export function useWorkplaceFilter(): [Workplace | null, Props['onChange']] {
 
 /** A deleted workplace stays on offer for as long as it has entries. */
 function useFilterableWorkplaces(): Workplace[] {
-  const { workplaces, histories } = useStoreState('workplaces', 'histories');
-  return workplaces.filter((workplace) => !isDeleted(workplace) || histories.has(workplace.id));
+  const { workplaces, lastEntries } = useStoreState('workplaces', 'lastEntries');
+  return workplaces.filter((workplace) => !isDeleted(workplace) || lastEntries.has(workplace.id));
 }

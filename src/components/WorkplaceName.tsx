@@ -2,6 +2,8 @@ import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Workplace } from '@/domain/records';
+import { nameWorkplace } from '@/lib/i18n/names';
+import { useStoreState } from '@/state/hooks';
 
 import { Dot, Row, Text } from './ui';
 
@@ -10,11 +12,12 @@ export function WorkplaceName({
   workplace,
   ...text
 }: { workplace: Workplace } & ComponentProps<typeof Text>) {
+  const { t } = useStoreState('t');
   return (
     <Row style={styles.name}>
       <Dot color={workplace.color} />
       <Text variant="strong" {...text}>
-        {workplace.name}
+        {nameWorkplace(t, workplace)}
       </Text>
     </Row>
   );

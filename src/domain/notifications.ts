@@ -1,27 +1,24 @@
 import { backupReminderTimes } from './backup/reminder';
 import { blockedSpan } from './entries/overlap';
-import type { Entry, Template } from './records';
+import { HABIT_WEEKS, weeksAgo, type History } from './habits/history';
+import { usualLength } from './habits/usualEnds';
+import type { Entry } from './records';
 import type { Settings } from './settings';
+import { mostFrequent } from './statistics';
 import { addDays, daysFromTo, weekdayOf } from './time/calendar';
-import { contains, floorToMinute, type Instant, type Span } from './time/instant';
-import { dayAt, startOfDay, wallClockAt, wallClockToInstant, type ZonedNow } from './time/zone';
-import { OVERRUN, shiftsFor } from './work/forgottenStop';
-import { mostFrequent } from './work/history';
+import { contains, floorToMinute, MINUTE, type Instant } from './time/instant';
+import { dayAt, wallClockAt, wallClockToInstant, type ZonedNow } from './time/zone';
 
-const WEEKS_OF_HABIT = 8;
+/** How long work may run past its usual length before the stop reminder. */
+const OVERRUN = 30 * MINUTE;
 /** iOS keeps only 64 pending notifications, so start reminders cover a rolling two weeks. */
 const DAYS_AHEAD = 14;
 
-export interface NotificationFacts {
+export interface NotificationFacts extends History {
   settings: Settings;
-  templates: Template[];
   running: Entry | null;
   /** The start of the oldest entry. */
   firstStart: Instant | null;
-  /** The entries in `habitSpan`, earliest first. */
-  habitEntries: Entry[];
-  /** The median length of the finished entries where work now runs, in milliseconds. */
-  usualLength: number | null;
 }
 
 export interface Reminder {
@@ -35,10 +32,11 @@ export interface NotificationPlan {
 }
 
 /** Every notification that should exist. Whatever else is there gets removed. */
-export function planNotifications(facts: NotificationFacts, zonedNow: ZonedNow): NotificationPlan {
+export function planNotifications(facts: NotificationFacts): NotificationPlan {
+  const zonedNow = { now: facts.now, zone: facts.zone };
   const reminders: Reminder[] = [
     ...startReminderTimes(facts, zonedNow).map((at) => ({ kind: 'start' as const, at })),
-    ...stopReminderTimes(facts, zonedNow).map((at) => ({ kind: 'stop' as const, at })),
+    ...stopReminderTimes(facts).map((at) => ({ kind: 'stop' as const, at })),
     ...backupReminderTimes(facts, zonedNow).map((at) => ({ kind: 'backup' as const, at })),
   ];
   return {
@@ -47,15 +45,10 @@ export function planNotifications(facts: NotificationFacts, zonedNow: ZonedNow):
   };
 }
 
-/** The last eight weeks and today. Older habits are forgotten, so one Sunday does not nag for ever. */
-export function habitSpan({ now, zone }: ZonedNow): Span {
-  return { start: startOfDay(addDays(dayAt(now, zone), -7 * WEEKS_OF_HABIT), zone), end: now + 1 };
-}
-
 function startReminderTimes(facts: NotificationFacts, zonedNow: ZonedNow): Instant[] {
   if (!facts.settings.remindStart || facts.running) return [];
 
-  const firstStarts = firstStartOfEachDay(facts.habitEntries, zonedNow);
+  const firstStarts = firstStartOfEachDay(facts.recent, zonedNow);
   const today = dayAt(zonedNow.now, zonedNow.zone);
   return daysFromTo(today, addDays(today, DAYS_AHEAD - 1))
     .flatMap((day) => {
@@ -64,25 +57,24 @@ function startReminderTimes(facts: NotificationFacts, zonedNow: ZonedNow): Insta
       const time = mostFrequent(sameWeekday.map((start) => start.time));
       return time ? [wallClockToInstant({ day, time }, zonedNow.zone)] : [];
     })
-    .filter((at) => !facts.habitEntries.some((entry) => contains(blockedSpan(entry), at)));
+    .filter((at) => !facts.recent.some((entry) => contains(blockedSpan(entry), at)));
 }
 
 /** Newest first. */
 function firstStartOfEachDay(entries: Entry[], zonedNow: ZonedNow) {
-  const span = habitSpan(zonedNow);
+  const since = weeksAgo(HABIT_WEEKS, zonedNow);
   return entries
-    .filter((entry) => contains(span, entry.start))
+    .filter((entry) => entry.start >= since)
     .map((entry) => wallClockAt(entry.start, zonedNow.zone))
     .filter((start, index, starts) => start.day !== starts[index - 1]?.day)
     .map(({ day, time }) => ({ weekday: weekdayOf(day), time }))
     .reverse();
 }
 
-function stopReminderTimes(facts: NotificationFacts, { zone }: ZonedNow): Instant[] {
-  const { settings, running, templates, usualLength } = facts;
+function stopReminderTimes(facts: NotificationFacts): Instant[] {
+  const { settings, running } = facts;
   if (!settings.remindStop || !running) return [];
 
-  const [shift] = shiftsFor(running, templates, zone);
-  const length = usualLength ?? (shift ? shift.end - shift.start : null);
-  return length === null ? [] : [floorToMinute(running.start + length + OVERRUN)];
+  const length = usualLength(running, facts);
+  return length === undefined ? [] : [floorToMinute(running.start + length + OVERRUN)];
 }

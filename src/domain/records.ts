@@ -48,6 +48,8 @@ export interface Entry extends StoredRecord {
   createdAt: Instant;
 }
 
+export type FinishedEntry = Entry & { end: Instant };
+
 /** What a rule needs from outside in order to make or change records. */
 export interface WriteContext {
   now: Instant;
@@ -66,6 +68,10 @@ export function withoutDeleted<T extends StoredRecord>(records: T[]): T[] {
 
 export function isRunning(entry: Entry): boolean {
   return entry.end === null && !isDeleted(entry);
+}
+
+export function isFinished(entry: Entry): entry is FinishedEntry {
+  return entry.end !== null && !isDeleted(entry);
 }
 
 export function runningLast(entries: Entry[]): Entry[] {

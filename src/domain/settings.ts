@@ -1,4 +1,4 @@
-import type { Instant } from './time/instant';
+import type { Instant, Span } from './time/instant';
 import type { Zone } from './time/zone';
 
 export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
@@ -18,6 +18,8 @@ export interface Settings {
   locationEnabled: boolean;
   lastBackupAt: Instant | null;
   backupBannerDismissedAt: Instant | null;
+  /** The times of entries that were stopped far too late, and that the user has not confirmed. */
+  lateStops: Span[];
   /** The PIN's salt and hash live in secure storage, never here. */
   pinSet: boolean;
   pinWrongTries: number;
@@ -38,6 +40,7 @@ export const DEFAULT_SETTINGS: Settings = {
   locationEnabled: false,
   lastBackupAt: null,
   backupBannerDismissedAt: null,
+  lateStops: [],
   pinSet: false,
   pinWrongTries: 0,
   pinLastWrongAt: null,

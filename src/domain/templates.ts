@@ -1,9 +1,14 @@
 import { isDeleted, type Template } from './records';
 import { addDays, addMinutes, asUtc, daysApart, type ClockTime, type Day } from './time/calendar';
-import { MINUTE, minutesIn, type Instant, type Span } from './time/instant';
+import { MINUTE, type Instant, type Span } from './time/instant';
 import { dayAt, wallClockToInstant, type Zone } from './time/zone';
 
 export type TemplateHours = Pick<Template, 'startTime' | 'durationMin'>;
+
+/** A template's hours on one day. */
+export interface Shift extends Span {
+  template: Template;
+}
 
 /** A template's hours as a form shows them. */
 export interface FromTo {
@@ -50,17 +55,13 @@ export function shiftOn(day: Day, hours: TemplateHours, zone: Zone): Span {
   return { start, end: end > start ? end : start + hours.durationMin * MINUTE };
 }
 
-/** The template's shifts on the day before the instant, on its day, and on the day after. */
-export function shiftsAround(instant: Instant, hours: TemplateHours, zone: Zone): Span[] {
-  const day = dayAt(instant, zone);
-  return [addDays(day, -1), day, addDays(day, 1)].map((each) => shiftOn(each, hours, zone));
-}
-
-/** One shift for each template: those that start nearest come first, and the longest on a tie. */
-export function shiftsNearest(start: Instant, templates: TemplateHours[], zone: Zone): Span[] {
-  const byFit = (a: Span, b: Span) =>
-    Math.abs(a.start - start) - Math.abs(b.start - start) || minutesIn(b) - minutesIn(a);
-  return templates
-    .flatMap((hours) => shiftsAround(start, hours, zone).sort(byFit).slice(0, 1))
-    .sort(byFit);
+/** When the template starts on the day before the instant, on its day, and on the day after. */
+export function startsAround(
+  instant: Instant,
+  { startTime }: TemplateHours,
+  zone: Zone,
+): Instant[] {
+  const today = dayAt(instant, zone);
+  const days = [addDays(today, -1), today, addDays(today, 1)];
+  return days.map((day) => wallClockToInstant({ day, time: startTime }, zone));
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { EntryFields } from '@/domain/entries/editing';
 import type { Entry } from '@/domain/records';
 import type { Day } from '@/domain/time/calendar';
 import type { ReportExport } from '@/state/actions/reports';
@@ -12,12 +13,17 @@ export type TabRoutes = {
   Reports: undefined;
 };
 
+/** An entry to edit, or where and when to add one. */
+type EntryParams = ({ entry: Entry } | { entry?: undefined; workplaceId: string; day?: Day }) & {
+  /** What the form opens with instead, such as an entry that a restore skipped. */
+  proposed?: EntryFields;
+};
+
 export type StackRoutes = {
   Guide: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Day: { day: Day };
-  /** An entry to edit, or where and when to add one. */
-  Entry: { entry: Entry } | { entry?: undefined; workplaceId: string; day?: Day };
+  Entry: EntryParams;
   Settings: undefined;
   Workplaces: undefined;
   /** Null adds a workplace. */

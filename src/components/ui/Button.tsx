@@ -103,7 +103,7 @@ const useVariantStyles = makeStyles((colors) => ({
   primary: { backgroundColor: colors.primary },
   danger: { backgroundColor: colors.danger },
   tinted: { backgroundColor: colors.tint },
-  outline: { borderWidth: 1, borderColor: colors.primary },
+  outline: { borderWidth: 1, borderColor: colors.primary, backgroundColor: colors.card },
   plain: {},
   plainDanger: {},
 }));

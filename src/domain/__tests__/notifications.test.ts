@@ -1,32 +1,29 @@
-import { anEntry, at, inWarsawAt, NIGHT_DUTY, WARD_DAY } from '@test/builders';
+import { anEntry, aShift, at, NIGHT_DUTY, WARD_DAY } from '@test/builders';
+import { historyAt } from '@test/history';
 
 import { planNotifications } from '../notifications';
 import { DEFAULT_SETTINGS } from '../settings';
 import { HOUR } from '../time/instant';
 
 function reminderTimes(kind, now, { settings, ...facts } = {}) {
-  const plan = planNotifications(
-    {
-      settings: { ...DEFAULT_SETTINGS, remindStart: true, remindStop: true, ...settings },
-      templates: [WARD_DAY, NIGHT_DUTY],
-      running: null,
-      firstStart: null,
-      habitEntries: [],
-      usualLength: null,
-      ...facts,
-    },
-    inWarsawAt(now),
-  );
+  const plan = planNotifications({
+    settings: { ...DEFAULT_SETTINGS, remindStart: true, remindStop: true, ...settings },
+    ...historyAt(now, { templates: [WARD_DAY, NIGHT_DUTY], entries: facts.entries }),
+    running: null,
+    firstStart: null,
+
+    ...facts,
+  });
   return plan.reminders.filter((reminder) => reminder.kind === kind).map((reminder) => reminder.at);
 }
 
 const startedAt = (...starts) => starts.map((start) => anEntry({ start, end: at(start) + HOUR }));
 
 describe('the start reminder', () => {
-  const habitEntries = startedAt('2026-10-12T07:30');
+  const entries = startedAt('2026-10-12T07:30');
 
   it('is at 07:30 on both sides of a clock change', () => {
-    expect(reminderTimes('start', '2026-10-18T12:00', { habitEntries })).toEqual([
+    expect(reminderTimes('start', '2026-10-18T12:00', { entries })).toEqual([
       at('2026-10-19T07:30+02:00'),
       at('2026-10-26T07:30+01:00'),
     ]);
@@ -42,35 +39,35 @@ describe('the start reminder', () => {
       '2026-10-12T15:05',
     );
 
-    expect(reminderTimes('start', '2026-10-18T12:00', { habitEntries: mondays })[0]).toBe(
+    expect(reminderTimes('start', '2026-10-18T12:00', { entries: mondays })[0]).toBe(
       at('2026-10-19T07:30'),
     );
   });
 
   it('forgets a Sunday duty after eight weeks', () => {
     expect(
-      reminderTimes('start', '2026-10-19T12:00', { habitEntries: startedAt('2026-08-23T08:00') }),
+      reminderTimes('start', '2026-10-19T12:00', { entries: startedAt('2026-08-23T08:00') }),
     ).toEqual([]);
   });
 
   it('is not set while work runs', () => {
     const running = anEntry({ start: '2026-10-18T08:00' });
 
-    expect(reminderTimes('start', '2026-10-18T12:00', { habitEntries, running })).toEqual([]);
+    expect(reminderTimes('start', '2026-10-18T12:00', { entries, running })).toEqual([]);
   });
 
   it('skips a morning that an entry already covers', () => {
     const duty = anEntry({ start: '2026-10-17T08:00', end: '2026-10-19T08:00' });
 
     expect(
-      reminderTimes('start', '2026-10-18T12:00', { habitEntries: [...habitEntries, duty] }),
+      reminderTimes('start', '2026-10-18T12:00', { entries: [...entries, duty] }),
     ).not.toContain(at('2026-10-19T07:30'));
   });
 
   it('is not set while its switch is off', () => {
     expect(
       reminderTimes('start', '2026-10-18T12:00', {
-        habitEntries,
+        entries,
         settings: { remindStart: false },
       }),
     ).toEqual([]);
@@ -81,14 +78,17 @@ describe('the stop reminder', () => {
   const running = anEntry({ start: '2026-10-05T07:40' });
 
   it('comes 30 minutes after the usual length', () => {
-    expect(reminderTimes('stop', '2026-10-05T08:00', { running, usualLength: 6 * HOUR })).toEqual([
-      at('2026-10-05T14:10'),
-    ]);
+    expect(
+      reminderTimes('stop', '2026-10-05T08:00', {
+        running,
+        entries: [aShift('2026-10-02T07:30', 6)],
+      }),
+    ).toEqual([at('2026-10-05T14:10')]);
   });
 
-  it('uses the nearest template’s length when there is no history', () => {
+  it('follows the usual end when there is no history', () => {
     expect(reminderTimes('stop', '2026-10-05T08:00', { running })).toEqual([
-      at('2026-10-05T15:45'),
+      at('2026-10-05T15:35'),
     ]);
   });
 

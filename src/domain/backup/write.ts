@@ -12,6 +12,7 @@ import { dayAt, type ZonedNow } from '../time/zone';
 
 // Each field is named here, so nothing else that the app stores can slip into a backup.
 // The return types name every field of a record, so one that is left out does not compile.
+// An optional key with no value is set to undefined, which JSON leaves out.
 
 export function writeBackup(
   { workplaces, templates, entries, settings }: Backup,
@@ -51,7 +52,6 @@ export function entryAsJson(entry: Entry): Record<EntryKey, unknown> {
 
 function workplaceAsJson(workplace: Workplace): Record<keyof Workplace, unknown> {
   const { id, name, color, hourlyRate, lat, lon, radiusM } = workplace;
-  // JSON leaves out a key whose value is undefined.
   const earlierRates = workplace.earlierRates ?? undefined;
   const createdAt = writeTimestamp(workplace.createdAt);
   return {
@@ -75,7 +75,7 @@ function templateAsJson(template: Template): Record<keyof Template, unknown> {
 
 function settingsAsJson(settings: BackupSettings): Record<keyof BackupSettings, unknown> {
   const { monthlyLimitH, fullName, licenseNo, theme, zone } = settings;
-  return { monthlyLimitH, fullName, licenseNo, theme, zone };
+  return { monthlyLimitH, fullName, licenseNo, theme, zone: zone ?? undefined };
 }
 
 function stampsAsJson({ updatedAt, deletedAt }: StoredRecord) {

@@ -41,7 +41,7 @@ export function repick(picked: PickedTime, change: Partial<WallClock>): PickedTi
   return day === picked.day && time === picked.time ? picked : { day, time, instant: null };
 }
 
-export function draftOf({ workplaceId, start, end, note }: Entry, zone: Zone): EntryDraft {
+export function draftOf({ workplaceId, start, end, note }: EntryFields, zone: Zone): EntryDraft {
   return {
     workplaceId,
     start: pickedAt(start, zone),

@@ -49,7 +49,11 @@ export function daysFromTo(first: Day, last: Day): Day[] {
 
 /** Monday is 0 and Sunday is 6. */
 export function weekdayOf(day: Day): number {
-  return (new Date(asUtc(midnightOf(day))).getUTCDay() + 6) % 7;
+  return utcWeekday(asUtc(midnightOf(day)));
+}
+
+export function utcWeekday(instant: number): number {
+  return (new Date(instant).getUTCDay() + 6) % 7;
 }
 
 export function dayOfMonth(day: Day): number {

@@ -29,3 +29,8 @@ export function overlaps(a: Span, b: Span): boolean {
 export function contains(span: Span, instant: Instant): boolean {
   return span.start <= instant && instant < span.end;
 }
+
+/** The first of them wins a tie. */
+export function nearestTo(target: Instant, instants: Instant[]): Instant | undefined {
+  return [...instants].sort((a, b) => Math.abs(a - target) - Math.abs(b - target))[0];
+}

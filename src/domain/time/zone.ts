@@ -2,10 +2,12 @@ import {
   addDays,
   addMonths,
   asUtc,
+  daysApart,
   firstDayOf,
   midnightOf,
   monthOf,
   readUtc,
+  utcWeekday,
   type ClockTime,
   type Day,
   type Month,
@@ -44,8 +46,24 @@ export function dayAt(instant: Instant, zone: Zone): Day {
   return wallClockAt(instant, zone).day;
 }
 
+/** 0 for any time today, and 1 for yesterday. */
+export function daysAgo(instant: Instant, { now, zone }: ZonedNow): number {
+  return daysApart(dayAt(instant, zone), dayAt(now, zone));
+}
+
 export function timeAt(instant: Instant, zone: Zone): ClockTime {
   return wallClockAt(instant, zone).time;
+}
+
+/** Milliseconds since midnight on the zone's clocks. */
+export function timeOfDayAt(instant: Instant, zone: Zone): number {
+  const reading = instant + offsetAt(instant, zone);
+  return reading - Math.floor(reading / DAY) * DAY;
+}
+
+/** Monday is 0 and Sunday is 6. */
+export function weekdayAt(instant: Instant, zone: Zone): number {
+  return utcWeekday(instant + offsetAt(instant, zone));
 }
 
 export function monthAt(instant: Instant, zone: Zone): Month {

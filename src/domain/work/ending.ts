@@ -1,7 +1,16 @@
 import { LONGEST_ENTRY, newEntry } from '../entries/editing';
-import { tombstone, updateRecord, type Entry, type WriteContext } from '../records';
+import {
+  isDeleted,
+  isFinished,
+  tombstone,
+  updateRecord,
+  workplaceOf,
+  type Entry,
+  type WriteContext,
+} from '../records';
 import { accept, refuse, type Result } from '../result';
-import type { Instant } from '../time/instant';
+import { BACKDATE_LIMIT, type StartFacts } from './startOptions';
+import { floorToMinute, HOUR, type Instant } from '../time/instant';
 
 export interface EndRequest {
   end: Instant;
@@ -9,6 +18,8 @@ export interface EndRequest {
   askedAt: Instant;
   /** The user gave this end when asked, so it stands even past 72 hours. */
   isConfirmed?: boolean;
+  /** The user picked this end, and did not take one that was offered. */
+  isPicked?: boolean;
 }
 
 /** Cases in which only the user knows what happened. */
@@ -20,7 +31,7 @@ export interface EndQuestion {
 /** The one rule for Stop, Switch and the notification's action. It returns the entries to save. */
 export function endWork(
   running: Entry,
-  { end, askedAt, isConfirmed }: EndRequest,
+  { end, askedAt, isConfirmed, isPicked }: EndRequest,
   context: WriteContext,
 ): Result<Entry[], EndQuestion> {
   if (end < running.start) return refuse({ kind: 'clockSetBack', running });
@@ -30,7 +41,7 @@ export function endWork(
   }
 
   const { workplaceId } = running;
-  const origin = end < askedAt ? 'edited' : running.origin;
+  const origin = isPicked || end < askedAt - BACKDATE_LIMIT ? 'edited' : running.origin;
   const endAfter = (start: Instant) => Math.min(start + LONGEST_ENTRY, end);
 
   const entries = [updateRecord(running, { end: endAfter(running.start), origin }, context.now)];
@@ -38,4 +49,16 @@ export function endWork(
     entries.push(newEntry({ workplaceId, start, end: endAfter(start), origin, note: '' }, context));
   }
   return accept(entries);
+}
+
+/** A Stop of the last hour can be taken back, unless the entry was edited or other work followed. */
+export function canResume(entry: Entry, { latest, workplaces, now }: StartFacts): boolean {
+  return (
+    entry.id === latest?.id &&
+    isFinished(entry) &&
+    entry.origin === 'live' &&
+    entry.end <= now &&
+    entry.end >= floorToMinute(now) - HOUR &&
+    !isDeleted(workplaceOf(entry, workplaces))
+  );
 }

@@ -1,37 +1,118 @@
+import { workedSpan } from '../counting';
 import { resolveTime, type PickedTime } from '../entries/draft';
-import { checkLength } from '../entries/editing';
 import type { EntryRefusal } from '../entries/refusal';
-import type { Entry, Template } from '../records';
+import { recentlyFinished, type History } from '../habits/history';
+import {
+  likeLengths,
+  likeliestEnd,
+  matchingShifts,
+  usualEnds,
+  usualLength,
+} from '../habits/usualEnds';
+import {
+  isFinished,
+  withoutDeleted,
+  type Entry,
+  type FinishedEntry,
+  type Template,
+} from '../records';
 import { refuse, type Result } from '../result';
-import { shiftsNearest, templatesAt } from '../templates';
-import { HOUR, MINUTE, type Instant, type Span } from '../time/instant';
-import type { Zone, ZonedNow } from '../time/zone';
+import type { Settings } from '../settings';
+import { mostFrequent } from '../statistics';
+import { shiftOn, templatesAt, type Shift } from '../templates';
+import {
+  DAY,
+  floorToMinute,
+  HOUR,
+  MINUTE,
+  nearestTo,
+  type Instant,
+  type Span,
+} from '../time/instant';
+import { dayAt, type Zone } from '../time/zone';
 
-/** How long work may run past its usual end before the app brings it up. */
-export const OVERRUN = 30 * MINUTE;
+const FAR_TOO_LATE = 4 * HOUR;
+/** Work that starts this soon after other work has followed it directly. */
+const HANDOVER = 30 * MINUTE;
 
-/** The shifts of the entry's own workplace, best fit first. */
-export function shiftsFor(entry: Entry, templates: Template[], zone: Zone) {
-  return shiftsNearest(entry.start, templatesAt(entry.workplaceId, templates), zone);
+/** The times for "Ended at 15:05?": the usual ends that the entry has run past, earliest first. */
+export function passedEnds(entry: Entry, history: History): Instant[] {
+  const worked = workedSpan(entry, history.now);
+  return usualEnds(entry, history).filter((end) => end < worked.end);
 }
 
-/** The time for "Ended at 15:05?", once work has run well past the end of its template. */
-export function likelyEnd(
-  running: Entry,
-  templates: Template[],
-  { now, zone }: ZonedNow,
-): Instant | null {
-  const [shift] = shiftsFor(running, templates, zone);
-  if (!shift || Math.abs(shift.start - running.start) > HOUR) return null;
-  return shift.end > running.start && now >= shift.end + OVERRUN ? shift.end : null;
+/** The shift for "Night duty from 15:05?", which may have followed the running work unrecorded. */
+export function likelyNextShift(running: Entry, history: History): Shift | undefined {
+  const { workplaces, zone } = history;
+  const ends = passedEnds(running, history);
+  const shifts = withoutDeleted(workplaces)
+    .flatMap(({ id }) => templatesAt(id, history.templates))
+    .flatMap((template) =>
+      ends.map((end) => ({ template, ...shiftOn(dayAt(end, zone), template, zone) })),
+    )
+    .filter((shift) => ends.includes(shift.start));
+  if (shifts.length === 0) return undefined;
+
+  const followers = entriesAfterWorkAt(running.workplaceId, history);
+  if (followers.length === 0) {
+    const own = shifts.filter(({ template }) => template.workplaceId === running.workplaceId);
+    return own.sort((a, b) => a.start - b.start)[0];
+  }
+  return mostFrequent(
+    followers.flatMap((entry) => {
+      const template = templateOf(entry, history);
+      return shifts.filter((shift) => shift.template === template);
+    }),
+  );
 }
 
-/** The template ends that could answer "When did you finish?", earliest first. */
-export function possibleEnds(running: Entry, templates: Template[], zone: Zone): Instant[] {
-  const ends = new Set(shiftsFor(running, templates, zone).map((shift) => shift.end));
-  return [...ends]
-    .filter((end) => !checkLength({ start: running.start, end }))
-    .sort((a, b) => a - b);
+/** The entries that directly followed work at the workplace in the last eight weeks, newest first. */
+function entriesAfterWorkAt(workplaceId: string, history: History): FinishedEntry[] {
+  const entries = recentlyFinished(history);
+  return entries
+    .filter((entry, index) => {
+      const before = entries[index - 1];
+      return before?.workplaceId === workplaceId && entry.start - before.end <= HANDOVER;
+    })
+    .reverse();
+}
+
+/** Of the templates that start near the entry, the one that ends nearest to it. */
+function templateOf(entry: FinishedEntry, history: History): Template | undefined {
+  const shifts = matchingShifts(entry, history);
+  const end = nearestTo(
+    entry.end,
+    shifts.map((shift) => shift.end),
+  );
+  return shifts.find((shift) => shift.end === end)?.template;
+}
+
+/** More than four hours past both its usual length and its last usual end, and like no other entry. */
+export function isMuchLongerThanUsual(entry: FinishedEntry, history: History): boolean {
+  const length = entry.end - entry.start;
+  const usual = usualLength(entry, history);
+  return (
+    usual !== undefined &&
+    length > usual + FAR_TOO_LATE &&
+    usualEnds(entry, history).every((end) => entry.end > end + FAR_TOO_LATE) &&
+    likeLengths(entry, history).every((like) => Math.abs(like - length) > HOUR)
+  );
+}
+
+/** The entries that still have the times of a late Stop, earliest first. Correcting one drops it. */
+export function lateStoppedEntries(recent: Entry[], { lateStops }: Settings): FinishedEntry[] {
+  return recent
+    .filter(isFinished)
+    .filter((entry) =>
+      lateStops.some(({ start, end }) => start === entry.start && end === entry.end),
+    );
+}
+
+/** The time that a picker for the end of running work opens on. It is never in the future. */
+export function proposedEnd(running: Entry, history: History): Instant {
+  const end =
+    likeliestEnd(running, history) ?? running.start + (usualLength(running, history) ?? DAY);
+  return floorToMinute(Math.min(end, history.now));
 }
 
 /** A picked answer to "When did you finish?" has to lie within the time that the work `ran`. */

@@ -1,60 +1,69 @@
-import { withoutDeleted, type Entry, type Template, type Workplace } from '../records';
-import { shiftsAround, templatesAt } from '../templates';
-import type { History } from './history';
-import { floorToMinute, HOUR, type Instant } from '../time/instant';
-import type { ZonedNow } from '../time/zone';
+import type { History } from '../habits/history';
+import { usualEnds } from '../habits/usualEnds';
+import { suggestedStarts, templateStarts, usualStarts } from '../habits/usualStarts';
+import { isRunning, type Entry } from '../records';
+import { floorToMinute, HOUR, nearestTo, type Instant } from '../time/instant';
+import { clocksDiffer, type Zone, type ZonedNow } from '../time/zone';
 
-const REACH = 12 * HOUR;
-const ONE_TAP_REACH = 2 * HOUR;
-const FARTHEST = Number.MAX_SAFE_INTEGER;
+/** How far back a start or an offered end may lie and still be recorded as live. */
+export const BACKDATE_LIMIT = 12 * HOUR;
+const RECENT = 2 * HOUR;
 
-export interface StartFacts {
-  workplaces: Workplace[];
-  templates: Template[];
-  histories: Map<string, History>;
+export interface StartFacts extends History {
+  phoneZone: Zone;
   /** The entry that starts last. If it is running, the options are those of a Switch. */
   latest: Entry | null;
 }
 
-/** What a workplace offers besides "now". */
-export interface StartOptions {
-  workplace: Workplace;
-  /** Template times, then the suggestion from history. */
-  from: Instant[];
-  /** The one that Home offers. */
-  oneTapFrom: Instant | undefined;
+/** The times that a workplace offers besides "now": template times, then the one from history. */
+export function earlierStarts(workplaceId: string, facts: StartFacts): Instant[] {
+  const { latest } = facts;
+  const starts =
+    latest && isRunning(latest)
+      ? switchTimes(workplaceId, latest, facts)
+      : usualStarts(workplaceId, facts).filter((start) => isInLast(BACKDATE_LIMIT, start, facts));
+  return freeStarts(starts, facts);
 }
 
-/** The options of every workplace, the likeliest workplace first. */
-export function startOptions(facts: StartFacts, zonedNow: ZonedNow): StartOptions[] {
-  const minute = floorToMinute(zonedNow.now);
-  const isOffered = (start: Instant) =>
-    start < minute && start >= minute - REACH && isFree(start, facts.latest);
-
-  return withoutDeleted(facts.workplaces)
-    .map((workplace) => {
-      const starts = usualStarts(workplace, facts, zonedNow);
-      const distance = Math.min(FARTHEST, ...starts.map((start) => Math.abs(start - minute)));
-      const lastUsedAt = facts.histories.get(workplace.id)?.lastUsedAt ?? 0;
-      return { workplace, starts, distance, lastUsedAt };
-    })
-    .sort((a, b) => a.distance - b.distance || b.lastUsedAt - a.lastUsedAt)
-    .map(({ workplace, starts }) => {
-      const from = starts.filter(isOffered);
-      return { workplace, from, oneTapFrom: from.find((start) => start >= minute - ONE_TAP_REACH) };
-    });
+/** The one that Home offers: of the last two hours, the template time nearest to the user's habit. */
+export function oneTapStart(workplaceId: string, facts: StartFacts): Instant | undefined {
+  const offered = (starts: Instant[]) =>
+    freeStarts(
+      starts.filter((start) => isInLast(RECENT, start, facts)),
+      facts,
+    );
+  const [suggested] = offered(suggestedStarts(workplaceId, facts));
+  const fromTemplates = offered(templateStarts(workplaceId, facts.now, facts));
+  return nearestTo(suggested ?? facts.now, fromTemplates) ?? suggested;
 }
 
-function usualStarts({ id }: Workplace, facts: StartFacts, { now, zone }: ZonedNow): Instant[] {
-  const fromTemplates = templatesAt(id, facts.templates)
-    .flatMap((template) => shiftsAround(now, template, zone))
-    .map((shift) => shift.start)
-    .sort((a, b) => b - a);
-  const fromHistory = facts.histories.get(id)?.suggestedStarts ?? [];
-  return [...new Set([...fromTemplates, ...fromHistory])];
+/** A Switch shortens the running work, so an older time is offered only where that usually ends. */
+function switchTimes(workplaceId: string, running: Entry, facts: StartFacts): Instant[] {
+  const ends = usualEnds(running, facts);
+  const starts = [
+    ...[facts.now, ...ends].flatMap((around) => templateStarts(workplaceId, around, facts)),
+    ...suggestedStarts(workplaceId, facts),
+  ];
+  return starts.filter(
+    (start) =>
+      start > running.start &&
+      (isInLast(RECENT, start, facts) || ends.some((end) => Math.abs(start - end) <= HOUR)),
+  );
 }
 
-function isFree(start: Instant, latest: Entry | null): boolean {
-  if (latest === null) return true;
-  return latest.end === null ? start > latest.start : start >= latest.end;
+/** Drops the times that would overlap. If the last entry ran up to an hour past one, its end is offered. */
+function freeStarts(starts: Instant[], facts: StartFacts): Instant[] {
+  // Starting takes the phone's zone, in which these would be other times.
+  if (clocksDiffer(facts)) return [];
+
+  const lastEnd = facts.latest?.end ?? -Infinity;
+  const free = starts
+    .filter((start) => lastEnd - start <= HOUR)
+    .map((start) => Math.max(start, lastEnd))
+    .filter((start) => start < floorToMinute(facts.now));
+  return [...new Set(free)];
+}
+
+function isInLast(length: number, instant: Instant, { now }: ZonedNow): boolean {
+  return instant >= floorToMinute(now) - length;
 }

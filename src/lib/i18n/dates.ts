@@ -70,12 +70,16 @@ export function formatTime(t: Translate, instant: Instant, zone: Zone): string {
   return t(instant === first ? 'time.summer' : 'time.winter', { time: clock.time });
 }
 
-/** "Sat 08:00", with the date once the weekday alone could mean two days. */
-export function formatDayAndTime(t: Translate, instant: Instant, zonedNow: ZonedNow): string {
-  const day = dayAt(instant, zonedNow.zone);
+/** "Sat", with the date once the weekday alone could mean two days. */
+export function formatWeekday(t: Translate, day: Day, zonedNow: ZonedNow): string {
   const isThisWeek = Math.abs(daysApart(day, dayAt(zonedNow.now, zonedNow.zone))) < 7;
-  const dayText = isThisWeek ? formatDay(t, day, 'weekday') : formatNearDay(t, day, zonedNow);
-  return `${dayText} ${formatTime(t, instant, zonedNow.zone)}`;
+  return isThisWeek ? formatDay(t, day, 'weekday') : formatNearDay(t, day, zonedNow);
+}
+
+/** "Sat 08:00" */
+export function formatDayAndTime(t: Translate, instant: Instant, zonedNow: ZonedNow): string {
+  const { zone } = zonedNow;
+  return `${formatWeekday(t, dayAt(instant, zone), zonedNow)} ${formatTime(t, instant, zone)}`;
 }
 
 /** "Wed 21 Oct 07:30–15:05", or "Sat 24 Oct 08:00 – Sun 25 Oct 08:00" past midnight. */

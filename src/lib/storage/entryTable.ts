@@ -2,7 +2,7 @@ import { blockedSpan, findOverlap } from '@/domain/entries/overlap';
 import type { EntryRefusal } from '@/domain/entries/refusal';
 import { runningLast, withoutDeleted, withRecords, type Entry } from '@/domain/records';
 import { accept, refuse, type Result } from '@/domain/result';
-import { HOUR, type Instant, type Span } from '@/domain/time/instant';
+import type { Instant, Span } from '@/domain/time/instant';
 
 import { selectValue, type Connection } from './connection';
 import { recordTable, type Columns } from './table';
@@ -19,7 +19,6 @@ const COLUMNS: Columns<Entry> = {
   deletedAt: true,
 };
 
-const HOURS_PER_WEEK = 168;
 const NO_LIMIT = -1;
 
 /** The newest `limit` entries of those that start before `before`. */
@@ -90,46 +89,5 @@ export function entryTable(connection: Connection) {
 
     firstStart: () =>
       selectValue<Instant>(connection, `SELECT MIN(start) FROM entries WHERE deletedAt IS NULL`),
-
-    /** The latest start at each workplace that has entries. */
-    lastStarts: () =>
-      connection.getAllAsync<{ workplaceId: string; lastStart: Instant }>(
-        `SELECT id AS workplaceId,
-           (SELECT MAX(start) FROM entries WHERE deletedAt IS NULL AND entries.workplaceId = workplaces.id) AS lastStart
-         FROM workplaces WHERE lastStart IS NOT NULL`,
-        [],
-      ),
-
-    /** A workplace's starts that fell, in any week, in the hours of the week that `span` touches. */
-    async weeklyStarts(
-      workplaceId: string,
-      span: Span,
-      { before, limit }: Page,
-    ): Promise<Instant[]> {
-      const first = Math.floor(span.start / HOUR);
-      const length = Math.ceil(span.end / HOUR) - first;
-      const hours = Array.from({ length }, (_, index) => (first + index) % HOURS_PER_WEEK);
-      const rows = await connection.getAllAsync<{ start: Instant }>(
-        `SELECT start FROM entries INDEXED BY entriesByHour
-         WHERE deletedAt IS NULL AND workplaceId = ? AND hourOfWeek IN (${hours.join(', ')})
-         AND start < ? ORDER BY start DESC LIMIT ?`,
-        [workplaceId, before, limit],
-      );
-      return rows.map((row) => row.start);
-    },
-
-    /** The median length of a workplace's finished entries, in milliseconds. */
-    medianLength(workplaceId: string): Promise<number | null> {
-      const finished = `FROM entries WHERE deletedAt IS NULL AND "end" IS NOT NULL AND workplaceId = ?1`;
-      return selectValue<number>(
-        connection,
-        `WITH size (n) AS MATERIALIZED (SELECT COUNT(*) ${finished})
-         SELECT AVG(length) FROM (
-           SELECT "end" - start AS length ${finished} ORDER BY length
-           LIMIT (SELECT 2 - n % 2 FROM size) OFFSET (SELECT (n - 1) / 2 FROM size)
-         )`,
-        [workplaceId],
-      );
-    },
   };
 }

@@ -1,9 +1,11 @@
 import type { Backup, Records } from '@/domain/backup/backup';
 import type { Template } from '@/domain/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import type { ZonedNow } from '@/domain/time/zone';
 
 import { selectValue, type Connection } from './connection';
 import { entryTable } from './entryTable';
+import { readLastEntries } from './lastEntries';
 import { recordTable, type Columns } from './table';
 import { workplaceTable } from './workplaceTable';
 
@@ -30,6 +32,7 @@ export function createRepository(connection: Connection) {
     templates,
     entries,
     settings,
+    lastEntries: (zonedNow: ZonedNow) => readLastEntries(connection, zonedNow),
 
     async everything(): Promise<Backup> {
       return {

@@ -25,9 +25,7 @@ export async function removePin(runtime: AppRuntime): Promise<boolean> {
   const { ok } = await changeSettings(runtime, { ...NO_WRONG_TRIES, pinSet: false });
   if (!ok) return false;
 
-  const { t, toast } = runtime.store.getState();
-  // A Stop from the notification may be waiting behind the lock to show its Undo.
-  if (!toast?.action) showToast(runtime, { text: t('pin.removed') });
+  showToast(runtime, { text: runtime.store.getState().t('pin.removed') });
   runtime.store.setState({ isLocked: false });
   await applyPinSetting(runtime);
   return true;

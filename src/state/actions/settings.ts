@@ -30,3 +30,7 @@ export async function finishGuide(runtime: AppRuntime): Promise<void> {
   await tryOrLog(runtime, () => runtime.services.flags.set('onboardingDone'));
   runtime.store.setState({ onboardingDone: true });
 }
+
+export async function openSystemSettings(runtime: AppRuntime): Promise<void> {
+  await tryOrLog(runtime, () => runtime.services.notifier.openSystemSettings());
+}

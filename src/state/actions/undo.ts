@@ -2,6 +2,7 @@ import { tombstone, updateRecord, type Entry } from '@/domain/records';
 import { refuse } from '@/domain/result';
 import type { Zone } from '@/domain/time/zone';
 
+import type { WorkRefusal } from './work';
 import type { AppRuntime } from '../store/runtime';
 import { write } from '../store/write';
 
@@ -19,10 +20,10 @@ export async function undoWork(
   runtime: AppRuntime,
   { before, saved, zone }: WorkChange,
 ): Promise<void> {
-  await write<unknown, unknown>(runtime, async (repository, { now }) => {
+  await write<Entry[], WorkRefusal>(runtime, async (repository, { now }) => {
     for (const entry of saved) {
       const stored = await repository.entries.byId(entry.id);
-      if (stored?.updatedAt !== entry.updatedAt) return refuse({ kind: 'changedSince' });
+      if (stored?.updatedAt !== entry.updatedAt) return refuse({ kind: 'outdated' });
     }
     const undone = saved.map((entry) =>
       entry.id === before?.id ? updateRecord(entry, before, now) : tombstone(entry, now),

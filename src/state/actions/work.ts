@@ -3,6 +3,7 @@ import { isRunning, type Entry } from '@/domain/records';
 import { accept, refuse } from '@/domain/result';
 import { floorToMinute, type Instant } from '@/domain/time/instant';
 import { endWork, type EndQuestion, type EndRequest } from '@/domain/work/ending';
+import { isMuchLongerThanUsual, lateStoppedEntries } from '@/domain/work/forgottenStop';
 import { beginWork, type StartRequest } from '@/domain/work/starting';
 
 import type { WorkChange } from './undo';
@@ -16,8 +17,9 @@ export interface StopRequest extends EndRequest {
   next?: StartRequest;
 }
 
-export type StartRefusal = EntryRefusal | NotSaved;
-export type StopRefusal = StartRefusal | EndQuestion | { kind: 'notRunning' };
+/** `outdated` means that the entry has changed since the tap, so there is nothing left to do. */
+export type WorkRefusal = EntryRefusal | NotSaved | { kind: 'outdated' };
+export type StopRefusal = WorkRefusal | EndQuestion;
 
 /** Starts now, or `from` an earlier minute. */
 export async function startWork(
@@ -32,7 +34,7 @@ export async function startWork(
 
 export function saveStart(runtime: AppRuntime, request: StartRequest) {
   const { zone } = runtime.store.getState();
-  return write<WorkChange, StartRefusal>(runtime, async (repository, context) => {
+  return write<WorkChange, WorkRefusal>(runtime, async (repository, context) => {
     const entry = beginWork(request, context);
     if (!entry.ok) return entry;
 
@@ -69,14 +71,22 @@ export async function requestStop(runtime: AppRuntime, request: StopRequest): Pr
 }
 
 export function saveStop(runtime: AppRuntime, request: StopRequest) {
-  const { zone } = runtime.store.getState();
+  const state = runtime.store.getState();
   return write<WorkChange<Entry>, StopRefusal>(runtime, async (repository, context) => {
     const running = await repository.entries.byId(request.entryId);
-    if (!running || !isRunning(running)) return refuse({ kind: 'notRunning' });
+    if (!running || !isRunning(running)) return refuse({ kind: 'outdated' });
 
     const ended = endWork(running, request, context);
     if (!ended.ok) return ended;
     const entries = ended.value;
+
+    const stopped = { ...running, end: request.end };
+    if (!request.isConfirmed && isMuchLongerThanUsual(stopped, state)) {
+      const late = [...lateStoppedEntries(state.recent, state.settings), stopped];
+      await repository.settings.change({
+        lateStops: late.map(({ start, end }) => ({ start, end })),
+      });
+    }
 
     if (request.next) {
       const next = beginWork(request.next, context);
@@ -86,7 +96,7 @@ export function saveStop(runtime: AppRuntime, request: StopRequest) {
     }
 
     const saved = await repository.entries.save(entries);
-    return saved.ok ? accept({ before: running, saved: saved.value, zone }) : saved;
+    return saved.ok ? accept({ before: running, saved: saved.value, zone: state.zone }) : saved;
   });
 }
 

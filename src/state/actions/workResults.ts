@@ -8,7 +8,7 @@ import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 
 import { closeSheet, openSheet } from './sheets';
 import { undoWork, type WorkChange } from './undo';
-import type { StartRefusal, StopRefusal, StopRequest } from './work';
+import type { StopRefusal, StopRequest, WorkRefusal } from './work';
 import { requestScreen } from '../store/pendingScreen';
 import { tryOrLog, type AppRuntime } from '../store/runtime';
 import { showError, showToast } from '../store/toast';
@@ -18,13 +18,11 @@ import { showError, showToast } from '../store/toast';
 export function showStartResult(
   runtime: AppRuntime,
   request: StartRequest,
-  result: Result<WorkChange, StartRefusal>,
+  result: Result<WorkChange, WorkRefusal>,
 ): void {
-  if (!result.ok) return showRefusal(runtime, result.refusal);
-
   const { t, zone } = runtime.store.getState();
   const time = formatTime(t, request.start, zone);
-  showSuccess(runtime, t('work.started', { time }), result.value);
+  showResult(runtime, result, t('work.started', { time }));
 }
 
 export function showStopResult(
@@ -39,12 +37,21 @@ export function showStopResult(
   const duration = formatUnbrokenDuration(minutes);
   if (request.next) {
     const time = formatTime(t, request.next.start, zone);
-    showSuccess(runtime, t('work.switched', { time }), result.value);
+    showSuccess(runtime, t('work.switched', { time, duration }), result.value);
   } else if (minutes === 0) {
     showSuccess(runtime, t('work.nothingKept'));
   } else {
     showSuccess(runtime, t('work.stopped', { duration }), result.value);
   }
+}
+
+export function showResult(
+  runtime: AppRuntime,
+  result: Result<WorkChange, WorkRefusal>,
+  successText: string,
+): void {
+  if (result.ok) showSuccess(runtime, successText, result.value);
+  else showRefusal(runtime, result.refusal);
 }
 
 /** With a `change`, the toast offers to undo it. */
@@ -60,8 +67,6 @@ function showStopRefusal(runtime: AppRuntime, request: StopRequest, refusal: Sto
   const state = runtime.store.getState();
   const { t } = state;
   switch (refusal.kind) {
-    case 'notRunning':
-      return;
     case 'whenFinished':
       return openSheet(runtime, { kind: 'finish', running: refusal.running, request });
     case 'clockSetBack':
@@ -75,8 +80,8 @@ function showStopRefusal(runtime: AppRuntime, request: StopRequest, refusal: Sto
   }
 }
 
-function showRefusal(runtime: AppRuntime, refusal: StartRefusal): void {
-  if (refusal.kind === 'notSaved') return;
+function showRefusal(runtime: AppRuntime, refusal: WorkRefusal): void {
+  if (refusal.kind === 'notSaved' || refusal.kind === 'outdated') return;
   const state = runtime.store.getState();
   const text = explainEntryRefusal(state.t, refusal, state);
   if (refusal.kind !== 'overlap') return showError(runtime, text);

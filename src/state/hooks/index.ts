@@ -1,2 +1,2 @@
 export { RuntimeContext, useRuntime } from './useRuntime';
-export { HiddenTabContext, useStoreState, useZonedNow } from './useStoreState';
+export { HiddenTabContext, useHistory, useStoreState, useZonedNow } from './useStoreState';

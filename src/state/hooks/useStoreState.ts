@@ -2,6 +2,7 @@ import { createContext, use, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { ZonedNow } from '@/domain/time/zone';
+import type { StartFacts } from '@/domain/work/startOptions';
 
 import { useRuntime } from './useRuntime';
 import type { StoreState } from '../store/state';
@@ -27,4 +28,18 @@ export function useStoreState<Key extends keyof StoreState>(...keys: Key[]): Pic
 /** Changes once a minute. */
 export function useZonedNow(): ZonedNow {
   return useStoreState('now', 'zone');
+}
+
+/** What the rules about habits and start options take. */
+export function useHistory(): StartFacts {
+  return useStoreState(
+    'now',
+    'zone',
+    'phoneZone',
+    'workplaces',
+    'templates',
+    'recent',
+    'lastEntries',
+    'latest',
+  );
 }

@@ -1,9 +1,4 @@
-import {
-  habitSpan,
-  planNotifications,
-  type NotificationPlan,
-  type Reminder,
-} from '@/domain/notifications';
+import { planNotifications, type NotificationPlan, type Reminder } from '@/domain/notifications';
 import { workplaceOf, type Entry } from '@/domain/records';
 import type { NotificationText } from '@/lib/device/notifier';
 import { formatDayAndTime } from '@/lib/i18n/dates';
@@ -20,7 +15,10 @@ export function syncNotifications(runtime: AppRuntime): Promise<void> {
     const access = await tryOrLog(runtime, () => runtime.services.notifier.access());
     if (access) runtime.store.setState({ notificationAccess: access });
     // When access cannot be read, it is left to the system to refuse.
-    const plan = access && access !== 'granted' ? NOTHING : await makePlan(runtime);
+    const plan =
+      access && access !== 'granted'
+        ? NOTHING
+        : planNotifications({ ...runtime.store.getState(), ...readZonedNow(runtime) });
     await tryOrLog(runtime, () => applyOngoing(runtime, plan.ongoing));
     await tryOrLog(runtime, () => applyReminders(runtime, plan.reminders));
   });
@@ -35,10 +33,6 @@ export async function requestNotificationAccess(runtime: AppRuntime): Promise<vo
   await syncNotifications(runtime);
 }
 
-export async function openNotificationSettings(runtime: AppRuntime): Promise<void> {
-  await tryOrLog(runtime, () => runtime.services.notifier.openSystemSettings());
-}
-
 /** Names one state of one entry, so that an old Stop action cannot end work that Undo reopened. */
 export function ongoingKey({ id, updatedAt }: Entry): string {
   return `${id}@${updatedAt}`;
@@ -51,28 +45,6 @@ function prepare({ services, store }: AppRuntime): Promise<void> {
     remindersChannel: t('notifications.remindersChannel'),
     stopAction: t('work.stop'),
   });
-}
-
-async function makePlan(runtime: AppRuntime): Promise<NotificationPlan> {
-  const habits = (await tryOrLog(runtime, () => readHabits(runtime))) ?? {
-    habitEntries: [],
-    usualLength: null,
-  };
-  return planNotifications({ ...runtime.store.getState(), ...habits }, readZonedNow(runtime));
-}
-
-/** Reads only what a reminder that is switched on needs. */
-function readHabits(runtime: AppRuntime) {
-  const { database, store } = runtime;
-  const { settings, running } = store.getState();
-  return database.read(async ({ entries }) => ({
-    habitEntries:
-      settings.remindStart && !running
-        ? await entries.during(habitSpan(readZonedNow(runtime)))
-        : [],
-    usualLength:
-      settings.remindStop && running ? await entries.medianLength(running.workplaceId) : null,
-  }));
 }
 
 function applyOngoing({ services, store }: AppRuntime, entry: Entry | null): Promise<void> {

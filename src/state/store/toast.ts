@@ -17,8 +17,12 @@ export interface PostedToast extends Toast {
   postedAt: Instant;
 }
 
-export function millisecondsShown({ isError }: Toast): number {
-  return isError ? 8000 : 5000;
+const TOAST_MS = 5000;
+const ERROR_MS = 8000;
+
+/** An error gets its time once it can be seen. Any other toast's time runs from when it was posted. */
+export function millisecondsLeft({ services }: AppRuntime, toast: PostedToast): number {
+  return toast.isError ? ERROR_MS : TOAST_MS - Math.abs(services.clock.now() - toast.postedAt);
 }
 
 export function showToast(runtime: AppRuntime, toast: Toast): void {
@@ -37,11 +41,8 @@ export function hideToastWithAction(runtime: AppRuntime): void {
   if (runtime.store.getState().toast?.action) hideToast(runtime);
 }
 
-/** Timers pause in the background. A toast that waits behind the lock has not had its time yet. */
+/** For a return to the app, because timers pause in the background. */
 export function hideToastIfOverdue(runtime: AppRuntime): void {
-  const { toast, isLocked } = runtime.store.getState();
-  if (!toast || isLocked) return;
-  if (Math.abs(runtime.services.clock.now() - toast.postedAt) > millisecondsShown(toast)) {
-    hideToast(runtime);
-  }
+  const { toast } = runtime.store.getState();
+  if (toast && millisecondsLeft(runtime, toast) <= 0) hideToast(runtime);
 }

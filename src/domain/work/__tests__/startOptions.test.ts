@@ -1,95 +1,115 @@
 import {
   anEntry,
+  aShift,
   at,
   aTemplate,
   CLINIC,
-  inWarsawAt,
+  FULL_DUTY,
   NIGHT_DUTY,
   WARD,
   WARD_DAY,
 } from '@test/builders';
+import { historyAt } from '@test/history';
 
-import { mostFrequent } from '../history';
-import { startOptions } from '../startOptions';
+import { earlierStarts, oneTapStart } from '../startOptions';
 
-function optionsAt(now, facts = {}) {
-  return startOptions(
-    { workplaces: [WARD], templates: [WARD_DAY], histories: new Map(), latest: null, ...facts },
-    inWarsawAt(now),
-  );
-}
+const startsAt = (now, facts) => earlierStarts(WARD.id, historyAt(now, facts));
+const oneTapAt = (now, facts) => oneTapStart(WARD.id, historyAt(now, facts));
 
-const suggesting = (start) => new Map([[WARD.id, { lastUsedAt: 1, suggestedStarts: [at(start)] }]]);
+describe('the Start sheet', () => {
+  it('lists template times before the suggestion from history', () => {
+    const entries = [aShift('2026-09-28T07:45', 8)];
 
-it('lists template times before the suggestion from history', () => {
-  const [ward] = optionsAt('2026-10-05T07:50', { histories: suggesting('2026-10-05T07:45') });
+    expect(startsAt('2026-10-05T07:50', { entries })).toEqual([
+      at('2026-10-05T07:30'),
+      at('2026-10-05T07:45'),
+    ]);
+  });
 
-  expect(ward.from).toEqual([at('2026-10-05T07:30'), at('2026-10-05T07:45')]);
+  it('lists a time once when a template and history agree', () => {
+    const entries = [aShift('2026-09-28T07:30', 8)];
+
+    expect(startsAt('2026-10-05T07:50', { entries })).toEqual([at('2026-10-05T07:30')]);
+  });
+
+  it.each([
+    ['2026-10-05T07:29', 0],
+    ['2026-10-05T19:30', 1],
+    ['2026-10-05T19:31', 0],
+  ])('at %s offers %i starts from 07:30', (now, count) => {
+    expect(startsAt(now)).toHaveLength(count);
+  });
+
+  it('measures the twelve hours as they elapsed when the clocks go back', () => {
+    expect(
+      startsAt('2026-10-25T07:30', { templates: [aTemplate({ startTime: '20:00' })] }),
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['07:31', [at('2026-10-05T07:31')]],
+    ['08:30', [at('2026-10-05T08:30')]],
+    ['08:31', []],
+  ])('offers the end of work that ran up to an hour past 07:30: until %s', (end, expected) => {
+    const duty = anEntry({
+      workplaceId: CLINIC.id,
+      start: '2026-10-04T15:05',
+      end: `2026-10-05T${end}`,
+    });
+
+    expect(startsAt('2026-10-05T09:00', { entries: [duty] })).toEqual(expected);
+  });
+
+  it.each([
+    ['Europe/London', 0],
+    ['Europe/Berlin', 1],
+  ])('offers earlier times only where the clocks are the same: in %s', (phoneZone, count) => {
+    expect(startsAt('2026-10-05T09:00', { phoneZone })).toHaveLength(count);
+  });
 });
 
-it('lists a time once when a template and history agree', () => {
-  const [ward] = optionsAt('2026-10-05T07:50', { histories: suggesting('2026-10-05T07:30') });
+describe('the one-tap start', () => {
+  it.each([
+    ['2026-10-05T09:30', at('2026-10-05T07:30')],
+    ['2026-10-05T09:31', undefined],
+  ])('stays for two hours: at %s', (now, expected) => {
+    expect(oneTapAt(now)).toBe(expected);
+  });
 
-  expect(ward.from).toEqual([at('2026-10-05T07:30')]);
+  it('is the latest template time when there is no history', () => {
+    expect(oneTapAt('2026-10-05T08:10', { templates: [WARD_DAY, FULL_DUTY] })).toBe(
+      at('2026-10-05T08:00'),
+    );
+  });
+
+  it('is the template time nearest to this weekday’s habit', () => {
+    const facts = { templates: [WARD_DAY, FULL_DUTY], entries: [aShift('2026-09-28T07:36', 8)] };
+
+    expect(oneTapAt('2026-10-05T08:10', facts)).toBe(at('2026-10-05T07:30'));
+  });
+
+  it('comes from history when there is no template', () => {
+    const facts = { templates: [], entries: [aShift('2026-09-28T07:36', 8)] };
+
+    expect(oneTapAt('2026-10-05T08:10', facts)).toBe(at('2026-10-05T07:36'));
+  });
 });
 
-it.each([
-  ['2026-10-05T07:29', 0],
-  ['2026-10-05T19:30', 1],
-  ['2026-10-05T19:31', 0],
-])('at %s offers %i starts from 07:30', (now, count) => {
-  expect(optionsAt(now)[0].from).toHaveLength(count);
-});
+describe('a Switch from work that began at 07:30', () => {
+  const facts = {
+    templates: [WARD_DAY, NIGHT_DUTY, FULL_DUTY],
+    entries: [anEntry({ start: '2026-10-05T07:30' })],
+  };
 
-it('measures the twelve hours as they elapsed when the clocks go back', () => {
-  expect(
-    optionsAt('2026-10-25T07:30', { templates: [aTemplate({ startTime: '20:00' })] })[0].from,
-  ).toEqual([]);
-});
+  it('offers only times after that start', () => {
+    expect(startsAt('2026-10-05T08:20', facts)).toEqual([at('2026-10-05T08:00')]);
+  });
 
-it.each([
-  ['2026-10-05T09:30', at('2026-10-05T07:30')],
-  ['2026-10-05T09:31', undefined],
-])('keeps the one-tap start for two hours: at %s', (now, expected) => {
-  expect(optionsAt(now)[0].oneTapFrom).toBe(expected);
-});
+  it('does not offer 08:00 at 15:20', () => {
+    expect(startsAt('2026-10-05T15:20', facts)).toEqual([at('2026-10-05T15:05')]);
+  });
 
-it('does not offer a time that would overlap', () => {
-  const latest = anEntry({ start: '2026-10-05T06:00', end: '2026-10-05T07:31' });
-
-  expect(optionsAt('2026-10-05T07:50', { latest })[0].from).toEqual([]);
-});
-
-it('offers a Switch only times after the running entry’s start', () => {
-  const latest = anEntry({ start: '2026-10-05T07:30' });
-
-  expect(
-    optionsAt('2026-10-05T15:20', { latest, templates: [WARD_DAY, NIGHT_DUTY] })[0].from,
-  ).toEqual([at('2026-10-05T15:05')]);
-});
-
-it('puts first the workplace whose usual start is nearest, also one still to come', () => {
-  const templates = [NIGHT_DUTY, aTemplate({ workplaceId: CLINIC.id, startTime: '16:00' })];
-
-  expect(
-    optionsAt('2026-10-05T15:50', { workplaces: [WARD, CLINIC], templates })[0].workplace,
-  ).toBe(CLINIC);
-});
-
-it('gives a tie to the most recently used workplace', () => {
-  const templates = [WARD_DAY, aTemplate({ workplaceId: CLINIC.id })];
-  const histories = new Map([[CLINIC.id, { lastUsedAt: 1, suggestedStarts: [] }]]);
-
-  expect(
-    optionsAt('2026-10-05T07:50', { workplaces: [WARD, CLINIC], templates, histories })[0]
-      .workplace,
-  ).toBe(CLINIC);
-});
-
-it('suggests the most frequent start', () => {
-  expect(mostFrequent(['07:00', '07:15', '07:15'])).toBe('07:15');
-});
-
-it('suggests the most recent of equally frequent starts', () => {
-  expect(mostFrequent(['07:00', '07:15', '07:15', '07:00'])).toBe('07:00');
+  it.each(['2026-10-06T07:20', '2026-10-08T07:20'])('still offers its usual end at %s', (now) => {
+    expect(startsAt(now, facts)).toContain(at('2026-10-05T15:05'));
+  });
 });

@@ -15,6 +15,8 @@ export const en = {
   warsaw: 'Warsaw',
   timesAreIn: 'Times are in %{city} time',
   useZone: 'Use %{city} time',
+  today: 'Today',
+  yesterday: 'Yesterday',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -33,4 +35,6 @@ export const pl: Polish<typeof en> = {
   warsaw: 'Warszawa',
   timesAreIn: 'Strefa czasowa: %{city}',
   useZone: 'Zmień na: %{city}',
+  today: 'Dziś',
+  yesterday: 'Wczoraj',
 };

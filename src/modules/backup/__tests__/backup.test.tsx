@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { aBackupText, OCTOBER, OCTOBER_TEXT } from '@test/backups';
-import { anEntry } from '@test/builders';
+import { anEntry, WARSAW } from '@test/builders';
 import { takeLoggedFailures } from '@test/failures';
 import { aPhoneWithPin, PIN } from '@test/pin';
 import { control, enterPin, openApp, openAppOn, openTab, tap } from '@test/screens';
@@ -35,6 +35,7 @@ describe('a backup', () => {
 
     expect(JSON.parse(phone.files.saved[0].text)).toEqual({
       ...JSON.parse(OCTOBER_TEXT),
+      settings: { ...OCTOBER.settings, zone: WARSAW },
       exportedAt: expect.any(String),
     });
   });

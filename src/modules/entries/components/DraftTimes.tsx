@@ -13,9 +13,9 @@ import type { Entry } from '@/domain/records';
 import { templatesAt } from '@/domain/templates';
 import { floorToMinute } from '@/domain/time/instant';
 import type { Zone } from '@/domain/time/zone';
-import { likelyEnd } from '@/domain/work/forgottenStop';
+import { passedEnds } from '@/domain/work/forgottenStop';
 import { nameTemplate } from '@/lib/i18n/names';
-import { useStoreState } from '@/state/hooks';
+import { useHistory, useStoreState } from '@/state/hooks';
 
 interface DraftProps {
   draft: EntryDraft;
@@ -30,13 +30,14 @@ interface Props extends DraftProps {
 }
 
 export function DraftTimes({ draft, entry, zone, refusal, onChange }: Props) {
-  const { t, now, templates } = useStoreState('t', 'now', 'templates');
+  const { t } = useStoreState('t');
+  const history = useHistory();
   const invalid = refusal && invalidEdge(refusal, draft, zone);
   const setEnd = (end: EntryDraft['end']) => onChange({ ...draft, end });
 
   function proposeEnd() {
-    const usualEnd = entry && likelyEnd(entry, templates, { now, zone });
-    setEnd(pickedAt(usualEnd ?? floorToMinute(now), zone));
+    const usualEnd = entry && passedEnds(entry, history)[0];
+    setEnd(pickedAt(usualEnd ?? floorToMinute(history.now), zone));
   }
 
   return (

@@ -32,9 +32,10 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
   const zonedNow = useZonedNow();
   // The draft holds readings of this zone's clocks, so it keeps the zone if the phone's changes.
   const [zone] = useState(zonedNow.zone);
-  const { draft, setDraft, finish } = useEditor(() =>
-    params.entry ? draftOf(params.entry, zone) : newDraft(params, templates, zonedNow),
-  );
+  const { draft, setDraft, finish } = useEditor(() => {
+    if (params.proposed) return draftOf(params.proposed, zone);
+    return params.entry ? draftOf(params.entry, zone) : newDraft(params, templates, zonedNow);
+  });
   const [refusal, setRefusal] = useState<EntryRefusal>();
   const scrollRef = useRef<ScrollView>(null);
   const fields = resolveDraft(draft, zone);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { OCTOBER, OCTOBER_TEXT } from '@test/backups';
+import { WARSAW } from '@test/builders';
 import { aNewPhone } from '@test/fakes/phone';
 import { control, enter, field, openAppOn, pressBack, reopenApp, tap } from '@test/screens';
 
@@ -126,7 +127,10 @@ it('restores a backup on a new phone without a question', async () => {
   await tap('Restore a backup');
 
   expect(screen.getByText('Step 3 of 3')).toBeOnTheScreen();
-  expect(await phone.stored()).toMatchObject(OCTOBER);
+  expect(await phone.stored()).toMatchObject({
+    ...OCTOBER,
+    settings: { ...OCTOBER.settings, zone: WARSAW },
+  });
 });
 
 it('shows the preview when there is already a workplace to lose', async () => {

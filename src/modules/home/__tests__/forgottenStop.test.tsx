@@ -1,17 +1,49 @@
 import { screen } from '@testing-library/react-native';
 
 import { anEntry, at } from '@test/builders';
-import { enter, field, openApp, tap } from '@test/screens';
+import { control, enter, field, openApp, tap } from '@test/screens';
 
 const wardDay = anEntry({ start: '2026-10-05T07:30' });
 const onWardAt = (time) => openApp(time, { entries: [wardDay] });
 
-it('offers the template’s end, and marks the entry as edited', async () => {
-  const phone = await onWardAt('2026-10-05T18:00');
+it('says since when work runs, and until when it usually does', async () => {
+  await onWardAt('2026-10-05T12:00');
 
-  await tap('Ended at 15:05?');
+  expect(screen.getByText('since 07:30, usually until 15:05')).toBeOnTheScreen();
+});
 
-  expect(await phone.entries()).toMatchObject([{ end: at('2026-10-05T15:05'), origin: 'edited' }]);
+it.each([
+  ['2026-10-05T15:06', 'Ended at 15:05?', 'live'],
+  ['2026-10-06T03:05', 'Ended at 15:05 on Mon?', 'live'],
+  ['2026-10-06T03:06', 'Ended at 15:05 on Mon?', 'edited'],
+])('at %s, “%s” ends the entry there as %s', async (now, offer, origin) => {
+  const phone = await onWardAt(now);
+
+  await tap(offer);
+
+  expect(await phone.entries()).toMatchObject([{ end: at('2026-10-05T15:05'), origin }]);
+});
+
+it.each([
+  ['2026-10-05T15:45', 'Night duty from 15:05?', 'live'],
+  ['2026-10-06T07:25', 'Night duty from 15:05 yesterday?', 'edited'],
+])('at %s, “%s” switches in one tap', async (now, offer, origin) => {
+  const phone = await onWardAt(now);
+
+  await tap(offer);
+
+  expect(await phone.entries()).toMatchObject([
+    { end: at('2026-10-05T15:05'), origin },
+    { start: at('2026-10-05T15:05'), end: null },
+  ]);
+});
+
+it('proposes the next morning as the finish of a night duty that began at 15:00', async () => {
+  await openApp('2026-10-09T12:00', { entries: [anEntry({ start: '2026-10-05T15:00' })] });
+
+  await tap('Stop');
+
+  expect(control('Finish at this time (16 h 30 min)')).toBeOnTheScreen();
 });
 
 describe('Stop after 96 hours', () => {
@@ -42,9 +74,9 @@ describe('Stop after 96 hours', () => {
   it('takes a template’s end', async () => {
     await stopLate();
 
-    await tap('Tue 07:30 (24 h)');
+    await tap('Mon 15:05 (7 h 35 min)');
 
-    expect(screen.getByTestId('month-total')).toHaveTextContent('24 h / 320 h');
+    expect(screen.getByTestId('month-total')).toHaveTextContent('7 h 35 min / 320 h');
   });
 
   it('takes a picked end, also one past 72 hours', async () => {
@@ -55,6 +87,16 @@ describe('Stop after 96 hours', () => {
     await tap(/Finish at this time/);
 
     expect(screen.getByTestId('month-total')).toHaveTextContent('80 h / 320 h');
+  });
+
+  it('marks a picked end as edited, however recent it is', async () => {
+    const phone = await stopLate();
+
+    enter('End date', '2026-10-09');
+    enter('End time', '07:00');
+    await tap(/Finish at this time/);
+
+    expect(await phone.entries()).toMatchObject([{ origin: 'edited' }, { origin: 'edited' }]);
   });
 
   it('refuses a picked end in the future', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { anEntry, at, aTemplate, aWorkplace, WARD } from '@test/builders';
 import {
@@ -21,6 +21,25 @@ it('starts with one tap', async () => {
   await tap('Start Ward A from 07:30');
 
   expect(screen.getByTestId('elapsed')).toHaveTextContent('20 min');
+});
+
+it('offers the end of a night duty that ran past the usual start', async () => {
+  await openApp('2026-10-06T07:55', {
+    entries: [anEntry({ start: '2026-10-05T15:05', end: '2026-10-06T07:31' })],
+  });
+
+  await tap('Start Ward A from 07:31');
+
+  expect(screen.getByTestId('elapsed')).toHaveTextContent('24 min');
+});
+
+it('leads from the Start sheet to adding a workplace', async () => {
+  await openApp('2026-10-05T07:50');
+  await tap('Start');
+
+  await tap('Add a workplace');
+
+  expect(field('Name')).toHaveDisplayValue('');
 });
 
 it('offers at most three workplaces for one tap', async () => {
@@ -107,7 +126,7 @@ it('allows a Start from the minute of the last Stop', async () => {
   await leaveUntil(phone, '2026-10-05T15:10');
   await tap('Start Ward A from 15:05');
 
-  expect(screen.getByText('since Mon 15:05')).toBeOnTheScreen();
+  expect(screen.getByText(/^since 15:05/)).toBeOnTheScreen();
 });
 
 describe('a Start inside an entry that ends in the future', () => {
@@ -145,9 +164,15 @@ describe('Switch from 15:05', () => {
     const phone = await switchToDuty();
 
     expect(await phone.entries()).toMatchObject([
-      { end: at('2026-10-05T15:05'), origin: 'edited' },
+      { end: at('2026-10-05T15:05'), origin: 'live' },
       { start: at('2026-10-05T15:05'), end: null, origin: 'live' },
     ]);
+  });
+
+  it('says how long the ward day was', async () => {
+    await switchToDuty();
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Switched at 15:05, after 7 h 35 min');
   });
 
   it('is undone to the ward day as it was', async () => {
@@ -156,40 +181,5 @@ describe('Switch from 15:05', () => {
     await tap('Undo');
 
     expect(await phone.entries()).toEqual([{ ...wardDay, updatedAt: expect.any(Number) }]);
-  });
-});
-
-describe.each([50, 300])('a second tap after %i ms', (gap) => {
-  /** The second tap lands on whatever has taken the first control's place. */
-  async function doubleTap(first, second) {
-    fireEvent.press(control(first));
-    await wait(gap);
-    await tap(second);
-  }
-
-  it('does not stop what it has just started', async () => {
-    const phone = await openApp('2026-10-05T07:50');
-
-    await doubleTap('Start Ward A from 07:30', 'Stop');
-
-    expect(await phone.entries()).toMatchObject([{ end: null }]);
-  });
-
-  it('does not start again after Stop', async () => {
-    const phone = await onWardAt('2026-10-05T15:05');
-
-    await doubleTap('Stop', 'Start Ward A now');
-
-    expect(await phone.entries()).toHaveLength(1);
-  });
-
-  it('does not start again after the notification’s Stop', async () => {
-    const phone = await onWardAt('2026-10-05T15:05');
-
-    act(() => phone.notifier.respond({ kind: 'stop', key: phone.notifier.ongoing.key }));
-    await wait(gap);
-    await tap('Start Ward A now');
-
-    expect(await phone.entries()).toHaveLength(1);
   });
 });

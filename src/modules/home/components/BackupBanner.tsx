@@ -2,16 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 
 import { Button, Notice } from '@/components/ui';
-import { isBackupDue } from '@/domain/backup/reminder';
 import { dismissBackupBanner } from '@/state/actions/backup';
-import { useRuntime, useStoreState, useZonedNow } from '@/state/hooks';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
 export function BackupBanner() {
   const runtime = useRuntime();
   const { t } = useStoreState('t');
   const navigation = useNavigation();
-  const isDue = isBackupDue(useStoreState('settings', 'firstStart'), useZonedNow());
-  if (!isDue) return null;
 
   return (
     <Notice icon={DatabaseBackup} text={t('backup.due')}>

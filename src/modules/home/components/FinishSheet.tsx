@@ -5,26 +5,28 @@ import { DateTimeField } from '@/components/DateTimeField';
 import { Sheet } from '@/components/Sheet';
 import { ErrorNotice, Field, Text } from '@/components/ui';
 import { pickedAt } from '@/domain/entries/draft';
+import { usualEnds } from '@/domain/habits/usualEnds';
 import { LIMITS } from '@/domain/limits';
 import { workplaceOf, type Entry } from '@/domain/records';
-import { DAY, minutesIn, type Instant } from '@/domain/time/instant';
-import { possibleEnds, resolveFinish } from '@/domain/work/forgottenStop';
+import { minutesIn, type Instant } from '@/domain/time/instant';
+import { proposedEnd, resolveFinish } from '@/domain/work/forgottenStop';
 import { formatDayAndTime } from '@/lib/i18n/dates';
 import { formatUnbrokenDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 import { closeSheet } from '@/state/actions/sheets';
 import { requestStop, type StopRequest } from '@/state/actions/work';
-import { useRuntime, useStoreState } from '@/state/hooks';
+import { useHistory, useRuntime, useStoreState } from '@/state/hooks';
 
 import { WorkButton } from './WorkButton';
 
 /** What Stop and Switch ask when work has run for more than 72 hours. */
 export function FinishSheet({ running, request }: { running: Entry; request: StopRequest }) {
   const runtime = useRuntime();
-  const state = useStoreState('t', 'now', 'zone', 'workplaces', 'templates');
-  const { t, zone } = state;
-  const usualEnds = possibleEnds(running, state.templates, zone);
-  const [picked, setPicked] = useState(() => pickedAt(usualEnds[0] ?? running.start + DAY, zone));
+  const { t } = useStoreState('t');
+  const history = useHistory();
+  const { zone } = history;
+  const ends = usualEnds(running, history);
+  const [picked, setPicked] = useState(() => pickedAt(proposedEnd(running, history), zone));
   const ran = { start: running.start, end: request.end };
   const pickedEnd = resolveFinish(picked, ran, zone);
 
@@ -36,19 +38,19 @@ export function FinishSheet({ running, request }: { running: Entry; request: Sto
     <Sheet title={t('work.whenFinished')} onClose={() => closeSheet(runtime)}>
       <Text color="muted">
         {t('work.ranTooLong', {
-          workplace: workplaceOf(running, state.workplaces).name,
+          workplace: workplaceOf(running, history.workplaces).name,
           duration: lengthUntil(request.end),
-          time: formatDayAndTime(t, running.start, state),
+          time: formatDayAndTime(t, running.start, history),
         })}
       </Text>
       <ClockChangeNotice span={ran} zone={zone} />
-      {usualEnds.length > 0 && (
+      {ends.length > 0 && (
         <Field label={t('work.usualEnds')}>
-          {usualEnds.map((end) => (
+          {ends.map((end) => (
             <WorkButton
               key={end}
               variant="tinted"
-              label={`${formatDayAndTime(t, end, state)} (${lengthUntil(end)})`}
+              label={`${formatDayAndTime(t, end, history)} (${lengthUntil(end)})`}
               onPress={() => finishAt(end)}
             />
           ))}
@@ -66,14 +68,21 @@ export function FinishSheet({ running, request }: { running: Entry; request: Sto
         <WorkButton
           variant="tinted"
           label={`${t('work.finishThen')} (${lengthUntil(pickedEnd.value)})`}
-          onPress={() => finishAt(pickedEnd.value)}
+          onPress={() =>
+            requestStop(runtime, {
+              ...request,
+              end: pickedEnd.value,
+              isConfirmed: true,
+              isPicked: true,
+            })
+          }
         />
       ) : (
         <ErrorNotice
           text={
             pickedEnd.refusal.kind === 'tooLate'
-              ? t('work.pickedTooLate', { time: formatDayAndTime(t, request.end, state) })
-              : explainEntryRefusal(t, pickedEnd.refusal, state)
+              ? t('work.pickedTooLate', { time: formatDayAndTime(t, request.end, history) })
+              : explainEntryRefusal(t, pickedEnd.refusal, history)
           }
         />
       )}

@@ -2,9 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 
 import type { Workplace } from '@/domain/records';
 import type { Instant } from '@/domain/time/instant';
-import { dayAt, type ZonedNow } from '@/domain/time/zone';
-import { formatTime } from '@/lib/i18n/dates';
-import type { Translate } from '@/lib/i18n/translate';
+import { describeStart } from '@/lib/i18n/work';
 import { startWork, switchWork } from '@/state/actions/work';
 import { useRuntime, useStoreState, useZonedNow } from '@/state/hooks';
 
@@ -26,7 +24,7 @@ interface Props {
 export function OptionButton({ action, workplace, from, ...button }: Props) {
   const runtime = useRuntime();
   const { t } = useStoreState('t');
-  const option = describeOption(t, from, useZonedNow());
+  const option = describeStart(t, from, useZonedNow());
   return (
     <WorkButton
       {...button}
@@ -37,10 +35,4 @@ export function OptionButton({ action, workplace, from, ...button }: Props) {
       onPress={() => ACTIONS[action](runtime, workplace.id, from)}
     />
   );
-}
-
-function describeOption(t: Translate, from: Instant | undefined, { now, zone }: ZonedNow): string {
-  if (from === undefined) return t('work.now');
-  const isToday = dayAt(from, zone) === dayAt(now, zone);
-  return t(isToday ? 'work.from' : 'work.fromYesterday', { time: formatTime(t, from, zone) });
 }

@@ -3,37 +3,38 @@ import { ScrollView } from 'react-native';
 
 import { Column, Icon, makeStyles, Row, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
-import type { StartOptions } from '@/domain/work/startOptions';
-import { useStoreState } from '@/state/hooks';
+import type { Workplace } from '@/domain/records';
+import { earlierStarts } from '@/domain/work/startOptions';
+import { useHistory, useStoreState } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
 
 import { OptionButton, type StartAction } from './OptionButton';
 
 interface Props {
   action: StartAction;
-  options: StartOptions;
+  workplace: Workplace;
 }
 
-export function OptionsCard({ action, options }: Props) {
+export function OptionsCard({ action, workplace }: Props) {
   const styles = useStyles();
   return (
     <Column style={styles.card}>
       <Row>
-        <WorkplaceName workplace={options.workplace} />
+        <WorkplaceName workplace={workplace} />
       </Row>
-      <OptionButtons action={action} options={options} />
+      <OptionButtons action={action} workplace={workplace} />
     </Column>
   );
 }
 
 /** It has to fit a slot of fixed height, so nothing in it wraps. */
-export function SuggestedCard({ options }: { options: StartOptions }) {
+export function SuggestedCard({ workplace }: { workplace: Workplace }) {
   const { t } = useStoreState('t');
   const styles = useStyles();
   return (
     <Column testID="suggested-workplace" fill style={[styles.card, styles.suggested]}>
       <Row gap="xs">
-        <WorkplaceName workplace={options.workplace} numberOfLines={1} ellipsizeMode="middle" />
+        <WorkplaceName workplace={workplace} numberOfLines={1} ellipsizeMode="middle" />
         <Icon icon={MapPin} color="primary" size={16} />
         <Text
           variant="small"
@@ -45,17 +46,18 @@ export function SuggestedCard({ options }: { options: StartOptions }) {
         </Text>
       </Row>
       <ScrollView horizontal style={styles.line}>
-        <OptionButtons action="start" options={options} />
+        <OptionButtons action="start" workplace={workplace} />
       </ScrollView>
     </Column>
   );
 }
 
-function OptionButtons({ action, options: { workplace, from } }: Props) {
+function OptionButtons({ action, workplace }: Props) {
+  const starts = earlierStarts(workplace.id, useHistory());
   return (
     <Row wrap>
       <OptionButton action={action} workplace={workplace} />
-      {from.map((start) => (
+      {starts.map((start) => (
         <OptionButton key={start} action={action} workplace={workplace} from={start} />
       ))}
     </Row>

@@ -4,7 +4,6 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { Icon, makeStyles, Row, Text } from '@/components/ui';
-import type { StartOptions } from '@/domain/work/startOptions';
 import { recogniseWorkplace, type Recognition } from '@/state/actions/location';
 import { useRuntime, useStoreState } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
@@ -14,7 +13,7 @@ import { SuggestedCard } from './OptionsCard';
 const HEIGHT = 100;
 
 /** Its height is fixed, so no row moves under a finger when the position arrives. */
-export function RecognitionSlot({ allOptions }: { allOptions: StartOptions[] }) {
+export function RecognitionSlot() {
   const runtime = useRuntime();
   const { t } = useStoreState('t');
   const styles = useStyles();
@@ -25,15 +24,14 @@ export function RecognitionSlot({ allOptions }: { allOptions: StartOptions[] }) 
     void recogniseWorkplace(runtime).then(setRecognition);
   }, [runtime]);
 
-  const suggested =
-    recognition?.ok && allOptions.find(({ workplace }) => workplace.id === recognition.value.id);
+  const suggested = recognition?.ok && recognition.value;
   const hint = t(`location.${recognition && !recognition.ok ? recognition.refusal : 'locating'}`);
-  useAnnouncement(suggested ? `${suggested.workplace.name}, ${t('location.here')}` : hint);
+  useAnnouncement(suggested ? `${suggested.name}, ${t('location.here')}` : hint);
 
   return (
     <View style={{ height: HEIGHT * Math.min(Math.max(1, fontScale), textScale.roomy) }}>
       {suggested ? (
-        <SuggestedCard options={suggested} />
+        <SuggestedCard workplace={suggested} />
       ) : (
         <Row gap="md" fill style={styles.hint}>
           <Icon icon={MapPin} />

@@ -6,22 +6,23 @@ import { Duration } from '@/components/Duration';
 import { Card, IconButton, makeStyles, Row, SplitRow, Text } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
 import { countEntry, minutesWorked, workedSpan } from '@/domain/counting';
+import { likeliestEnd } from '@/domain/habits/usualEnds';
 import { workplaceOf, type Entry } from '@/domain/records';
-import { dayAt } from '@/domain/time/zone';
-import { likelyEnd } from '@/domain/work/forgottenStop';
-import { formatDay, formatDayAndTime, formatNearDay, formatTime } from '@/lib/i18n/dates';
-import { stopWork } from '@/state/actions/work';
-import { useRuntime, useStoreState, useZonedNow } from '@/state/hooks';
+import { formatDay } from '@/lib/i18n/dates';
+import { formatRecentTime } from '@/lib/i18n/work';
+import { useHistory, useStoreState, useZonedNow } from '@/state/hooks';
 import { spacing } from '@/theme';
 
-import { WorkButton } from './WorkButton';
+import { EndOffers } from './EndOffers';
 
 export function RunningCard({ entry }: { entry: Entry }) {
-  const { t, workplaces } = useStoreState('t', 'workplaces');
-  const zonedNow = useZonedNow();
+  const { t } = useStoreState('t');
+  const history = useHistory();
   const navigation = useNavigation();
   const styles = useStyles();
-  const workplace = workplaceOf(entry, workplaces);
+  const workplace = workplaceOf(entry, history.workplaces);
+  const start = formatRecentTime(t, entry.start, history);
+  const usualEnd = likeliestEnd(entry, history);
 
   return (
     <>
@@ -37,17 +38,19 @@ export function RunningCard({ entry }: { entry: Entry }) {
         <Duration
           testID="elapsed"
           variant="timer"
-          minutes={minutesWorked(entry, zonedNow.now)}
+          minutes={minutesWorked(entry, history.now)}
           numberOfLines={1}
           adjustsFontSizeToFit
         />
         <Text color="muted">
-          {t('work.since', { time: formatDayAndTime(t, entry.start, zonedNow) })}
+          {usualEnd === undefined
+            ? t('work.since', { time: start })
+            : t('work.usuallyUntil', { start, end: formatRecentTime(t, usualEnd, history) })}
         </Text>
         <DayTotals entry={entry} />
-        <EndedAtOffer entry={entry} />
+        <EndOffers entry={entry} />
       </Card>
-      <ClockChangeNotice span={workedSpan(entry, zonedNow.now)} zone={zonedNow.zone} />
+      <ClockChangeNotice span={workedSpan(entry, history.now)} zone={history.zone} />
     </>
   );
 }
@@ -72,31 +75,6 @@ function DayTotals({ entry }: { entry: Entry }) {
   );
 }
 
-function EndedAtOffer({ entry }: { entry: Entry }) {
-  const runtime = useRuntime();
-  const { t, templates } = useStoreState('t', 'templates');
-  const zonedNow = useZonedNow();
-  const styles = useStyles();
-  const end = likelyEnd(entry, templates, zonedNow);
-  if (end === null) return null;
-
-  const time = formatTime(t, end, zonedNow.zone);
-  const day = dayAt(end, zonedNow.zone);
-  const label =
-    day === dayAt(zonedNow.now, zonedNow.zone)
-      ? t('work.endedAt', { time })
-      : t('work.endedOn', { time, day: formatNearDay(t, day, zonedNow) });
-  return (
-    <WorkButton
-      variant="outline"
-      size="small"
-      label={label}
-      onPress={() => stopWork(runtime, end)}
-      style={styles.offer}
-    />
-  );
-}
-
 const useStyles = makeStyles((colors) => ({
   card: { gap: spacing.xs, paddingTop: spacing.sm },
   top: { marginRight: -spacing.sm },
@@ -106,5 +84,4 @@ const useStyles = makeStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },
-  offer: { alignSelf: 'flex-start', marginTop: spacing.sm },
 }));

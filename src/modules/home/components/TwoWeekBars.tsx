@@ -3,25 +3,26 @@ import { View } from 'react-native';
 import { makeStyles, Text } from '@/components/ui';
 import { countDays, totalMinutes, totalsByWorkplace } from '@/domain/counting';
 import { workplaceOf } from '@/domain/records';
-import { dayOfMonth } from '@/domain/time/calendar';
+import { addDays, dayOfMonth, daysFromTo } from '@/domain/time/calendar';
 import { dayAt } from '@/domain/time/zone';
 import { speakDuration } from '@/lib/i18n/durations';
 import { useStoreState, useZonedNow } from '@/state/hooks';
-import { lastTwoWeeks } from '@/state/store/overview';
 import { spacing } from '@/theme';
 
+const DAYS_BEFORE_TODAY = 13;
 const TALLEST_BAR = 56;
+/** With the days' numbers and the space above. */
+export const CHART_HEIGHT = TALLEST_BAR + 36;
 /** Keeps a first short shift from filling the whole height. */
 const LEAST_FULL_MINUTES = 12 * 60;
 
 export function TwoWeekBars() {
-  const { t, recent, latest, workplaces } = useStoreState('t', 'recent', 'latest', 'workplaces');
+  const { t, recent, workplaces } = useStoreState('t', 'recent', 'workplaces');
   const zonedNow = useZonedNow();
   const styles = useStyles();
-  if (!latest) return <Text color="muted">{t('common.noEntries')}</Text>;
 
   const today = dayAt(zonedNow.now, zonedNow.zone);
-  const days = countDays(recent, lastTwoWeeks(today), zonedNow);
+  const days = countDays(recent, daysFromTo(addDays(today, -DAYS_BEFORE_TODAY), today), zonedNow);
   const fullMinutes = Math.max(LEAST_FULL_MINUTES, ...days.map(({ minutes }) => minutes));
 
   return (

@@ -1,32 +1,96 @@
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
+import { useWindowDimensions, View } from 'react-native';
 
 import { TabHeader } from '@/components/Header';
 import { LimitBanner } from '@/components/LimitBanner';
 import { Screen } from '@/components/Screen';
-import { IconButton } from '@/components/ui';
+import { Card, Column, IconButton, Text } from '@/components/ui';
+import { isBackupDue } from '@/domain/backup/reminder';
 import { countMonth } from '@/domain/counting';
-import { monthOf } from '@/domain/time/calendar';
-import { dayAt } from '@/domain/time/zone';
+import { isFinished } from '@/domain/records';
+import { dayAt, monthAt } from '@/domain/time/zone';
+import { canResume } from '@/domain/work/ending';
+import { lateStoppedEntries } from '@/domain/work/forgottenStop';
 import { formatDay } from '@/lib/i18n/dates';
-import { useStoreState, useZonedNow } from '@/state/hooks';
+import { useHistory, useStoreState } from '@/state/hooks';
 
 import { BackupBanner } from '../components/BackupBanner';
+import { LastEntryCard } from '../components/LastEntryCard';
+import { LateStopCard } from '../components/LateStopCard';
 import { MonthCard } from '../components/MonthCard';
 import { RunningCard } from '../components/RunningCard';
 import { StartActions } from '../components/StartActions';
 import { StopActions } from '../components/StopActions';
-import { TwoWeekBars } from '../components/TwoWeekBars';
+import { CHART_HEIGHT, TwoWeekBars } from '../components/TwoWeekBars';
+import { useHeight } from '../hooks/useHeight';
+
+/** Start, the heading of the one-tap rows, and the space around them and above the cards. */
+const FIXED_HEIGHT = 154;
+/** On a lower screen the chart goes last, so that it does not push the last entry out of view. */
+const TALL_SCREEN = 800;
 
 export function HomeTab() {
-  const { t, running, recent } = useStoreState('t', 'running', 'recent');
-  const zonedNow = useZonedNow();
-  const navigation = useNavigation();
-  const today = dayAt(zonedNow.now, zonedNow.zone);
-  const month = countMonth(recent, monthOf(today), zonedNow);
+  const { t, running, settings, firstStart } = useStoreState(
+    't',
+    'running',
+    'settings',
+    'firstStart',
+  );
+  const history = useHistory();
+  const { latest, recent, now, zone } = history;
+  const isTall = useWindowDimensions().height >= TALL_SCREEN;
+  const [screenHeight, measureScreen] = useHeight(Infinity);
+  const [headerHeight, measureHeader] = useHeight(0);
+  const [topCardsHeight, measureTopCards] = useHeight(0);
 
-  const header = (
-    <TabHeader overline={formatDay(t, today, 'long')} title={t('common.appName')}>
+  const month = countMonth(recent, monthAt(now, zone), history);
+  const lateStop = lateStoppedEntries(recent, settings).at(-1);
+  const lastEntry = latest && isFinished(latest) && latest.id !== lateStop?.id ? latest : null;
+  const isResumable = lastEntry !== null && canResume(lastEntry, history);
+  const needsBackup = !running && isBackupDue({ settings, firstStart }, history);
+  const isChartOnTop = isTall && lastEntry !== null && !(lateStop || isResumable || needsBackup);
+  // The one-tap rows leave the top cards in view, apart from the chart.
+  const roomForRows =
+    screenHeight - headerHeight - FIXED_HEIGHT - topCardsHeight + (isChartOnTop ? CHART_HEIGHT : 0);
+
+  return (
+    <Column fill onLayout={measureScreen}>
+      <Screen
+        header={
+          <View onLayout={measureHeader}>
+            <HomeHeader />
+          </View>
+        }
+        footer={running ? <StopActions /> : <StartActions roomForRows={roomForRows} />}
+      >
+        <Column gap="lg" onLayout={measureTopCards}>
+          {running && <RunningCard entry={running} />}
+          <LimitBanner minutes={month.minutes} />
+          <MonthCard count={month}>
+            {!latest && <Text color="muted">{t('common.noEntries')}</Text>}
+            {isChartOnTop && <TwoWeekBars />}
+          </MonthCard>
+          {lateStop && <LateStopCard entry={lateStop} />}
+          {isResumable && <LastEntryCard entry={lastEntry} />}
+        </Column>
+        {lastEntry && !isResumable && <LastEntryCard entry={lastEntry} />}
+        {needsBackup && <BackupBanner />}
+        {latest && !running && !isChartOnTop && (
+          <Card>
+            <TwoWeekBars />
+          </Card>
+        )}
+      </Screen>
+    </Column>
+  );
+}
+
+function HomeHeader() {
+  const { t, now, zone } = useStoreState('t', 'now', 'zone');
+  const navigation = useNavigation();
+  return (
+    <TabHeader overline={formatDay(t, dayAt(now, zone), 'long')} title={t('common.appName')}>
       <IconButton
         testID="settings"
         icon={Settings}
@@ -34,14 +98,5 @@ export function HomeTab() {
         onPress={() => navigation.navigate('Settings')}
       />
     </TabHeader>
-  );
-
-  return (
-    <Screen header={header} footer={running ? <StopActions /> : <StartActions />}>
-      {running && <RunningCard entry={running} />}
-      <LimitBanner minutes={month.minutes} />
-      <MonthCard count={month}>{!running && <TwoWeekBars />}</MonthCard>
-      <BackupBanner />
-    </Screen>
   );
 }

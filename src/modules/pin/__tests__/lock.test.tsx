@@ -4,7 +4,6 @@ import { SECOND } from '@/domain/time/instant';
 import { anEntry, at } from '@test/builders';
 import { aPhoneWithPin, PIN } from '@test/pin';
 import {
-  control,
   enter,
   enterPin,
   field,
@@ -145,13 +144,25 @@ describe('the notification’s Stop', () => {
     expect(await phone.entries()).toMatchObject([{ end: at('2026-10-05T15:05') }]);
   });
 
-  it('shows its Undo after a slow unlock', async () => {
+  it.each([
+    [2, 1],
+    [20, 0],
+  ])('has an Undo only for five seconds: unlocked after %i s', async (seconds, buttons) => {
     await stopFromKilledApp('2026-10-05T15:05');
 
-    await wait(20 * SECOND);
+    await wait(seconds * SECOND);
     await enterPin(PIN);
 
-    expect(control('Undo')).toBeOnTheScreen();
+    expect(screen.queryAllByRole('button', { name: 'Undo' })).toHaveLength(buttons);
+  });
+
+  it('has no Undo at the next day’s unlock', async () => {
+    const phone = await stopFromKilledApp('2026-10-05T15:05');
+
+    await leaveUntil(phone, '2026-10-06T07:30');
+    await enterPin(PIN);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('asks its question past 72 h after unlocking', async () => {

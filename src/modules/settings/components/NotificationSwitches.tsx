@@ -1,7 +1,7 @@
 import { Button, Notice, RowGroup, Section, SwitchRow } from '@/components/ui';
-import { changeSettings } from '@/state/actions/settings';
+import { changeSettings, openSystemSettings } from '@/state/actions/settings';
 import { useRuntime, useStoreState } from '@/state/hooks';
-import { openNotificationSettings, requestNotificationAccess } from '@/state/store/notifications';
+import { requestNotificationAccess } from '@/state/store/notifications';
 
 const SWITCHES = ['notifyRunning', 'remindStart', 'remindStop', 'remindBackup'] as const;
 
@@ -12,7 +12,7 @@ export function NotificationSwitches() {
   const isAllowed = notificationAccess === 'granted';
   const canAsk = notificationAccess === 'askable';
   const seekAccess = () =>
-    canAsk ? requestNotificationAccess(runtime) : openNotificationSettings(runtime);
+    canAsk ? requestNotificationAccess(runtime) : openSystemSettings(runtime);
 
   async function turn(name: (typeof SWITCHES)[number], isOn: boolean) {
     await changeSettings(runtime, { [name]: isOn });

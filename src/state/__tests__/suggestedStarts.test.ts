@@ -1,3 +1,4 @@
+import { suggestedStarts } from '@/domain/habits/usualStarts';
 import { addDays } from '@/domain/time/calendar';
 import { MINUTE } from '@/domain/time/instant';
 import { anEntry, at, WARD } from '@test/builders';
@@ -13,7 +14,7 @@ function weekly(count, lastDay, time) {
 
 async function suggestionsAt(now, entries) {
   const { state } = await launchAt(now, { entries });
-  return state().histories.get(WARD.id).suggestedStarts;
+  return suggestedStarts(WARD.id, state());
 }
 
 it('draws on the last 20 starts of that weekday, and no more', async () => {

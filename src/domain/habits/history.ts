@@ -1,0 +1,45 @@
+import {
+  isFinished,
+  type Entry,
+  type FinishedEntry,
+  type Template,
+  type Workplace,
+} from '../records';
+import { addDays } from '../time/calendar';
+import type { Instant } from '../time/instant';
+import { dayAt, startOfDay, type ZonedNow } from '../time/zone';
+
+export const HABIT_WEEKS = 8;
+/** How many of a workplace's last entries a suggested start or a median length is drawn from. */
+export const LAST_ENTRIES = 20;
+
+/** What habits are worked out from. Its size does not grow with the years. */
+export interface History extends ZonedNow {
+  workplaces: Workplace[];
+  templates: Template[];
+  /** Earliest first, with none deleted. They cover at least the last eight weeks. */
+  recent: Entry[];
+  /** By workplace id, for each workplace that has entries. */
+  lastEntries: Map<string, LastEntries>;
+}
+
+/** A workplace's last entries, however long ago they were. Both lists are newest first. */
+export interface LastEntries {
+  /** At least 20 finished ones, if it has that many, besides any one that is being judged. */
+  times: Pick<Entry, 'start' | 'end'>[];
+  /** At least the last 20 starts on today's weekday, and the last 20 on yesterday's. */
+  weekdayStarts: Instant[];
+}
+
+/** The midnight that began the same weekday, that many weeks ago. */
+export function weeksAgo(weeks: number, { now, zone }: ZonedNow): Instant {
+  return startOfDay(addDays(dayAt(now, zone), -7 * weeks), zone);
+}
+
+/** The finished entries that started in the last eight weeks, earliest first. */
+export function recentlyFinished(
+  history: Pick<History, 'recent' | 'now' | 'zone'>,
+): FinishedEntry[] {
+  const since = weeksAgo(HABIT_WEEKS, history);
+  return history.recent.filter(isFinished).filter((entry) => entry.start >= since);
+}

@@ -1,0 +1,49 @@
+import type { Entry } from '../records';
+import { LAST_ENTRIES, type History } from './history';
+import { median } from '../statistics';
+import { shiftOn, startsAround, templatesAt, type Shift } from '../templates';
+import { likeEntries } from './likeEntries';
+import { HOUR, nearestTo, type Instant } from '../time/instant';
+import { dayAt } from '../time/zone';
+
+/** The shifts of the entry's workplace's templates that start within an hour of it. */
+export function matchingShifts(entry: Entry, { templates, zone }: History): Shift[] {
+  return templatesAt(entry.workplaceId, templates).flatMap((template) =>
+    startsAround(entry.start, template, zone)
+      .filter((start) => Math.abs(start - entry.start) <= HOUR)
+      .map((start) => ({ template, ...shiftOn(dayAt(start, zone), template, zone) }))
+      .filter((shift) => shift.end > entry.start),
+  );
+}
+
+/** Earliest first. */
+export function usualEnds(entry: Entry, history: History): Instant[] {
+  const ends = new Set(matchingShifts(entry, history).map((shift) => shift.end));
+  return [...ends].sort((a, b) => a - b);
+}
+
+/** In milliseconds. It is undefined for the first entry at a workplace with no matching template. */
+export function usualLength(entry: Entry, history: History): number | undefined {
+  const ofLikeEntries = median(likeLengths(entry, history));
+  if (ofLikeEntries !== undefined) return ofLikeEntries;
+
+  const lastUsualEnd = usualEnds(entry, history).at(-1);
+  if (lastUsualEnd !== undefined) return lastUsualEnd - entry.start;
+
+  const lastLengths = (history.lastEntries.get(entry.workplaceId)?.times ?? []).flatMap(
+    ({ start, end }) => (end === null || start === entry.start ? [] : [end - start]),
+  );
+  return median(lastLengths.slice(0, LAST_ENTRIES));
+}
+
+/** Until when such work usually runs: the usual end that is nearest to its usual length. */
+export function likeliestEnd(entry: Entry, history: History): Instant | undefined {
+  return nearestTo(entry.start + (usualLength(entry, history) ?? 0), usualEnds(entry, history));
+}
+
+/** The lengths of the entry's like entries, in milliseconds. It is never one of them itself. */
+export function likeLengths(entry: Entry, history: History): number[] {
+  return likeEntries(entry.workplaceId, entry.start, history)
+    .filter(({ id }) => id !== entry.id)
+    .map(({ start, end }) => end - start);
+}

@@ -1,0 +1,8 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+/** A view's height, and the `onLayout` that measures it. */
+export function useHeight(untilMeasured: number): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(untilMeasured);
+  return [height, ({ nativeEvent }) => setHeight(nativeEvent.layout.height)];
+}
