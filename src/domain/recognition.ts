@@ -7,15 +7,22 @@ export interface Position {
 
 const EARTH_RADIUS_M = 6_371_000;
 
-/** The nearest of the workplaces whose own radius reaches the position. */
+/** A position is not exact enough to tell two wards of one building apart. */
+const SAME_PLACE_M = 100;
+
+/**
+ * The nearest of the workplaces whose own radius reaches the position. Of several in the same
+ * place it is the first, so pass the likeliest first.
+ */
 export function workplaceAt(position: Position, workplaces: Workplace[]): Workplace | undefined {
   const inReach = withoutDeleted(workplaces).flatMap((workplace) => {
     const { lat, lon, radiusM } = workplace;
     if (lat === null || lon === null) return [];
     const metres = metresBetween(position, { lat, lon });
-    return metres <= radiusM ? [{ workplace, metres }] : [];
+    return metres <= radiusM ? [{ workplace, lat, lon, metres }] : [];
   });
-  return inReach.sort((a, b) => a.metres - b.metres)[0]?.workplace;
+  const [nearest] = [...inReach].sort((a, b) => a.metres - b.metres);
+  return nearest && inReach.find((each) => metresBetween(each, nearest) <= SAME_PLACE_M)?.workplace;
 }
 
 /** The haversine formula. */

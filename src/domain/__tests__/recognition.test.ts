@@ -8,7 +8,7 @@ const metresNorth = (metres) => ({ lat: HERE.lat + metres / 111_195, lon: HERE.l
 it('picks the nearest workplace in reach', () => {
   const nearest = aWorkplace(metresNorth(100));
 
-  expect(workplaceAt(HERE, [aWorkplace(metresNorth(200)), nearest])).toBe(nearest);
+  expect(workplaceAt(HERE, [aWorkplace(metresNorth(250)), nearest])).toBe(nearest);
 });
 
 it('judges each workplace by its own radius', () => {

@@ -9,6 +9,7 @@ import { readLanguage, readZonedNow, tryOrLog, type AppRuntime } from './runtime
 import { hideToastIfOverdue, showError } from './toast';
 import { handleNotificationResponse } from '../actions/notifications';
 import { coverAppSwitcher, resetPinIfDue } from '../actions/pin';
+import { closeSheet } from '../actions/sheets';
 
 /** Launches the app and keeps it in step with the clock and the phone. Returns a cleanup function. */
 export function startLifecycle(runtime: AppRuntime): () => void {
@@ -61,9 +62,11 @@ async function resume(runtime: AppRuntime, isLongAbsence: boolean): Promise<void
     phoneZone: runtime.services.clock.zone(),
     t: readLanguage(runtime.services),
   }));
-  const { status, isLocked } = runtime.store.getState();
+  const { status, isLocked, sheet } = runtime.store.getState();
   if (status !== 'ready') return;
 
+  // The sheet's order and its "You are here" were for the time when it was opened.
+  if (isLongAbsence && sheet?.kind !== 'finish') closeSheet(runtime);
   // A share sheet that was left open stays above the lock.
   if (isLocked) void tryOrLog(runtime, () => runtime.services.files.withdrawShared());
   await Promise.all([updateClock(runtime), coverAppSwitcher(runtime)]);

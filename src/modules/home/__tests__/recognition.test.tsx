@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { accept, refuse } from '@/domain/result';
+import { MINUTE } from '@/domain/time/instant';
 import { CLINIC, WARD } from '@test/builders';
-import { leaveUntil, openApp, tap } from '@test/screens';
+import { leaveUntil, openApp, tap, wait } from '@test/screens';
 
 const NEAR_CLINIC = { lat: 52.229812, lon: 21.012345 };
 
@@ -41,11 +42,36 @@ it('starts work without waiting for the position', async () => {
   expect(await phone.entries()).toHaveLength(1);
 });
 
+it('suggests the likelier of two wards in one building', async () => {
+  const workplaces = [
+    { ...CLINIC, ...NEAR_CLINIC },
+    { ...WARD, lat: 52.2303, lon: 21.0122 },
+  ];
+  const phone = await openApp('2026-10-05T07:50', {
+    workplaces,
+    settings: { locationEnabled: true },
+  });
+  phone.position = accept(NEAR_CLINIC);
+
+  await tap('Start');
+
+  expect(screen.getByTestId('suggested-workplace')).toHaveTextContent(/Ward A/);
+});
+
+it('closes the sheet when the app has been away for 30 s', async () => {
+  const phone = await openAt(accept(NEAR_CLINIC));
+  await tap('Start');
+
+  await leaveUntil(phone, '2026-10-05T07:50:31');
+
+  expect(screen.queryByText('Start work')).toBeNull();
+});
+
 it('takes one fix however long the sheet is open', async () => {
   const phone = await openAt(accept(NEAR_CLINIC));
 
   await tap('Start');
-  await leaveUntil(phone, '2026-10-05T08:30');
+  await wait(40 * MINUTE);
 
   expect(phone.positionReads).toBe(1);
 });
