@@ -65,7 +65,7 @@ test.describe('on a small Polish phone', () => {
     const chooser = page.waitForEvent('filechooser');
     await page.getByTestId('guide-restore').click();
     await (await chooser).setFiles('test/fixtures/backup-v1.json');
-    await page.getByRole('button', { name: 'Pomiń' }).click();
+    await page.getByRole('button', { name: 'Nie teraz' }).click();
   });
 
   test('a restored backup shows the 25-hour day', async ({ page }) => {

@@ -60,7 +60,7 @@ export async function leaveUntil(phone: FakePhone, time: string | number) {
 }
 
 export function control(name: string | RegExp) {
-  return screen.getByRole(/^(button|radio|switch)$/, { name });
+  return screen.getByRole(/^(button|radio|switch|checkbox)$/, { name });
 }
 
 export async function tap(name: string | RegExp) {

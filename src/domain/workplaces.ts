@@ -1,6 +1,7 @@
 import {
   tombstone,
   updateIfChanged,
+  withoutDeleted,
   type StoredRecord,
   type Template,
   type Workplace,
@@ -23,6 +24,19 @@ export function addWorkplace(fields: WorkplaceFields, { now, newId }: WriteConte
     updatedAt: now,
     deletedAt: null,
   };
+}
+
+/** Letter case and spacing make no difference. */
+export function isSameName(a: string, b: string): boolean {
+  const plain = (name: string) => name.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
+  return plain(a) === plain(b);
+}
+
+/** The names that a workplace may not be given. It may always keep the one it has. */
+export function takenNames(workplaces: Workplace[], edited: Workplace | undefined): string[] {
+  return withoutDeleted(workplaces)
+    .map(({ name }) => name)
+    .filter((name) => !edited || !isSameName(name, edited.name));
 }
 
 /** The records that turn a workplace's `stored` templates into the `wanted` ones. */

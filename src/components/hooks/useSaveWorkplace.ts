@@ -5,6 +5,8 @@ import {
   type WorkplaceForm,
   type WorkplaceProblems,
 } from '@/domain/forms/workplaceForm';
+import type { Workplace } from '@/domain/records';
+import { takenNames } from '@/domain/workplaces';
 import { saveWorkplace } from '@/state/actions/workplaces';
 import { useRuntime, useStoreState } from '@/state/hooks';
 import { hideToast, showError } from '@/state/store/toast';
@@ -12,25 +14,29 @@ import { hideToast, showError } from '@/state/store/toast';
 import { defaultLabel } from '../workplaceForm/presets';
 
 /** Problems show from the first try to save, and then follow what is typed. */
-export function useSaveWorkplace(workplaceId: string | null, form: WorkplaceForm) {
+export function useSaveWorkplace(stored: Workplace | undefined, form: WorkplaceForm) {
   const runtime = useRuntime();
-  const { t } = useStoreState('t');
+  const { t, workplaces } = useStoreState('t', 'workplaces');
   const [hasTried, setHasTried] = useState(false);
-  const details = readWorkplaceForm(form, (hours) => defaultLabel(t, hours));
+  const details = readWorkplaceForm(form, takenNames(workplaces, stored), (hours) =>
+    defaultLabel(t, hours),
+  );
   const isRefused = hasTried && !details.ok;
   const problems: WorkplaceProblems = isRefused ? details.refusal : {};
 
   // The toast about the problems goes when they, or the form, do.
   useEffect(() => (isRefused ? () => hideToast(runtime) : undefined), [runtime, isRefused]);
 
-  async function save(): Promise<boolean> {
-    setHasTried(true);
+  /** Returns the saved workplace, or null after saying why it was not saved. */
+  async function save(): Promise<Workplace | null> {
+    setHasTried(!details.ok);
     if (!details.ok) {
       // The field at fault may be scrolled out of sight.
       showError(runtime, t('common.checkFields'));
-      return false;
+      return null;
     }
-    return (await saveWorkplace(runtime, workplaceId, details.value)).ok;
+    const saved = await saveWorkplace(runtime, stored?.id ?? null, details.value);
+    return saved.ok ? saved.value : null;
   }
 
   return { problems, save };

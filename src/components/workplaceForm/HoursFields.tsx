@@ -9,7 +9,6 @@ import { useStoreState } from '@/state/hooks';
 
 import { PickerField } from '../PickerField';
 import { ChoiceField, Column, ErrorNotice, Field, Notice, Row } from '../ui';
-import { PRESET_NAMES, presetMatching, PRESETS } from './presets';
 
 const END_DAYS = ['sameDay', 'nextDay', 'dayAfterNext'] as const;
 
@@ -24,12 +23,6 @@ export function HoursFields({
   const minutes = checkField('durationMin', asTemplateHours(hours).durationMin);
   return (
     <>
-      <ChoiceField
-        label={t('templates.usualHours')}
-        options={PRESET_NAMES.map((name) => ({ value: name, label: t(`templates.${name}`) }))}
-        value={presetMatching(hours)}
-        onChange={(name) => onChange(PRESETS[name])}
-      />
       <Row wrap>
         {(['from', 'to'] as const).map((edge) => (
           <Column key={edge} style={styles.edge}>

@@ -17,7 +17,12 @@ export interface FormPartProps {
   onChange: (changes: Partial<WorkplaceForm>) => void;
 }
 
-export function NameAndColorFields({ form, problems, onChange }: FormPartProps) {
+export function NameAndColorFields({
+  form,
+  problems,
+  onChange,
+  autoFocus,
+}: FormPartProps & { autoFocus?: boolean }) {
   const { t } = useStoreState('t');
   return (
     <>
@@ -28,6 +33,7 @@ export function NameAndColorFields({ form, problems, onChange }: FormPartProps) 
         value={form.name}
         error={explainProblem(t, problems.name)}
         onChangeText={(name) => onChange({ name })}
+        autoFocus={autoFocus}
         returnKeyType="done"
       />
       <Field label={t('workplaces.color')}>

@@ -13,6 +13,8 @@ export type FieldProblem =
   | { kind: 'required' }
   | { kind: 'ambiguousNumber' }
   | { kind: 'notCoordinates' }
+  | { kind: 'nameTaken' }
+  | { kind: 'addressTyped' | 'searching' }
   | { kind: 'breaksRule'; field: FieldName };
 
 export type Parsed<Value> = Result<Value, FieldProblem>;
@@ -36,7 +38,12 @@ export function readRequiredText<Name extends FieldName>(
   return typed.trim() === '' ? refuse({ kind: 'required' }) : checkField(field, typed);
 }
 
-const UNIT = /\s*(pln|zł|zl|h|m)(\/h)?$/i;
+/** What may follow the number in each field. */
+const UNITS = {
+  hourlyRate: /\s*(pln|zł|zl)?(\s*\/\s*(h|hr|hour|godz\.?|godzin[aę]))?$/i,
+  monthlyLimitH: /\s*(h|hours?|godz\.?|godziny?)$/i,
+  radiusM: /\s*m$/i,
+};
 /** 1,200 is twelve hundred in English, and a little over one in Polish. */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const WAYS_TO_WRITE = [
@@ -46,11 +53,8 @@ const WAYS_TO_WRITE = [
   /^(\d{1,3}(?:\.\d{3})+),(\d+)$/, // 1.200,50
 ];
 
-export function readNumber<Name extends FieldName>(
-  field: Name,
-  typed: string,
-): ReturnType<typeof checkField<Name>> {
-  const text = typed.trim().replace(UNIT, '');
+export function readNumber(field: keyof typeof UNITS, typed: string): Parsed<number> {
+  const text = typed.trim().replace(UNITS[field], '');
   if (AMBIGUOUS.test(text)) return refuse({ kind: 'ambiguousNumber' });
 
   const [, whole, fraction = ''] = WAYS_TO_WRITE.map((way) => way.exec(text)).find(Boolean) ?? [];
@@ -65,28 +69,29 @@ export function readClockTime(typed: string): ClockTime | null {
   return hours !== '' && v.is(fields.startTime, time) ? time : null;
 }
 
-const DEGREES = /([-−+]?)(\d+(?:[.,]\d+)?)\s*°?\s*([NSEW]?)/g;
-const ONLY_SEPARATORS = /^[\s,;()]*$/;
+/** A comma between a whole number and a digit is a decimal comma, so `52,21` is one number. */
+const DEGREES = String.raw`[-−+]?\d+(?:[.,]\d+|(?!,\d))(?: ?°)?`;
+/** Something must stand between the two, or `52°13` and `52.2-21.0` would be read as a pair. */
+const COORDINATES = new RegExp(`^(${DEGREES}(?: ?[NS])?)(?: ?[,;] ?| )(${DEGREES}(?: ?[EW])?)$`);
 
 /** Reads `52.2297, 21.0122`, also with decimal commas, degree signs and N, S, E or W. */
 export function readCoordinates(typed: string): Parsed<Position> {
-  const text = typed.toUpperCase();
-  const [first, second, third] = text.matchAll(DEGREES);
-  if (!first || !second || third || !ONLY_SEPARATORS.test(text.replace(DEGREES, ''))) {
+  const text = typed
+    .toUpperCase()
+    .replace(/[\s()]+/g, ' ')
+    .trim();
+  const [, first, second] = COORDINATES.exec(text) ?? [];
+  // With a degree sign on the first number alone, the second is its minutes.
+  if (!first || !second || (first.endsWith('°') && !second.includes('°'))) {
     return refuse({ kind: 'notCoordinates' });
   }
-  const lat = checkField('lat', signedDegrees(first, 'N', 'S'));
-  const lon = checkField('lon', signedDegrees(second, 'E', 'W'));
+  const lat = checkField('lat', signedDegrees(first));
+  const lon = checkField('lon', signedDegrees(second));
   if (!lat.ok) return lat;
   return lon.ok ? accept({ lat: lat.value, lon: lon.value }) : lon;
 }
 
-function signedDegrees(
-  [, sign, digits = '', side]: RegExpMatchArray,
-  plus: string,
-  minus: string,
-): number {
-  if (side && side !== plus && side !== minus) return NaN;
-  const isNegative = sign === '-' || sign === '−' || side === minus;
-  return Number(digits.replace(',', '.')) * (isNegative ? -1 : 1);
+function signedDegrees(text: string): number {
+  const degrees = Number(text.replace(',', '.').replace(/[^\d.]/g, ''));
+  return /[-−SW]/.test(text) ? -degrees : degrees;
 }

@@ -2,7 +2,7 @@ import type { Position } from '../recognition';
 import { DEFAULT_RADIUS_M, type Template, type Workplace } from '../records';
 import { accept, refuse, type Result } from '../result';
 import { asFromTo, asTemplateHours, templatesAt, type FromTo } from '../templates';
-import type { TemplateFields, WorkplaceFields } from '../workplaces';
+import { isSameName, type TemplateFields, type WorkplaceFields } from '../workplaces';
 import {
   checkField,
   problemOf,
@@ -19,6 +19,8 @@ export interface TemplateForm {
   id: string | null;
   label: string;
   hours: FromTo;
+  /** Only ticked ones are saved. */
+  isTicked: boolean;
 }
 
 /** A workplace as typed. */
@@ -28,6 +30,8 @@ export interface WorkplaceForm {
   rate: string;
   /** From when a changed rate holds. */
   rateFrom: RateFrom;
+  /** Until a search has ended, saving would lose the location. */
+  locationSearch: 'none' | 'addressTyped' | 'searching';
   coordinates: string;
   radius: string;
   templates: TemplateForm[];
@@ -47,6 +51,7 @@ export function emptyWorkplaceForm(color: string): WorkplaceForm {
     color,
     rate: '',
     rateFrom: 'thisMonth',
+    locationSearch: 'none',
     coordinates: '',
     radius: String(DEFAULT_RADIUS_M),
     templates: [],
@@ -64,12 +69,14 @@ export function workplaceFormOf(
     color,
     rate: hourlyRate?.toFixed(2).replace('.', decimalMark) ?? '',
     rateFrom: 'thisMonth',
+    locationSearch: 'none',
     coordinates: lat === null || lon === null ? '' : `${lat}, ${lon}`,
     radius: String(radiusM),
     templates: templatesAt(workplace.id, templates).map((template) => ({
       id: template.id,
       label: template.label,
       hours: asFromTo(template),
+      isTicked: true,
     })),
   };
 }
@@ -82,9 +89,12 @@ export function writeCoordinates({ lat, lon }: Position): string {
 /** `defaultLabel` names the templates that the user has not. */
 export function readWorkplaceForm(
   form: WorkplaceForm,
+  takenNames: string[],
   defaultLabel: (hours: FromTo) => string,
 ): Result<WorkplaceDetails, WorkplaceProblems> {
-  const name = readRequiredText('workplaceName', form.name);
+  const name = readName(form.name, takenNames);
+  const search: Parsed<null> =
+    form.locationSearch === 'none' ? accept(null) : refuse({ kind: form.locationSearch });
   const rate = readRate(form.rate);
   const position = isBlank(form.coordinates) ? accept(null) : readCoordinates(form.coordinates);
   const radius = isBlank(form.radius)
@@ -92,10 +102,11 @@ export function readWorkplaceForm(
     : readNumber('radiusM', form.radius);
   const templates = readTemplates(form.templates, defaultLabel);
 
-  if (!name.ok || !rate.ok || !position.ok || !radius.ok || !templates.ok) {
+  if (!name.ok || !rate.ok || !search.ok || !position.ok || !radius.ok || !templates.ok) {
     return refuse({
       name: problemOf(name),
       rate: problemOf(rate),
+      locationSearch: problemOf(search),
       coordinates: problemOf(position),
       radius: problemOf(radius),
       templates: problemOf(templates),
@@ -110,6 +121,11 @@ export function readWorkplaceForm(
     radiusM: radius.value,
   };
   return accept({ fields, rateFrom: form.rateFrom, templates: templates.value });
+}
+
+function readName(typed: string, takenNames: string[]): Parsed<string> {
+  const isTaken = takenNames.some((name) => isSameName(name, typed));
+  return isTaken ? refuse({ kind: 'nameTaken' }) : readRequiredText('workplaceName', typed);
 }
 
 export function readRate(typed: string): Parsed<number | null> {
@@ -131,7 +147,7 @@ function readTemplates(
   defaultLabel: (hours: FromTo) => string,
 ): Parsed<TemplateFields[]> {
   const templates = [];
-  for (const form of forms) {
+  for (const form of forms.filter(({ isTicked }) => isTicked)) {
     const template = readTemplateForm(
       isBlank(form.label) ? { ...form, label: defaultLabel(form.hours) } : form,
     );

@@ -25,12 +25,6 @@ export async function switchToPhoneZone(runtime: AppRuntime): Promise<void> {
   });
 }
 
-/** If the flag is not saved, the guide's last step merely shows once more. */
-export async function finishGuide(runtime: AppRuntime): Promise<void> {
-  await tryOrLog(runtime, () => runtime.services.flags.set('onboardingDone'));
-  runtime.store.setState({ onboardingDone: true });
-}
-
 export async function openSystemSettings(runtime: AppRuntime): Promise<void> {
   await tryOrLog(runtime, () => runtime.services.notifier.openSystemSettings());
 }

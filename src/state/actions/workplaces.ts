@@ -37,7 +37,7 @@ export function saveWorkplace(
   });
 }
 
-/** Asks first. The workplace's entries stay, and go on counting under its name. */
+/** Asks first. The workplace's entries stay, and go on counting under its name. Its location is cleared. */
 export async function deleteWorkplace(runtime: AppRuntime, workplaceId: string): Promise<boolean> {
   const { t, running } = runtime.store.getState();
   if (running?.workplaceId === workplaceId) {
@@ -53,7 +53,9 @@ export async function deleteWorkplace(runtime: AppRuntime, workplaceId: string):
     }
 
     const workplace = workplaceOf({ workplaceId }, await repository.workplaces.all());
-    return accept(await repository.workplaces.save([tombstone(workplace, now)]));
+    return accept(
+      await repository.workplaces.save([tombstone({ ...workplace, lat: null, lon: null }, now)]),
+    );
   });
   return result.ok;
 }

@@ -66,3 +66,23 @@ it.each([
 ])('reads the time %j as %j', (typed, time) => {
   expect(readClockTime(typed)).toBe(time);
 });
+
+it.each(['180 zł/godz.', '180zł / h', '180/godz', '180 PLN/hour'])('reads the rate %s', (typed) => {
+  expect(readNumber('hourlyRate', typed).value).toBe(180);
+});
+
+it.each([
+  ['monthlyLimitH', '600 m'],
+  ['radiusM', '2 km'],
+  ['radiusM', '300 h'],
+  ['hourlyRate', '180 h'],
+])('refuses another field’s unit in %s: %s', (field, typed) => {
+  expect(readNumber(field, typed).refusal).toEqual({ kind: 'breaksRule', field });
+});
+
+it.each(['52°13', '52° 13', '52°13.8', '52.2297-21.0122', '52.2297 - 21.0122'])(
+  'does not take %s for two coordinates',
+  (typed) => {
+    expect(readCoordinates(typed).refusal).toEqual({ kind: 'notCoordinates' });
+  },
+);

@@ -14,6 +14,9 @@ export const en = {
   color: 'It must be a colour written as #RRGGBB.',
   startTime: 'It must be a time like 07:30.',
   decimalMark: '.',
+  nameTaken: 'Another workplace already has this name.',
+  addressTyped: 'Tap Search to find this address, or clear it.',
+  searching: 'Doba is still finding the location. Save again in a moment.',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -30,4 +33,7 @@ export const pl: Polish<typeof en> = {
   color: 'Musi to być kolor zapisany jako #RRGGBB.',
   startTime: 'Musi to być godzina, na przykład 07:30.',
   decimalMark: ',',
+  nameTaken: 'Inne miejsce pracy ma już tę nazwę.',
+  addressTyped: 'Dotknij Szukaj, aby znaleźć ten adres, albo go usuń.',
+  searching: 'Trwa ustalanie lokalizacji. Zapisz ponownie za chwilę.',
 };

@@ -12,12 +12,16 @@ export const en = {
   exactHint: 'Over midnight, 24 hours and clock changes.',
   getStarted: 'Get started',
   whereWork: 'Where do you work?',
-  moreHoursLater: 'You can add more hours later.',
   notificationTitle: 'See that work is running',
   notificationText:
-    'A silent notification shows while you work, and you can stop from it. Your phone will ask whether to allow it.',
+    'A silent notification shows while you work. Its Stop button ends the work without opening Doba.',
   example: 'Example of the notification',
   notNow: 'Not now',
+  addAnother: 'Add another workplace',
+  whereElse: 'Where else do you work?',
+  added: 'Added so far',
+  notificationTextIos: 'A silent notification shows while you work. Touch and hold it to stop.',
+  notificationsOff: 'Notifications are off. You can turn them on in Settings.',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -32,10 +36,15 @@ export const pl: Polish<typeof en> = {
   exactHint: 'Przez północ, ponad dobę i przy zmianie czasu.',
   getStarted: 'Zaczynamy',
   whereWork: 'Gdzie pracujesz?',
-  moreHoursLater: 'Kolejne godziny dodasz później.',
   notificationTitle: 'Powiadomienie w czasie pracy',
   notificationText:
-    'W czasie pracy widać ciche powiadomienie, z którego możesz ją zakończyć. Telefon zapyta o zgodę.',
+    'W czasie pracy widać ciche powiadomienie. Przycisk Stop kończy pracę bez otwierania Doby.',
   example: 'Przykład powiadomienia',
   notNow: 'Nie teraz',
+  addAnother: 'Dodaj kolejne miejsce pracy',
+  whereElse: 'Gdzie jeszcze pracujesz?',
+  added: 'Już dodane',
+  notificationTextIos:
+    'W czasie pracy widać ciche powiadomienie. Dotknij go i przytrzymaj, aby zakończyć pracę.',
+  notificationsOff: 'Powiadomienia są wyłączone. Możesz je włączyć w Ustawieniach.',
 };

@@ -11,11 +11,14 @@ export const en = {
   sameDay: 'Same day',
   nextDay: 'Next day',
   dayAfterNext: 'Two days later',
-  add: 'Add a template',
+  add: 'Add other hours',
   label: 'Template name',
   done: 'Done',
-  delete: 'Delete template',
-  hint: 'Templates are your usual hours. They let you backdate a late Start and fill in an entry.',
+  hint: 'Each ticked one is a template, for backdating a late Start and filling in an entry.',
+  day12: '12 h day',
+  night12: '12 h night',
+  title: 'Your usual hours there',
+  change: 'Change the hours of %{template}',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -29,9 +32,12 @@ export const pl: Polish<typeof en> = {
   sameDay: 'Tego samego dnia',
   nextDay: 'Następnego dnia',
   dayAfterNext: 'Dwa dni później',
-  add: 'Dodaj szablon',
+  add: 'Dodaj inne godziny',
   label: 'Nazwa szablonu',
   done: 'Gotowe',
-  delete: 'Usuń szablon',
-  hint: 'Szablony to Twoje stałe godziny pracy. Pozwalają zacząć od wcześniejszej godziny i szybko wypełnić wpis.',
+  hint: 'Zaznaczone godziny to szablony. Pozwalają zacząć od wcześniejszej godziny i szybko wypełnić wpis.',
+  day12: 'Dzień 12 h',
+  night12: 'Noc 12 h',
+  title: 'Twoje stałe godziny pracy',
+  change: 'Zmień godziny: %{template}',
 };

@@ -23,6 +23,9 @@ export const en = {
   rateFromHint: 'Earlier months keep the rate they had.',
   allMonths: 'All months',
   earlierRate: '%{month} and before: %{amount}',
+  locationSet: 'Set',
+  locationNotSet: 'Not set',
+  hasLocation: 'location set',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -48,4 +51,7 @@ export const pl: Polish<typeof en> = {
   rateFromHint: 'Wcześniejsze miesiące zachowują swoją stawkę.',
   allMonths: 'Wszystkie miesiące',
   earlierRate: '%{month} i wcześniej: %{amount}',
+  locationSet: 'Ustawiona',
+  locationNotSet: 'Nie ustawiono',
+  hasLocation: 'z lokalizacją',
 };

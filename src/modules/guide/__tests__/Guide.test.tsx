@@ -24,7 +24,7 @@ it('cannot be skipped before a workplace exists', async () => {
 it('can be skipped once a workplace exists', async () => {
   await onStep(3);
 
-  await tap('Skip');
+  await tap('Not now');
 
   expect(control('Start')).toBeOnTheScreen();
 });
@@ -60,7 +60,9 @@ it('changes the workplace after a step back, and adds no second one', async () =
 
   await tap('Back');
   enter('Name', 'Ward B');
-  await tap('Night duty');
+  await tap(/^Change the hours of Day/);
+  enter('From', '15:05');
+  enter('To', '07:30');
   await tap('Continue');
 
   expect(await phone.stored()).toMatchObject({
@@ -80,7 +82,7 @@ it('resumes at the last step after the app is killed', async () => {
 it('shows the duration of hours that end two days later', async () => {
   await onStep(2);
 
-  await tap('24 h duty');
+  await tap(/^Change the hours of 24 h duty/);
   await tap('Two days later');
 
   expect(screen.getByText('48 h')).toBeOnTheScreen();
@@ -89,6 +91,7 @@ it('shows the duration of hours that end two days later', async () => {
 it('does not save hours of more than 48 h', async () => {
   const phone = await onStep(2);
 
+  await tap(/^Change the hours of Day/);
   await tap('Two days later');
   await tap('Continue');
 
@@ -110,6 +113,25 @@ it('leads to Home when notifications are refused', async () => {
   await tap('Allow notifications');
 
   expect(control('Start')).toBeOnTheScreen();
+});
+
+it('says that notifications are off when they are refused', async () => {
+  const phone = await onStep(3);
+  phone.notifier.answer = 'blocked';
+
+  await tap('Allow notifications');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Notifications are off/);
+});
+
+it('leads to the system settings when notifications are already blocked', async () => {
+  const phone = await onStep(2);
+  phone.notifier.permission = 'blocked';
+  await tap('Continue');
+
+  await tap('Open system settings');
+
+  expect(phone.notifier.hasOpenedSettings).toBe(true);
 });
 
 it('turns a reminder on', async () => {

@@ -1,38 +1,54 @@
 import Clock8 from 'lucide-react-native/icons/clock-8';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useAsyncTask } from '@/components/hooks/useAsyncTask';
 import { Screen } from '@/components/Screen';
-import { Button, Card, Icon, Row, RowGroup, Section, SwitchRow, Text } from '@/components/ui';
-import type { WorkplaceForm } from '@/domain/forms/workplaceForm';
-import { wallClockAt } from '@/domain/time/zone';
-import { formatDay } from '@/lib/i18n/dates';
-import { changeSettings, finishGuide } from '@/state/actions/settings';
+import {
+  Button,
+  Card,
+  Icon,
+  Notice,
+  Row,
+  RowGroup,
+  Section,
+  SwitchRow,
+  Text,
+} from '@/components/ui';
+import { withoutDeleted } from '@/domain/records';
+import { formatDayAndTime } from '@/lib/i18n/dates';
+import { allowNotificationsAndFinish, finishGuide } from '@/state/actions/guide';
+import { changeSettings, openSystemSettings } from '@/state/actions/settings';
 import { useRuntime, useStoreState } from '@/state/hooks';
-import { requestNotificationAccess } from '@/state/store/notifications';
 
 const REMINDERS = ['remindStart', 'remindStop'] as const;
 
-export function NotificationStep({ header, form }: { header: ReactNode; form: WorkplaceForm }) {
+export function NotificationStep({ header }: { header: ReactNode }) {
   const runtime = useRuntime();
-  const { t, settings } = useStoreState('t', 'settings');
+  const { t, settings, notificationAccess } = useStoreState('t', 'settings', 'notificationAccess');
   const { run, isBusy } = useAsyncTask();
 
-  const allow = () =>
-    run(async () => {
-      await requestNotificationAccess(runtime);
-      await finishGuide(runtime);
-    });
+  const isBlocked = notificationAccess === 'blocked';
 
   const footer = (
     <>
+      {isBlocked && <Notice variant="warning" text={t('notifications.notAllowed')} />}
       <Button
         testID="guide-next"
-        label={t('notifications.allow')}
+        label={t(isBlocked ? 'common.openSystemSettings' : 'notifications.allow')}
         isBusy={isBusy}
-        onPress={allow}
+        onPress={() =>
+          run(() =>
+            isBlocked ? openSystemSettings(runtime) : allowNotificationsAndFinish(runtime),
+          )
+        }
       />
-      <Button variant="plain" label={t('guide.notNow')} onPress={() => finishGuide(runtime)} />
+      <Button
+        variant="plain"
+        size="small"
+        label={t('guide.notNow')}
+        onPress={() => finishGuide(runtime)}
+      />
     </>
   );
 
@@ -41,8 +57,10 @@ export function NotificationStep({ header, form }: { header: ReactNode; form: Wo
       <Text role="heading" variant="title">
         {t('guide.notificationTitle')}
       </Text>
-      <Text color="muted">{t('guide.notificationText')}</Text>
-      <ExampleNotification form={form} />
+      <Text color="muted">
+        {t(Platform.OS === 'ios' ? 'guide.notificationTextIos' : 'guide.notificationText')}
+      </Text>
+      <ExampleNotification />
       <Section title={t('notifications.remindersChannel')}>
         <RowGroup>
           {REMINDERS.map((name) => (
@@ -60,17 +78,16 @@ export function NotificationStep({ header, form }: { header: ReactNode; form: Wo
   );
 }
 
-function ExampleNotification({ form }: { form: WorkplaceForm }) {
-  const { t, now, zone } = useStoreState('t', 'now', 'zone');
-  const clock = wallClockAt(now, zone);
-  const time = `${formatDay(t, clock.day, 'weekday')} ${form.templates[0]?.hours.from ?? clock.time}`;
+function ExampleNotification() {
+  const { t, workplaces, ...zonedNow } = useStoreState('t', 'workplaces', 'now', 'zone');
+  const time = formatDayAndTime(t, zonedNow.now, zonedNow);
   return (
     <Section title={t('guide.example')}>
       <Card accessible>
         <Row gap="md">
           <Icon icon={Clock8} color="primary" size={28} />
           <Text fill>
-            <Text variant="strong">{form.name}</Text>
+            <Text variant="strong">{withoutDeleted(workplaces)[0]?.name}</Text>
             {'\n'}
             <Text variant="small" color="muted">
               {t('work.since', { time })}

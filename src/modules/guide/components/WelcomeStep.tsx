@@ -56,6 +56,7 @@ export function WelcomeStep({ header, onNext, onRestored }: Props) {
       <Button
         testID="guide-restore"
         variant="plain"
+        size="small"
         label={t('restore.title')}
         isBusy={picker.isBusy}
         onPress={picker.pick}

@@ -1,55 +1,59 @@
 import type { ReactNode } from 'react';
 
-import { useAsyncTask } from '@/components/hooks/useAsyncTask';
-import { useSaveWorkplace } from '@/components/hooks/useSaveWorkplace';
 import { Screen } from '@/components/Screen';
-import { Button, Text } from '@/components/ui';
-import { HoursFields } from '@/components/workplaceForm/HoursFields';
+import { Button, ChoiceField, Text } from '@/components/ui';
+import { workplaceOption } from '@/components/WorkplaceFilter';
 import { NameAndColorFields } from '@/components/workplaceForm/NameAndColorFields';
-import { withHours } from '@/components/workplaceForm/presets';
-import type { WorkplaceForm } from '@/domain/forms/workplaceForm';
+import { TemplateList } from '@/components/workplaceForm/TemplateList';
 import { useStoreState } from '@/state/hooks';
+
+import type { GuideForm } from '../hooks/useGuideForm';
 
 interface Props {
   header: ReactNode;
-  /** Set after a step back, so that going on again changes the workplace and adds no second one. */
-  workplaceId: string | null;
-  form: WorkplaceForm;
-  onChange: (changes: Partial<WorkplaceForm>) => void;
-  onSaved: () => void;
+  guideForm: GuideForm;
+  /** Goes on to an added workplace, or with null, to a new one. */
+  onOpen: (workplaceId: string | null) => void;
+  onNext: () => void;
 }
 
-export function WorkplaceStep({ header, workplaceId, form, onChange, onSaved }: Props) {
+export function WorkplaceStep({ header, guideForm, onOpen, onNext }: Props) {
   const { t } = useStoreState('t');
-  const { problems, save } = useSaveWorkplace(workplaceId, form);
-  const { run } = useAsyncTask();
-  const [template, ...otherTemplates] = form.templates;
+  const { added, stored, form, problems, onChange } = guideForm;
+  const isAnother = !stored && added.length > 0;
 
-  const next = () =>
-    run(async () => {
-      if (await save()) onSaved();
-    });
+  const footer = (
+    <>
+      <Button testID="guide-next" label={t('common.continue')} onPress={onNext} />
+      <Button
+        variant="plain"
+        size="small"
+        label={t('guide.addAnother')}
+        onPress={() => onOpen(null)}
+      />
+    </>
+  );
 
   return (
-    <Screen
-      header={header}
-      footer={<Button testID="guide-next" label={t('common.continue')} onPress={next} />}
-    >
+    <Screen header={header} footer={footer}>
       <Text role="heading" variant="title">
-        {t('guide.whereWork')}
+        {t(isAnother ? 'guide.whereElse' : 'guide.whereWork')}
       </Text>
-      <NameAndColorFields form={form} problems={problems} onChange={onChange} />
-      {template && (
-        <HoursFields
-          hours={template.hours}
-          onChange={(hours) =>
-            onChange({ templates: [withHours(t, template, hours), ...otherTemplates] })
-          }
+      {added.some((workplace) => workplace !== stored) && (
+        <ChoiceField
+          label={t('guide.added')}
+          options={added.map((workplace) => workplaceOption(t, workplace))}
+          value={stored?.id}
+          onChange={onOpen}
         />
       )}
-      <Text variant="small" color="muted">
-        {t('guide.moreHoursLater')}
-      </Text>
+      <NameAndColorFields
+        form={form}
+        problems={problems}
+        onChange={onChange}
+        autoFocus={isAnother}
+      />
+      <TemplateList form={form} onChange={onChange} />
     </Screen>
   );
 }

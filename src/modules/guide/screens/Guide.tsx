@@ -1,65 +1,51 @@
 import { useState } from 'react';
 
+import { useAsyncTask } from '@/components/hooks/useAsyncTask';
 import { useBackButton } from '@/components/hooks/useBackButton';
-import { PRESETS } from '@/components/workplaceForm/presets';
-import {
-  emptyWorkplaceForm,
-  workplaceFormOf,
-  type WorkplaceForm,
-} from '@/domain/forms/workplaceForm';
-import { withoutDeleted } from '@/domain/records';
-import { finishGuide } from '@/state/actions/settings';
-import { useRuntime, useStoreState } from '@/state/hooks';
-import { workplaceColors } from '@/theme';
+import { finishGuide } from '@/state/actions/guide';
+import { useRuntime } from '@/state/hooks';
 
 import { GuideProgress } from '../components/GuideProgress';
 import { NotificationStep } from '../components/NotificationStep';
 import { WelcomeStep } from '../components/WelcomeStep';
 import { WorkplaceStep } from '../components/WorkplaceStep';
-
-const FIRST_FORM: WorkplaceForm = {
-  ...emptyWorkplaceForm(workplaceColors.blue),
-  templates: [{ id: null, label: '', hours: PRESETS.day }],
-};
+import { useGuideForm } from '../hooks/useGuideForm';
 
 export function Guide() {
   const runtime = useRuntime();
-  const { t, workplaces, templates } = useStoreState('t', 'workplaces', 'templates');
-  const workplace = withoutDeleted(workplaces)[0];
-  const [reached, setReached] = useState(workplace ? 3 : 1);
-  // Kept here, so that what was typed is still there after a step back.
-  const [typed, setTyped] = useState<WorkplaceForm | null>(null);
+  const guideForm = useGuideForm();
+  const hasWorkplace = guideForm.added.length > 0;
+  const [wantedStep, setWantedStep] = useState(hasWorkplace ? 3 : 1);
+  const { run } = useAsyncTask();
 
-  const step = workplace ? reached : Math.min(reached, 2);
-  const form =
-    typed ??
-    (workplace ? workplaceFormOf(workplace, templates, t('fields.decimalMark')) : FIRST_FORM);
-  const goBack = step > 1 ? () => setReached(step - 1) : null;
+  const step = hasWorkplace ? wantedStep : Math.min(wantedStep, 2);
+  const goBack = step > 1 ? () => setWantedStep(step - 1) : null;
   useBackButton(goBack);
 
-  function goToLastStep() {
-    setTyped(null);
-    setReached(3);
-  }
+  /** Every way out of the form saves it first. If it cannot be saved, the form says why. */
+  const saveThen = (next: () => unknown) =>
+    run(async () => ((await guideForm.save()) ? next() : setWantedStep(2)));
+  const skip = hasWorkplace && step < 3 ? () => saveThen(() => finishGuide(runtime)) : null;
 
-  const header = (
-    <GuideProgress
-      step={step}
-      onBack={goBack}
-      onSkip={workplace ? () => finishGuide(runtime) : null}
-    />
-  );
+  const header = <GuideProgress step={step} onBack={goBack} onSkip={skip} />;
   if (step === 1) {
-    return <WelcomeStep header={header} onNext={() => setReached(2)} onRestored={goToLastStep} />;
+    return (
+      <WelcomeStep
+        header={header}
+        onNext={() => setWantedStep(2)}
+        onRestored={() => setWantedStep(3)}
+      />
+    );
   }
-  if (step === 3) return <NotificationStep header={header} form={form} />;
+  if (step === 3) return <NotificationStep header={header} />;
   return (
     <WorkplaceStep
+      // Each workplace gets a fresh screen, scrolled to the top.
+      key={guideForm.stored?.id ?? guideForm.added.length}
       header={header}
-      workplaceId={workplace?.id ?? null}
-      form={form}
-      onChange={(changes) => setTyped({ ...form, ...changes })}
-      onSaved={goToLastStep}
+      guideForm={guideForm}
+      onOpen={(workplaceId) => saveThen(() => guideForm.open(workplaceId))}
+      onNext={() => saveThen(() => setWantedStep(3))}
     />
   );
 }

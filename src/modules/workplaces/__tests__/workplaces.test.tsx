@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { accept } from '@/domain/result';
 import { anEntry, CLINIC, NIGHT_DUTY, WARD, WARD_DAY } from '@test/builders';
 import { control, enter, field, openApp, tap } from '@test/screens';
 
@@ -27,6 +26,27 @@ it('adds a workplace in a colour that is not yet used', async () => {
     color: '#0F766E',
     radiusM: 300,
   });
+});
+
+it('refuses the name of another workplace, whatever its letter case', async () => {
+  await editingWard();
+
+  enter('Name', ' cLINIC');
+  await tap('Save');
+
+  expect(screen.getByText('Another workplace already has this name.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['a deleted workplace has', { ...CLINIC, deletedAt: 1 }],
+  ['it already shares', { ...CLINIC, name: 'WARD A' }],
+])('takes a name that %s', async (_, other) => {
+  const phone = await editingWard({ workplaces: [WARD, other] });
+
+  enter('Name', other.name);
+  await tap('Save');
+
+  expect((await phone.stored()).workplaces[0].name).toBe(other.name);
 });
 
 it('reads a rate typed as 150,50', async () => {
@@ -72,7 +92,7 @@ describe('templates', () => {
   it('can be added', async () => {
     const phone = await editingWard({ templates: [] });
 
-    await tap('Add a template');
+    await tap('Add other hours');
     enter('Template name', 'Evening');
     enter('From', '16:00');
     enter('To', '19:00');
@@ -86,18 +106,17 @@ describe('templates', () => {
   it('can be changed', async () => {
     const phone = await editingWard({ templates: [WARD_DAY] });
 
-    await tap('Day');
+    await tap(/^Change the hours of Day/);
     enter('To', '15:30');
     await tap('Save');
 
     expect((await phone.stored()).templates).toMatchObject([{ id: WARD_DAY.id, durationMin: 480 }]);
   });
 
-  it('leave a tombstone when deleted', async () => {
+  it('leave a tombstone when unticked', async () => {
     const phone = await editingWard({ templates: [WARD_DAY] });
 
     await tap('Day');
-    await tap('Delete template');
     await tap('Save');
 
     expect((await phone.stored()).templates).toMatchObject([{ deletedAt: expect.any(Number) }]);
@@ -112,6 +131,14 @@ describe('deleting', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Work is running here/);
     expect((await phone.stored()).workplaces[0].deletedAt).toBeNull();
+  });
+
+  it('clears the location', async () => {
+    const phone = await editingWard({ workplaces: [{ ...WARD, lat: 52, lon: 21 }] });
+
+    await tap('Delete workplace');
+
+    expect((await phone.stored()).workplaces[0]).toMatchObject({ lat: null, lon: null });
   });
 
   it('keeps the workplace’s hours in the total', async () => {
@@ -134,42 +161,5 @@ describe('deleting', () => {
     await tap('Back');
 
     expect(control('Add a workplace')).toBeOnTheScreen();
-  });
-});
-
-describe('the location', () => {
-  const CENTRE = { lat: 52.2297, lon: 21.0122 };
-
-  it.each([
-    ['the current position', () => tap('Use current position')],
-    ['an address', () => tap('Search')],
-    ['pasted coordinates', () => enter('Latitude, longitude', '52.2297, 21.0122')],
-  ])('is set from %s', async (_, setIt) => {
-    const phone = await editingWard();
-    phone.position = phone.address = accept(CENTRE);
-    enter('Address', 'Marszałkowska 100');
-
-    await setIt();
-    await tap('Save');
-
-    expect((await phone.stored()).workplaces[0]).toMatchObject(CENTRE);
-  });
-
-  it('says when an address is not found', async () => {
-    await editingWard();
-
-    enter('Address', 'Nowhere');
-    await tap('Search');
-
-    expect(screen.getByRole('alert')).toHaveTextContent('Address not found');
-  });
-
-  it('can be cleared', async () => {
-    const phone = await editingWard({ workplaces: [{ ...WARD, ...CENTRE }] });
-
-    await tap('Clear location');
-    await tap('Save');
-
-    expect((await phone.stored()).workplaces[0]).toMatchObject({ lat: null, lon: null });
   });
 });

@@ -6,20 +6,15 @@ import { useSaveWorkplace } from '@/components/hooks/useSaveWorkplace';
 import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui';
 import { NameAndColorFields } from '@/components/workplaceForm/NameAndColorFields';
-import {
-  emptyWorkplaceForm,
-  workplaceFormOf,
-  type WorkplaceForm,
-} from '@/domain/forms/workplaceForm';
-import { isDeleted, type Workplace } from '@/domain/records';
+import { initialForm } from '@/components/workplaceForm/presets';
+import type { WorkplaceForm } from '@/domain/forms/workplaceForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { deleteWorkplace } from '@/state/actions/workplaces';
 import { useRuntime, useStoreState } from '@/state/hooks';
-import { workplaceColors } from '@/theme';
 
+import { TemplateList } from '../../../components/workplaceForm/TemplateList';
 import { LocationFields } from '../components/LocationFields';
 import { RateFields } from '../components/RateFields';
-import { TemplateList } from '../components/TemplateList';
 
 export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
   const { workplaceId } = route.params;
@@ -30,12 +25,8 @@ export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
     draft: form,
     setDraft,
     finish,
-  } = useEditor(() =>
-    stored
-      ? workplaceFormOf(stored, templates, t('fields.decimalMark'))
-      : emptyWorkplaceForm(leastUsedColor(workplaces)),
-  );
-  const { problems, save } = useSaveWorkplace(workplaceId, form);
+  } = useEditor(() => initialForm(t, stored, { workplaces, templates }));
+  const { problems, save } = useSaveWorkplace(stored, form);
   const onChange = (changes: Partial<WorkplaceForm>) =>
     setDraft((current) => ({ ...current, ...changes }));
 
@@ -44,14 +35,18 @@ export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
       header={
         <BackHeader title={t(workplaceId === null ? 'common.addWorkplace' : 'workplaces.edit')} />
       }
-      footer={<Button testID="save" label={t('common.save')} onPress={() => finish(save)} />}
+      footer={
+        <Button
+          testID="save"
+          label={t('common.save')}
+          onPress={() => finish(async () => (await save()) !== null)}
+        />
+      }
     >
       <NameAndColorFields form={form} problems={problems} onChange={onChange} />
+      <TemplateList form={form} onChange={onChange} />
       <RateFields form={form} problems={problems} onChange={onChange} rates={stored} />
-      <TemplateList
-        templates={form.templates}
-        onChange={(changed) => onChange({ templates: changed })}
-      />
+
       <LocationFields form={form} problems={problems} onChange={onChange} />
       {workplaceId !== null && (
         <Button
@@ -62,13 +57,5 @@ export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
         />
       )}
     </Screen>
-  );
-}
-
-function leastUsedColor(workplaces: Workplace[]): string {
-  const uses = (color: string) =>
-    workplaces.filter((each) => !isDeleted(each) && each.color === color).length;
-  return Object.values(workplaceColors).reduce((best, color) =>
-    uses(color) < uses(best) ? color : best,
   );
 }

@@ -13,17 +13,17 @@ import { useStoreState } from '@/state/hooks';
 
 export function WorkplaceList({ navigation }: ScreenProps<'Workplaces'>) {
   const { t, workplaces, templates } = useStoreState('t', 'workplaces', 'templates');
-  const kept = withoutDeleted(workplaces);
+  const inUse = withoutDeleted(workplaces);
   const open = (workplaceId: string | null) => navigation.navigate('Workplace', { workplaceId });
 
   function describe(workplace: Workplace): string {
     const rate = toGrosze(workplace.hourlyRate);
-    const hours = t('workplaces.templateCount', {
-      count: templatesAt(workplace.id, templates).length,
-    });
-    return rate === null
-      ? hours
-      : `${hours}, ${t('workplaces.perHour', { amount: formatMoney(t, rate) })}`;
+    const details = [
+      t('workplaces.templateCount', { count: templatesAt(workplace.id, templates).length }),
+      rate !== null && t('workplaces.perHour', { amount: formatMoney(t, rate) }),
+      workplace.lat !== null && t('workplaces.hasLocation'),
+    ];
+    return details.filter(Boolean).join(', ');
   }
 
   return (
@@ -31,11 +31,11 @@ export function WorkplaceList({ navigation }: ScreenProps<'Workplaces'>) {
       header={<BackHeader title={t('workplaces.title')} />}
       footer={<Button icon={Plus} label={t('common.addWorkplace')} onPress={() => open(null)} />}
     >
-      {kept.length === 0 ? (
+      {inUse.length === 0 ? (
         <EmptyState icon={Hospital} text={t('home.noWorkplace')} />
       ) : (
         <RowGroup>
-          {kept.map((workplace) => (
+          {inUse.map((workplace) => (
             <LinkRow
               key={workplace.id}
               leading={<Dot color={workplace.color} size={14} />}

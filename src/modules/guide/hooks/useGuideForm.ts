@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { useSaveWorkplace } from '@/components/hooks/useSaveWorkplace';
+import { initialForm } from '@/components/workplaceForm/presets';
+import type { WorkplaceForm } from '@/domain/forms/workplaceForm';
+import { withoutDeleted } from '@/domain/records';
+import { useStoreState } from '@/state/hooks';
+
+export type GuideForm = ReturnType<typeof useGuideForm>;
+
+/** The workplace in the guide's form. It outlives the form's step, so a step back loses nothing. */
+export function useGuideForm() {
+  const { t, ...records } = useStoreState('t', 'workplaces', 'templates');
+  const added = withoutDeleted(records.workplaces);
+  const [workplaceId, setWorkplaceId] = useState<string | null>();
+  const [typed, setTyped] = useState<WorkplaceForm | null>(null);
+
+  // Null means a new workplace. Until the user has chosen, the form shows the last one added.
+  const stored =
+    workplaceId === undefined ? added.at(-1) : added.find(({ id }) => id === workplaceId);
+  const form = typed ?? initialForm(t, stored, records);
+  const saving = useSaveWorkplace(stored, form);
+
+  function open(id: string | null) {
+    setWorkplaceId(id);
+    setTyped(null);
+  }
+
+  /** Returns whether the user may go on. Once a workplace exists, an untouched form needs no saving. */
+  async function save(): Promise<boolean> {
+    if (typed === null && added.length > 0) return true;
+    const saved = await saving.save();
+    if (saved) open(saved.id);
+    return saved !== null;
+  }
+
+  const onChange = (changes: Partial<WorkplaceForm>) => setTyped({ ...form, ...changes });
+  return { added, stored, form, problems: saving.problems, onChange, open, save };
+}
