@@ -7,6 +7,7 @@ async function editWardA() {
   await tap('Settings');
   await tap(/^Workplaces/);
   await tap(/^Ward A/);
+  await tap(/^Location/);
   return phone;
 }
 

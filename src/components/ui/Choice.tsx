@@ -18,6 +18,8 @@ interface Props<Value> {
   options: Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** The chips share the full width equally. */
+  fill?: boolean;
 }
 
 /** Chips of which one is chosen. A thicker edge marks it, so that colour is not the only signal. */
@@ -26,6 +28,7 @@ export function Choice<Value extends string | number | null>({
   options,
   value,
   onChange,
+  fill,
 }: Props<Value>) {
   const styles = useStyles();
   return (
@@ -38,7 +41,7 @@ export function Choice<Value extends string | number | null>({
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, isChosen && styles.chosen]}
+            style={[styles.chip, fill && styles.fill, isChosen && styles.chosen]}
           >
             {option.color !== undefined && <Dot color={option.color} />}
             <Text variant="label" color={isChosen ? 'primary' : 'text'}>
@@ -78,6 +81,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
+  fill: { flex: 1 },
   chosen: {
     paddingHorizontal: spacing.md - 1,
     paddingVertical: spacing.xs - 1,
