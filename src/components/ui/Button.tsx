@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
   },
-  huge: { minHeight: 80, paddingHorizontal: spacing.lg, borderRadius: radius.sheet },
+  huge: { minHeight: 72, paddingHorizontal: spacing.lg, borderRadius: radius.sheet },
 });
 
 const useVariantStyles = makeStyles((colors) => ({

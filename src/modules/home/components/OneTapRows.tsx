@@ -68,12 +68,12 @@ export function OneTapRows({ maxHeight }: { maxHeight: number }) {
   );
 }
 
-/** On two lines, with no word broken. A name is never cut, because two wards may differ only at its end. */
+/** On three lines, with no word broken. A name is never cut, because two wards may differ only at its end. */
 function fitsBesideButtons({ workplace: { name }, from }: OneTap, screenWidth: number): boolean {
   const room = screenWidth - WIDTH.margins - WIDTH.now - (from === undefined ? 0 : WIDTH.from);
   const lettersPerLine = room / WIDTH.letter;
   return (
-    name.length <= 2 * lettersPerLine &&
+    name.length <= 3 * lettersPerLine &&
     name.split(' ').every((word) => word.length <= lettersPerLine)
   );
 }

@@ -15,6 +15,7 @@ export function StopActions() {
       <WorkButton
         testID="switch"
         variant="outline"
+        size="small"
         icon={ArrowLeftRight}
         label={t('work.switchTo')}
         onPress={() => openSheet(runtime, { kind: 'switch' })}

@@ -26,8 +26,8 @@ import { CHART_HEIGHT, TwoWeekBars } from '../components/TwoWeekBars';
 import { useHeight } from '../hooks/useHeight';
 
 /** Start, the heading of the one-tap rows, and the space around them and above the cards. */
-const FIXED_HEIGHT = 154;
-/** On a lower screen the chart goes last, so that it does not push the last entry out of view. */
+const FIXED_HEIGHT = 146;
+/** On a lower screen there is less in view, so a late Stop comes first and the chart last. */
 const TALL_SCREEN = 800;
 
 export function HomeTab() {
@@ -66,12 +66,13 @@ export function HomeTab() {
       >
         <Column gap="lg" onLayout={measureTopCards}>
           {running && <RunningCard entry={running} />}
+          {lateStop && !isTall && <LateStopCard entry={lateStop} />}
           <LimitBanner minutes={month.minutes} />
           <MonthCard count={month}>
             {!latest && <Text color="muted">{t('common.noEntries')}</Text>}
             {isChartOnTop && <TwoWeekBars />}
           </MonthCard>
-          {lateStop && <LateStopCard entry={lateStop} />}
+          {lateStop && isTall && <LateStopCard entry={lateStop} />}
           {isResumable && <LastEntryCard entry={lastEntry} />}
         </Column>
         {lastEntry && !isResumable && <LastEntryCard entry={lastEntry} />}
