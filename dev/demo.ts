@@ -26,6 +26,9 @@ export function withDemoData(services: Services): Services {
   return {
     ...services,
     databaseFile: { ...demoFile, open },
-    flags: { ...services.flags, isSet: () => Promise.resolve(true) },
+    flags: {
+      ...services.flags,
+      isSet: async (flag) => flag === 'onboardingDone' || services.flags.isSet(flag),
+    },
   };
 }

@@ -32,7 +32,7 @@ export const fixedLocator: Locator = {
 };
 
 // The plain preview and the demo each have a database, and so each has a PIN.
-const PIN_KEY = `pin${location.search}`;
+const PIN_KEY = new URLSearchParams(location.search).has('demo') ? 'pin?demo' : 'pin';
 
 export const localPinVault: PinVault = {
   read: () =>

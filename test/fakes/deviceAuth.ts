@@ -1,13 +1,15 @@
 import type { DeviceAuth } from '@/lib/device/deviceAuth';
 
-export class FakeDeviceAuth implements DeviceAuth {
-  screenLock: 'none' | 'passes' | 'fails' = 'none';
+const RESULTS = { none: 'error', passes: 'passed', refuses: 'refused', broken: 'error' } as const;
 
-  async isAvailable() {
+export class FakeDeviceAuth implements DeviceAuth {
+  screenLock: keyof typeof RESULTS = 'none';
+
+  async hasScreenLock() {
     return this.screenLock !== 'none';
   }
 
   async authenticate() {
-    return this.screenLock === 'passes';
+    return RESULTS[this.screenLock];
   }
 }

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-type Flag = 'onboardingDone';
+import type { Instant } from '@/domain/time/instant';
+
+/** A PIN reset is known by the time at which it was requested. */
+type Flag = 'onboardingDone' | `pinResetCancelled:${Instant}`;
 
 export interface Flags {
   isSet(flag: Flag): Promise<boolean>;

@@ -1,5 +1,6 @@
 import { pinResetAt, secondsUntilNextTry } from '@/domain/pin';
 import type { Settings } from '@/domain/settings';
+import type { DeviceAuthResult } from '@/lib/device/deviceAuth';
 
 import { changeSettings } from './settings';
 import { tryOrLog, type AppRuntime } from '../store/runtime';
@@ -7,7 +8,8 @@ import { showError, showToast } from '../store/toast';
 
 export type PinCheckResult = 'right' | 'wrong' | 'mustWait' | 'unreadable';
 
-const NO_WRONG_TRIES = { pinWrongTries: 0, pinLastWrongAt: null, pinResetRequestedAt: null };
+const NO_WRONG_TRIES = { pinWrongTries: 0, pinLastWrongAt: null };
+const NO_RESET = { pinResetRequestedAt: null };
 
 export async function setPin(runtime: AppRuntime, pin: string): Promise<boolean> {
   const { t, settings } = runtime.store.getState();
@@ -22,7 +24,7 @@ export async function setPin(runtime: AppRuntime, pin: string): Promise<boolean>
 }
 
 export async function removePin(runtime: AppRuntime): Promise<boolean> {
-  const { ok } = await changeSettings(runtime, { ...NO_WRONG_TRIES, pinSet: false });
+  const { ok } = await changeSettings(runtime, { ...NO_WRONG_TRIES, ...NO_RESET, pinSet: false });
   if (!ok) return false;
 
   showToast(runtime, { text: runtime.store.getState().t('pin.removed') });
@@ -43,7 +45,7 @@ export async function checkPin(runtime: AppRuntime, pin: string): Promise<PinChe
   });
   if (isRight === undefined) return 'unreadable';
 
-  if (isRight) await clearWrongTries(runtime);
+  if (isRight) await clearTriesAndReset(runtime);
   else await saveTries(runtime, { pinWrongTries: settings.pinWrongTries + 1, pinLastWrongAt: now });
   return isRight ? 'right' : 'wrong';
 }
@@ -54,7 +56,7 @@ export function secondsToWait({ services, store }: AppRuntime): number {
 }
 
 export function hasScreenLock(runtime: AppRuntime): Promise<boolean> {
-  return runtime.services.deviceAuth.isAvailable();
+  return runtime.services.deviceAuth.hasScreenLock();
 }
 
 export function leaveApp(runtime: AppRuntime): void {
@@ -65,15 +67,16 @@ export function unlock(runtime: AppRuntime): void {
   runtime.store.setState({ isLocked: false });
 }
 
-/** Stands in for the right PIN when secure storage cannot be read. The PIN stays set. */
-export async function passWithDevice(runtime: AppRuntime): Promise<boolean> {
-  const isOwner = await authenticate(runtime);
-  if (isOwner) await clearWrongTries(runtime);
+/** Replaces the PIN check when secure storage cannot be read. The PIN stays set. */
+export async function checkScreenLock(runtime: AppRuntime): Promise<boolean> {
+  const isOwner = (await authenticate(runtime)) === 'passed';
+  if (isOwner) await clearTriesAndReset(runtime);
   return isOwner;
 }
 
-export async function removePinWithDevice(runtime: AppRuntime): Promise<boolean> {
-  return (await authenticate(runtime)) && removePin(runtime);
+export function authenticate(runtime: AppRuntime): Promise<DeviceAuthResult> {
+  const { t } = runtime.store.getState();
+  return runtime.services.deviceAuth.authenticate(t('pin.devicePrompt'), t('common.cancel'));
 }
 
 /** Asking again does not restart the 24 hours. */
@@ -84,8 +87,19 @@ export async function requestPinReset(runtime: AppRuntime): Promise<boolean> {
 }
 
 export async function resetPinIfDue(runtime: AppRuntime): Promise<void> {
-  const resetAt = pinResetAt(runtime.store.getState().settings);
-  if (resetAt !== null && runtime.services.clock.now() >= resetAt) await removePin(runtime);
+  const { clock, flags } = runtime.services;
+  const requestedAt = runtime.store.getState().settings.pinResetRequestedAt;
+  if (requestedAt === null) return;
+
+  const now = clock.now();
+  if (await tryOrLog(runtime, () => flags.isSet(`pinResetCancelled:${requestedAt}`))) {
+    await cancelPinReset(runtime);
+  } else if (now < requestedAt) {
+    // The clock was ahead when the reset was requested, so the 24 hours start now.
+    await changeSettings(runtime, { pinResetRequestedAt: now });
+  } else if (now >= pinResetAt(requestedAt)) {
+    await removePin(runtime);
+  }
 }
 
 export async function coverAppSwitcher(runtime: AppRuntime): Promise<void> {
@@ -93,7 +107,7 @@ export async function coverAppSwitcher(runtime: AppRuntime): Promise<void> {
   await tryOrLog(runtime, () => runtime.services.appSwitcher.setPreviewHidden(pinSet));
 }
 
-/** The database says whether a PIN is set. The iOS keychain can hold one from an earlier install. */
+/** Deletes the hash if no PIN is set, because the iOS keychain can hold one from an earlier install. */
 export async function applyPinSetting(runtime: AppRuntime): Promise<void> {
   if (!runtime.store.getState().settings.pinSet) {
     await tryOrLog(runtime, () => runtime.services.pinVault.clear());
@@ -101,7 +115,7 @@ export async function applyPinSetting(runtime: AppRuntime): Promise<void> {
   await coverAppSwitcher(runtime);
 }
 
-/** Secure storage can fail silently, so a PIN that cannot be read back gives way to the old one. */
+/** Secure storage can fail silently, so the old PIN is put back if the new one cannot be read. */
 async function storePin(runtime: AppRuntime, pin: string): Promise<boolean> {
   const { crypto, pinVault } = runtime.services;
   const readSecret = () => tryOrLog(runtime, () => pinVault.read());
@@ -119,18 +133,32 @@ function hashPin(runtime: AppRuntime, salt: string, pin: string): Promise<string
   return runtime.services.crypto.sha256(`${salt}:${pin}`);
 }
 
-function authenticate(runtime: AppRuntime): Promise<boolean> {
-  const { t } = runtime.store.getState();
-  return runtime.services.deviceAuth.authenticate(t('pin.devicePrompt'), t('common.cancel'));
+async function clearTriesAndReset(runtime: AppRuntime): Promise<void> {
+  if (runtime.store.getState().settings.pinWrongTries > 0) await saveTries(runtime, NO_WRONG_TRIES);
+  await cancelPinReset(runtime);
 }
 
-async function clearWrongTries(runtime: AppRuntime): Promise<void> {
-  const { pinWrongTries, pinResetRequestedAt } = runtime.store.getState().settings;
-  if (pinWrongTries > 0 || pinResetRequestedAt !== null) await saveTries(runtime, NO_WRONG_TRIES);
+/** If the database cannot be written, a flag marks the request that it still holds as cancelled. */
+async function cancelPinReset(runtime: AppRuntime): Promise<void> {
+  const { t, settings } = runtime.store.getState();
+  if (settings.pinResetRequestedAt === null) return;
+  if ((await changeSettings(runtime, NO_RESET)).ok) return;
+
+  try {
+    await runtime.services.flags.set(`pinResetCancelled:${settings.pinResetRequestedAt}`);
+    changeSettingsInMemory(runtime, NO_RESET);
+  } catch (error) {
+    runtime.services.logFailure(error);
+    showError(runtime, t('pin.resetNotCancelled'));
+  }
 }
 
 /** Kept in memory too, so that a full disk does not allow endless tries. */
 async function saveTries(runtime: AppRuntime, changes: Partial<Settings>): Promise<void> {
-  runtime.store.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
+  changeSettingsInMemory(runtime, changes);
   await changeSettings(runtime, changes);
+}
+
+function changeSettingsInMemory(runtime: AppRuntime, changes: Partial<Settings>): void {
+  runtime.store.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
 }

@@ -8,42 +8,59 @@ jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
 }));
 
-it('is available on a phone with only a passcode', async () => {
+it('finds the lock of a phone with only a passcode', async () => {
   jest.mocked(getEnrolledLevelAsync).mockResolvedValue(SecurityLevel.SECRET);
 
-  expect(await expoDeviceAuth.isAvailable()).toBe(true);
+  expect(await expoDeviceAuth.hasScreenLock()).toBe(true);
 });
 
-it('is not available on a phone with no lock', async () => {
+it('says when the phone has no lock', async () => {
   jest.mocked(getEnrolledLevelAsync).mockResolvedValue(SecurityLevel.NONE);
 
-  expect(await expoDeviceAuth.isAvailable()).toBe(false);
+  expect(await expoDeviceAuth.hasScreenLock()).toBe(false);
 });
 
-it('is not available when the phone cannot say', async () => {
+it('assumes a lock when the phone cannot say', async () => {
   jest.mocked(getEnrolledLevelAsync).mockRejectedValue(new Error('Unavailable'));
 
-  expect(await expoDeviceAuth.isAvailable()).toBe(false);
+  expect(await expoDeviceAuth.hasScreenLock()).toBe(true);
 });
 
 it('lets in a user whom the phone recognises', async () => {
   jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
 
-  expect(await expoDeviceAuth.authenticate('Unlock Doba', 'Cancel')).toBe(true);
+  expect(await expoDeviceAuth.authenticate('Unlock Doba', 'Cancel')).toBe('passed');
   expect(authenticateAsync).toHaveBeenLastCalledWith({
     promptMessage: 'Unlock Doba',
     cancelLabel: 'Cancel',
   });
 });
 
-it('keeps out a user who cancels', async () => {
-  jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error: 'user_cancel' });
+it.each([
+  'user_cancel',
+  'app_cancel',
+  'system_cancel',
+  'user_fallback',
+  'timeout',
+  'authentication_failed',
+  'lockout',
+])('takes %s as a refusal', async (error) => {
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error });
 
-  expect(await expoDeviceAuth.authenticate('Unlock Doba', 'Cancel')).toBe(false);
+  expect(await expoDeviceAuth.authenticate('Unlock Doba', 'Cancel')).toBe('refused');
 });
 
-it('keeps the user out when the prompt fails', async () => {
+it.each(['not_enrolled', 'passcode_not_set', 'not_available', 'unknown: -1000, UI failed'])(
+  'takes %s as an error',
+  async (error) => {
+    jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error });
+
+    expect(await expoDeviceAuth.authenticate('Unlock Doba', 'Cancel')).toBe('error');
+  },
+);
+
+it('takes a prompt that throws as an error', async () => {
   jest.mocked(authenticateAsync).mockRejectedValue(new Error('No activity'));
 
-  expect(await expoDeviceAuth.authenticate('Unlock Doba', 'Cancel')).toBe(false);
+  expect(await expoDeviceAuth.authenticate('Unlock Doba', 'Cancel')).toBe('error');
 });

@@ -14,6 +14,7 @@ export const en = {
   choose: 'Choose a PIN of 4 to 6 digits',
   repeat: 'Enter the new PIN again',
   mismatch: 'The two PINs differ. Choose it again.',
+  tooLong: 'A PIN has at most 6 digits.',
   wrong: 'Wrong PIN. Try again.',
   wait: 'Too many wrong tries. Wait %{seconds} s.',
   unreadable: 'The phone’s secure storage cannot be read, so the PIN cannot be checked.',
@@ -24,12 +25,16 @@ export const en = {
   saved: 'PIN saved',
   removed: 'PIN removed. You can set a new one in Settings.',
   forgot: 'Forgot PIN',
-  forgotText: 'Only the PIN is removed. All your entries stay.',
+  forgotText:
+    'Remove the PIN with the phone’s screen lock. If there is none, or it does not work, you can reset the PIN in 24 hours. All your entries stay.',
   useDevice: 'Use the phone’s screen lock',
   devicePrompt: 'Confirm that it is you',
-  noDeviceLock: 'This phone has no screen lock to confirm that it is you.',
+  noScreenLock: 'This phone has no screen lock to confirm that it is you.',
+  brokenScreenLock: 'The phone’s screen lock did not work.',
   requestReset: 'Reset in 24 hours',
   resetPending: 'The PIN will be removed on %{time}. The right PIN cancels this.',
+  resetNotCancelled:
+    'Could not cancel the PIN reset. Free some space on the phone, then unlock Doba again.',
   stillSet: 'That did not work, and the PIN is still set. Try again.',
 } as const;
 
@@ -47,6 +52,7 @@ export const pl: Polish<typeof en> = {
   choose: 'Wybierz PIN: od 4 do 6 cyfr',
   repeat: 'Powtórz nowy PIN',
   mismatch: 'Kody PIN się różnią. Ustaw PIN od nowa.',
+  tooLong: 'PIN może mieć najwyżej 6 cyfr.',
   wrong: 'Błędny PIN. Spróbuj ponownie.',
   wait: 'Zbyt wiele błędnych prób. Poczekaj %{seconds} s.',
   unreadable: 'Nie można odczytać bezpiecznej pamięci telefonu, więc nie da się sprawdzić PIN-u.',
@@ -61,11 +67,15 @@ export const pl: Polish<typeof en> = {
   saved: 'PIN zapisany',
   removed: 'PIN usunięty. Nowy możesz ustawić w Ustawieniach.',
   forgot: 'Nie pamiętam PIN-u',
-  forgotText: 'Usunięty zostanie tylko PIN. Wszystkie wpisy zostaną.',
+  forgotText:
+    'Usuń PIN za pomocą blokady ekranu. Jeśli jej nie ma lub nie działa, możesz zresetować PIN po 24 godzinach. Wszystkie wpisy zostaną.',
   useDevice: 'Użyj blokady ekranu telefonu',
   devicePrompt: 'Potwierdź, że to Ty',
-  noDeviceLock: 'Ten telefon nie ma blokady ekranu, która potwierdziłaby, że to Ty.',
+  noScreenLock: 'Ten telefon nie ma blokady ekranu, która potwierdziłaby, że to Ty.',
+  brokenScreenLock: 'Blokada ekranu nie zadziałała.',
   requestReset: 'Zresetuj za 24 godziny',
   resetPending: 'PIN zostanie usunięty: %{time}. Wpisanie poprawnego PIN-u anuluje reset.',
+  resetNotCancelled:
+    'Nie udało się anulować resetu PIN-u. Zwolnij miejsce w telefonie i odblokuj aplikację ponownie.',
   stillSet: 'Nie udało się, PIN jest nadal ustawiony. Spróbuj ponownie.',
 };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { aPhoneWithPin, PIN } from '@test/pin';
-import { control, enterPin, openApp, openAppOn, reopenApp, tap } from '@test/screens';
+import { control, enterPin, leaveUntil, openApp, openAppOn, reopenApp, tap } from '@test/screens';
 
 const NOW = '2026-10-05T12:00';
 
@@ -105,3 +105,17 @@ it('removes the PIN and its cover after the current one', async () => {
 
   expect(phone).toMatchObject({ pinSecret: null, isPreviewHidden: false });
 });
+
+it.each(['Change PIN', 'Remove PIN'])(
+  '%s stops asking for a PIN that Forgot PIN removed',
+  async (action) => {
+    const phone = await withPin(action);
+    phone.deviceAuth.screenLock = 'passes';
+
+    await leaveUntil(phone, '2026-10-05T13:00');
+    await tap('Forgot PIN');
+    await tap('Use the phone’s screen lock');
+
+    expect(control('Set a PIN')).toBeOnTheScreen();
+  },
+);

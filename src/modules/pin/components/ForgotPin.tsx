@@ -4,37 +4,41 @@ import { useEffect, useState } from 'react';
 import { useAsyncTask } from '@/components/hooks/useAsyncTask';
 import { Screen } from '@/components/Screen';
 import { Button, EmptyState, ErrorNotice, Notice } from '@/components/ui';
-import { hasScreenLock, removePinWithDevice, requestPinReset } from '@/state/actions/pin';
+import { authenticate, hasScreenLock, removePin, requestPinReset } from '@/state/actions/pin';
 import { useRuntime, useStoreState } from '@/state/hooks';
-import type { AppRuntime } from '@/state/store/runtime';
 
 import { PendingReset } from './PendingReset';
 
 export function ForgotPin({ onBack }: { onBack: () => void }) {
   const runtime = useRuntime();
   const { t, settings } = useStoreState('t', 'settings');
-  const [hasDeviceLock, setHasDeviceLock] = useState<boolean>();
+  const [screenLock, setScreenLock] = useState<'set' | 'none' | 'broken'>();
   const [hasFailed, setHasFailed] = useState(false);
   const { run } = useAsyncTask();
 
   useEffect(() => {
-    void hasScreenLock(runtime).then(setHasDeviceLock);
+    void hasScreenLock(runtime).then((isSet) => setScreenLock(isSet ? 'set' : 'none'));
   }, [runtime]);
 
-  const tryTo = (action: (runtime: AppRuntime) => Promise<boolean>) =>
-    run(async () => setHasFailed(!(await action(runtime))));
+  async function removeWithScreenLock() {
+    const result = await authenticate(runtime);
+    setScreenLock(result === 'error' ? 'broken' : 'set');
+    setHasFailed(result === 'passed' ? !(await removePin(runtime)) : result === 'refused');
+  }
 
+  async function requestReset() {
+    setHasFailed(!(await requestPinReset(runtime)));
+  }
+
+  // Anyone who can change the phone's date can skip the 24 hours, so the reset is a last resort.
+  const needsReset = screenLock === 'none' || screenLock === 'broken';
   const footer = (
     <>
-      {hasDeviceLock && (
-        <Button label={t('pin.useDevice')} onPress={() => tryTo(removePinWithDevice)} />
+      {(screenLock === 'set' || screenLock === 'broken') && (
+        <Button label={t('pin.useDevice')} onPress={() => run(removeWithScreenLock)} />
       )}
-      {settings.pinResetRequestedAt === null && (
-        <Button
-          variant="outline"
-          label={t('pin.requestReset')}
-          onPress={() => tryTo(requestPinReset)}
-        />
+      {needsReset && settings.pinResetRequestedAt === null && (
+        <Button variant="outline" label={t('pin.requestReset')} onPress={() => run(requestReset)} />
       )}
       <Button variant="plain" label={t('common.back')} onPress={onBack} />
     </>
@@ -42,10 +46,11 @@ export function ForgotPin({ onBack }: { onBack: () => void }) {
 
   return (
     <Screen footer={footer}>
-      <EmptyState icon={Lock} title={t('pin.forgot')} text={t('pin.forgotText')} />
-      {hasDeviceLock === false && <Notice text={t('pin.noDeviceLock')} />}
-      <PendingReset />
       <ErrorNotice text={hasFailed ? t('pin.stillSet') : undefined} />
+      <PendingReset />
+      {screenLock === 'none' && <Notice text={t('pin.noScreenLock')} />}
+      {screenLock === 'broken' && <ErrorNotice text={t('pin.brokenScreenLock')} />}
+      <EmptyState icon={Lock} title={t('pin.forgot')} text={t('pin.forgotText')} />
     </Screen>
   );
 }

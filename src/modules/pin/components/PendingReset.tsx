@@ -6,8 +6,9 @@ import { useStoreState, useZonedNow } from '@/state/hooks';
 export function PendingReset() {
   const { t, settings } = useStoreState('t', 'settings');
   const zonedNow = useZonedNow();
-  const resetAt = pinResetAt(settings);
-  if (resetAt === null) return null;
+  if (settings.pinResetRequestedAt === null) return null;
+
+  const resetAt = pinResetAt(settings.pinResetRequestedAt);
   return (
     <Notice
       variant="warning"

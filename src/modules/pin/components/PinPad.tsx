@@ -15,34 +15,39 @@ interface Props {
   prompt: string;
   /** Shown until the user starts to type again. */
   error?: string;
-  /** While this shows, the keys are off. */
+  /** While this shows, the keys are disabled. */
   waitText?: string;
   onSubmit: (pin: string) => Promise<void> | void;
   children?: ReactNode;
 }
 
 export function PinPad({ prompt, error, waitText, onSubmit, children }: Props) {
-  const { t } = useStoreState('t');
+  const { t, isInFront } = useStoreState('t', 'isInFront');
   const styles = useStyles();
-  const [pin, setPin] = useState('');
+  const [typed, setTyped] = useState('');
   const { run, isBusy } = useAsyncTask();
+  const pin = typed.slice(0, PIN_LENGTH.max);
   const isWaiting = waitText !== undefined;
   const isLongEnough = pin.length >= PIN_LENGTH.min;
-  const shownError = pin === '' ? error : undefined;
+  const submitError = pin === '' ? error : undefined;
+  const shownError = typed.length > PIN_LENGTH.max ? t('pin.tooLong') : submitError;
   useAnnouncement(shownError);
+
+  // Otherwise whoever opens the app next would only have to tap OK.
+  if (!isInFront && typed !== '') setTyped('');
 
   const submit = () =>
     run(async () => {
       await onSubmit(pin);
-      setPin('');
+      setTyped('');
     });
 
   const digitKey = (digit: string) => (
     <Touchable
       key={digit}
       disabled={isWaiting || isBusy}
-      onPress={() => setPin((typed) => (typed + digit).slice(0, PIN_LENGTH.max))}
-      style={[styles.key, styles.digit, isWaiting && styles.off]}
+      onPress={() => setTyped((digits) => digits + digit)}
+      style={[styles.key, styles.digit, isWaiting && styles.disabled]}
     >
       <Text variant="title">{digit}</Text>
     </Touchable>
@@ -77,7 +82,7 @@ export function PinPad({ prompt, error, waitText, onSubmit, children }: Props) {
           <IconButton
             icon={Delete}
             label={t('pin.erase')}
-            onPress={() => setPin(pin.slice(0, -1))}
+            onPress={() => setTyped(pin.slice(0, -1))}
             style={styles.key}
           />
           {digitKey('0')}
@@ -85,7 +90,7 @@ export function PinPad({ prompt, error, waitText, onSubmit, children }: Props) {
             label={t('pin.ok')}
             disabled={!isLongEnough}
             onPress={submit}
-            style={[styles.key, !isLongEnough && styles.off]}
+            style={[styles.key, !isLongEnough && styles.disabled]}
           />
         </Row>
       </Column>
@@ -113,5 +118,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: `0 1px 3px ${colors.shadow}`,
   },
-  off: { opacity: 0.4 },
+  disabled: { opacity: 0.4 },
 }));

@@ -15,8 +15,11 @@ type Step = 'menu' | 'checkToChange' | 'checkToRemove' | 'choose';
 
 export function PinSettings({ navigation }: ScreenProps<'Pin'>) {
   const runtime = useRuntime();
-  const { t, settings } = useStoreState('t', 'settings');
+  const { t, settings, isLocked } = useStoreState('t', 'settings', 'isLocked');
   const [step, setStep] = useState<Step>('menu');
+
+  // Start over after a lock, because Forgot PIN may remove the PIN that a step asks for.
+  if (isLocked && step !== 'menu') setStep('menu');
 
   async function leaveAfter(change: Promise<boolean>) {
     if ((await change) && navigation.isFocused()) navigation.goBack();
