@@ -30,6 +30,13 @@ async function deleteMonday(page) {
   await click(entry(page, /Ward A/), 'Delete');
 }
 
+async function printAs(page, fullName) {
+  await click(page, 'PDF report');
+  await page.getByLabel('Full name').fill(fullName);
+  await page.getByLabel('Licence number').fill('1234567');
+  await click(page, 'Print or save as PDF');
+}
+
 test.beforeEach(({ page }) => page.goto(EDITOR));
 
 test('saves a moved boundary, a deletion and a new entry, with no network request', async ({
@@ -144,12 +151,50 @@ test('prints the phone’s report, with its style, after asking for the profile'
 }) => {
   await open(page);
 
-  await click(page, 'PDF report');
-  await page.getByLabel('Full name').fill('Test Doctor');
-  await page.getByLabel('Licence number').fill('1234567');
-  await click(page, 'Print or save as PDF');
+  await printAs(page, 'Test Doctor');
 
   const report = page.frameLocator('iframe');
   await expect(report.locator('body')).toContainText(/Test Doctor.*19,353.29 PLN/s);
   await expect(report.locator('.totals')).toHaveCSS('border-collapse', 'collapse');
+});
+
+test('lets a mistyped name be corrected after the first print', async ({ page }) => {
+  await open(page);
+  await printAs(page, 'Tset Doctor');
+
+  await printAs(page, 'Test Doctor');
+
+  await expect(page.frameLocator('iframe').locator('body')).toContainText('Test Doctor');
+});
+
+test('adds an entry on a day after a backup that was made on duty', async ({ page }) => {
+  const entries = [{ ...OCTOBER.entries[1], endUtc: null }];
+  await open(page, JSON.stringify({ ...OCTOBER, entries, exportedAt: '2026-10-05T07:00:00Z' }));
+
+  await click(page, /Monday 12 October/);
+  await click(page, 'Add entry');
+  await click(page, 'Save');
+
+  await expect(page.getByTestId('month-total')).toHaveText('9 h 5 min');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test.describe('on a computer set to UTC', () => {
+  test.use({ timezoneId: 'UTC' });
+  test.beforeEach(({ page }) =>
+    open(page, readFileSync('test/fixtures/backup-v1-with-rates.json')),
+  );
+
+  test('splits a night at Warsaw’s midnight', async ({ page }) => {
+    await expect(entry(page, 'Sat 31 Oct 20:00 – Sun 1 Nov 08:00')).toBeVisible();
+    await expect(page.getByTestId('month-total')).toHaveText('11 h 35 min');
+  });
+
+  test('prints October at the rate that it had then', async ({ page }) => {
+    await printAs(page, 'Test Doctor');
+
+    await expect(page.frameLocator('iframe').locator('body')).toContainText(
+      /150.50.*1,743.29 PLN/s,
+    );
+  });
 });

@@ -1,10 +1,11 @@
 import { checkBackup, readJson, type BackupFile, type BackupRefusal } from '@/domain/backup/read';
 import { entryAsJson, writeJson } from '@/domain/backup/write';
+import { workedSpan } from '@/domain/counting';
 import { addEntry, editEntry, type EntryFields } from '@/domain/entries/editing';
 import { findOverlap } from '@/domain/entries/overlap';
 import type { EntryRefusal } from '@/domain/entries/refusal';
 import type { Profile } from '@/domain/forms/profileForm';
-import { tombstone, withRecords, type Entry, type WriteContext } from '@/domain/records';
+import { isRunning, tombstone, withRecords, type Entry, type WriteContext } from '@/domain/records';
 import { accept, refuse, type Result } from '@/domain/result';
 import type { Instant } from '@/domain/time/instant';
 
@@ -15,7 +16,7 @@ export interface WorkingCopy {
   json: { entries: { id: string }[]; settings: object };
 }
 
-/** What a part of the page takes in order to show and change the copy. */
+/** The props of a component that shows and changes the working copy. */
 export interface CopyProps {
   copy: WorkingCopy;
   onChange: (copy: WorkingCopy) => void;
@@ -41,8 +42,18 @@ export function saveEntry(
   if (!entry.ok) return entry;
   if (entry.value === opened) return accept(copy);
 
-  const other = findOverlap(entry.value, copy.backup.entries);
+  const other = findOverlap(entry.value, blockingEntries(copy.backup));
   return other ? refuse({ kind: 'overlap', other }) : accept(withEntry(copy, entry.value));
+}
+
+/** The entries to judge overlaps by. Running work blocks only until the backup was made. */
+export function blockingEntries({
+  entries,
+  exportedAt,
+}: Pick<BackupFile, 'entries' | 'exportedAt'>): Entry[] {
+  return entries.map((entry) =>
+    isRunning(entry) ? { ...entry, ...workedSpan(entry, exportedAt) } : entry,
+  );
 }
 
 export function deleteEntry(copy: WorkingCopy, entry: Entry, now: Instant): WorkingCopy {

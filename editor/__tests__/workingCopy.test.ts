@@ -1,7 +1,7 @@
 import { readBackup } from '@/domain/backup/read';
 import { MINUTE } from '@/domain/time/instant';
 import { restoreBackup } from '@/state/actions/restore';
-import { OCTOBER, OCTOBER_TEXT } from '@test/backups';
+import { aBackupText, OCTOBER, OCTOBER_TEXT } from '@test/backups';
 import { anEntry, at, inWarsawAt, newId } from '@test/builders';
 import { launchAt } from '@test/story';
 
@@ -32,6 +32,21 @@ it('refuses an overlap as the phone does', () => {
   expect(saveEntry(open(OCTOBER_TEXT), { ...day, end: BOUNDARY }, day, PRESENT).refusal).toEqual({
     kind: 'overlap',
     other: night,
+  });
+});
+
+describe('work that was running in the backup', () => {
+  const running = anEntry({ start: '2026-10-01T07:30' });
+  const copy = open(aBackupText({ entries: [running], exportedAt: at('2026-10-01T09:00') }));
+
+  it.each([
+    ['2026-10-01T08:59', false],
+    ['2026-10-01T09:00', true],
+    ['2026-10-02T07:30', true],
+  ])('blocks only until the backup was made: a new entry from %s', (start, isSaved) => {
+    const fields = { ...running, start: at(start), end: at(start) + 60 * MINUTE };
+
+    expect(saveEntry(copy, fields, undefined, PRESENT).ok).toBe(isSaved);
   });
 });
 

@@ -6,6 +6,7 @@ import {
   readProfileForm,
   type ProfileProblems,
 } from '@/domain/forms/profileForm';
+import { differs } from '@/domain/records';
 import { buildReport } from '@/domain/report';
 import type { Month } from '@/domain/time/calendar';
 import { formatMonth } from '@/lib/i18n/dates';
@@ -37,7 +38,9 @@ export function ReportDialog({
   function print() {
     const profile = readProfileForm(form, { required: true });
     if (!profile.ok) return setProblems(profile.refusal);
-    if (needsProfile) onChange(saveProfile(copy, profile.value));
+    if (differs(profileOf(backup.settings), profile.value)) {
+      onChange(saveProfile(copy, profile.value));
+    }
 
     const request = { month, workplaceId: scope === ALL ? null : scope, profile: profile.value };
     const report = buildReport(request, backup, { now: backup.exportedAt, zone });
@@ -56,24 +59,23 @@ export function ReportDialog({
         <option value={ALL}>{t('common.allWorkplaces')}</option>
       </WorkplaceSelect>
       {needsProfile && <p className="muted">{t('profile.hint')}</p>}
-      {needsProfile &&
-        PROFILE_FIELDS.map((field) => (
-          <div key={field}>
-            <label>
-              {t(`profile.${field}`)}
-              <input
-                value={form[field]}
-                aria-invalid={problems[field] !== undefined}
-                onChange={({ target }) => setForm({ ...form, [field]: target.value })}
-              />
-            </label>
-            {problems[field] && (
-              <p role="alert" className="problem">
-                {explainProblem(t, problems[field])}
-              </p>
-            )}
-          </div>
-        ))}
+      {PROFILE_FIELDS.map((field) => (
+        <div key={field}>
+          <label>
+            {t(`profile.${field}`)}
+            <input
+              value={form[field]}
+              aria-invalid={problems[field] !== undefined}
+              onChange={({ target }) => setForm({ ...form, [field]: target.value })}
+            />
+          </label>
+          {problems[field] && (
+            <p role="alert" className="problem">
+              {explainProblem(t, problems[field])}
+            </p>
+          )}
+        </div>
+      ))}
     </FormDialog>
   );
 }

@@ -12,7 +12,7 @@ import { explainEntryRefusal, nameEntry } from '@/lib/i18n/entryRefusals';
 import { limitWarning } from '@/lib/i18n/limit';
 
 import { t, ZoneContext } from '../browser/locale';
-import type { CopyProps } from '../workingCopy';
+import { blockingEntries, type CopyProps } from '../workingCopy';
 import { Calendar } from './Calendar';
 import { Notice } from './controls';
 import { DayPanel } from './DayPanel';
@@ -33,7 +33,7 @@ export function Workspace({ copy, onChange }: CopyProps) {
   const count = countMonth(entries, month, context);
   const dayCount = count.days[dayOfMonth(day) - 1];
   const warning = limitWarning(t, count.minutes, backup.settings.monthlyLimitH);
-  const overlap = firstOverlap(entries);
+  const overlap = firstOverlap(blockingEntries({ entries, exportedAt: backup.exportedAt }));
 
   return (
     <>

@@ -6,21 +6,27 @@ import { useStoreState } from '@/state/hooks';
 
 import { Button } from './ui';
 
+interface Props {
+  saveLabel?: string;
+  shareLabel?: string;
+  onExport: (method: ExportMethod) => void;
+}
+
 /** Android's share sheet has no dependable "save to files", so Save stands beside Share. */
-export function ExportButtons({ onExport }: { onExport: (method: ExportMethod) => void }) {
+export function ExportButtons({ saveLabel, shareLabel, onExport }: Props) {
   const { t, exporting } = useStoreState('t', 'exporting');
   return (
     <>
       <Button
         variant="outline"
         icon={FolderDown}
-        label={t('common.saveToFolder')}
+        label={saveLabel ?? t('common.saveToFolder')}
         isBusy={exporting === 'save'}
         onPress={() => onExport('save')}
       />
       <Button
         icon={Share2}
-        label={t('common.share')}
+        label={shareLabel ?? t('common.share')}
         isBusy={exporting === 'share'}
         onPress={() => onExport('share')}
       />

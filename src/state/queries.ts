@@ -1,10 +1,12 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { use } from 'react';
 
+import type { RestoreMode } from '@/domain/backup/backup';
 import type { BackupFile } from '@/domain/backup/read';
-import { planRestore, type RestoreMode } from '@/domain/backup/restore';
-import { workplaceOf } from '@/domain/records';
-import type { Span } from '@/domain/time/instant';
+import { planRestore } from '@/domain/backup/restore';
+import { LONGEST_ENTRY } from '@/domain/entries/editing';
+import { workplaceOf, type Entry } from '@/domain/records';
+import type { Instant, Span } from '@/domain/time/instant';
 import { AFTER_EVERYTHING } from '@/lib/storage/entryTable';
 import type { Repository } from '@/lib/storage/repository';
 
@@ -65,9 +67,25 @@ export function useLogPages(workplaceId: string | null) {
 
 /** What restoring the file would do. It is forgotten when the screen closes, as the file is. */
 export function useRestorePreview(backup: BackupFile, mode: RestoreMode, enabled: boolean) {
+  const { clock } = useRuntime().services;
   return useDatabaseQuery(
     ['restore', backup.exportedAt, mode],
-    async (repository) => planRestore(await repository.everything(), backup, mode).summary,
+    async (repository) =>
+      planRestore(await repository.everything(), backup, mode, clock.now()).summary,
     { enabled, gcTime: 0 },
+  );
+}
+
+/** The phone's version of a file's entry: the one with its id, or one added in its place since the restore. */
+export function usePhoneVersion({ id, start, end }: Entry, restoredAt: Instant) {
+  return useDatabaseQuery(
+    ['phoneVersion', id, restoredAt],
+    async ({ entries }) => {
+      const stored = await entries.byId(id);
+      if (stored) return stored;
+      const inItsPlace = await entries.during({ start, end: end ?? start + LONGEST_ENTRY });
+      return inItsPlace.find(({ createdAt }) => createdAt > restoredAt) ?? null;
+    },
+    { gcTime: 0 },
   );
 }

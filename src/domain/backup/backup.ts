@@ -22,3 +22,5 @@ export type BackupSettings = Pick<
 export interface Backup extends Records {
   settings: BackupSettings;
 }
+
+export type RestoreMode = 'merge' | 'replace';

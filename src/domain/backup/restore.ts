@@ -1,92 +1,111 @@
 import {
   byId,
-  differs,
   isDeleted,
   isRunning,
+  withoutDeleted,
   withRecords,
+  type Entry,
   type StoredRecord,
+  type Template,
   type Workplace,
 } from '../records';
-import type { Backup, BackupSettings, Records } from './backup';
-import { fitEntries, type SkippedEntry } from './fitEntries';
+import type { Backup, BackupSettings, Records, RestoreMode } from './backup';
+import { listChanges, type Changes } from './changes';
+import { fitEntries } from './fitEntries';
+import { findDuplicates, joinWorkplaces } from './joinWorkplaces';
+import type { BackupFile } from './read';
+import { resolveRunningWork } from './runningWork';
+import type { Instant } from '../time/instant';
 
-export type RestoreMode = 'merge' | 'replace';
-
-export interface Tally {
-  added: number;
-  changed: number;
-  deleted: number;
-  keptAsNewer: number;
-  skipped: number;
+export interface SkippedEntry {
+  entry: Entry;
+  /** Null for work that had not yet run for a minute when the backup was made. */
+  blockedBy: Entry | null;
 }
 
-/** What a restore does, as the user is told it. */
-export interface RestoreSummary extends Record<keyof Records, Tally> {
+/** What the user is told about a restore, before and after it. */
+export interface RestoreSummary {
+  entries: Changes<Entry>;
+  workplaces: Changes<Workplace>;
+  templates: Changes<Template>;
   skipped: SkippedEntry[];
+  /** Running in the file, and restored as ended when the backup was made. */
+  ended: Entry[];
+  /** The file's workplaces that take in one of the same name from the phone. */
+  joined: Workplace[];
   /** Deleted in the file, but kept because work runs there. */
-  spared: Workplace[];
+  notDeleted: Workplace[];
   entriesOnlyOnPhone: number;
-  /** The workplaces after the restore, which name the skipped entries. */
+  /** Every workplace that a record in this summary belongs to. */
   allWorkplaces: Workplace[];
 }
 
-export interface RestorePlan {
+interface RestorePlan {
   /** The records to save. Replace wipes the phone's first. */
   writes: Records;
+  /** All the records that the phone has afterwards. */
+  result: Records;
   settings: Partial<BackupSettings>;
   summary: RestoreSummary;
 }
 
-const NOTHING: Records = { workplaces: [], templates: [], entries: [] };
+const NO_RECORDS: Records = { workplaces: [], templates: [], entries: [] };
 
-export function planRestore(phone: Backup, file: Backup, mode: RestoreMode): RestorePlan {
-  const base = mode === 'merge' ? phone : NOTHING;
-  const { taken, skipped } = fitEntries(base.entries, winners(base.entries, file.entries));
+export function planRestore(
+  phone: Backup,
+  file: BackupFile,
+  mode: RestoreMode,
+  now: Instant,
+): RestorePlan {
+  const base = mode === 'merge' ? phone : NO_RECORDS;
 
-  const entriesAfter = withRecords(base.entries, taken);
-  const running = entriesAfter.find(isRunning);
-  const workplaces = winners(base.workplaces, file.workplaces).map((workplace) =>
-    keepingEarlierRates(workplace, base.workplaces),
-  );
-  const isDeletedByFile = (id: string) =>
-    workplaces.some((each) => each.id === id && isDeleted(each));
-  const spared = base.workplaces.filter(
-    (own) => !isDeleted(own) && own.id === running?.workplaceId && isDeletedByFile(own.id),
-  );
+  const { entries, ended, tooShort } = resolveRunningWork(winners(base.entries, file.entries), {
+    mode,
+    phoneEntries: phone.entries,
+    exportedAt: file.exportedAt,
+    now,
+  });
+  const { taken, blocked, timeline } = fitEntries(base.entries, entries);
+  const skipped = [...blocked, ...tooShort.map((entry) => ({ entry, blockedBy: null }))];
+  const skippedEntries = skipped.map(({ entry }) => entry);
 
-  const writes = {
-    workplaces: workplaces.filter(({ id }) => !spared.some((own) => own.id === id)),
+  const fileWorkplaces = withEarlierRatesOf(base.workplaces, file.workplaces);
+  const notDeleted = stillInUse(timeline.find(isRunning), base.workplaces, fileWorkplaces);
+
+  const fromFile = {
+    workplaces: winners(base.workplaces, without(fileWorkplaces, notDeleted)),
     templates: winners(base.templates, file.templates),
     entries: taken,
   };
-  const after = {
-    workplaces: withRecords(base.workplaces, writes.workplaces),
-    templates: withRecords(base.templates, writes.templates),
-    entries: entriesAfter,
-  };
-  const tallyOf = (list: keyof Records) => tally(phone[list], after[list], file[list]);
-  const idsInFile = new Set(file.entries.map(({ id }) => id));
+  const merged = applyWrites(base, fromFile);
+  const duplicates = findDuplicates(base.workplaces, fileWorkplaces);
+  const joins = duplicates.map((duplicate) => joinWorkplaces(duplicate, merged, now));
+  const joined = [...new Set(duplicates.map(({ inFile }) => inFile))];
 
   return {
-    writes,
-    settings:
-      mode === 'merge'
-        ? filledProfile(phone.settings, file.settings)
-        : { ...file.settings, zone: file.settings.zone ?? phone.settings.zone },
+    writes: joins.reduce(applyWrites, fromFile),
+    result: joins.reduce(applyWrites, merged),
+    settings: restoredSettings(phone.settings, file.settings, mode),
+    // Users see a join as one thing, so the records that it moves are not listed as changed.
     summary: {
-      workplaces: tallyOf('workplaces'),
-      templates: tallyOf('templates'),
-      entries: tallyOf('entries'),
+      entries: listChanges(phone.entries, merged.entries, without(file.entries, skippedEntries)),
+      workplaces: listChanges(
+        phone.workplaces,
+        without(merged.workplaces, joined),
+        without(fileWorkplaces, notDeleted),
+      ),
+      templates: listChanges(phone.templates, merged.templates, file.templates),
       skipped,
-      spared,
-      allWorkplaces: after.workplaces,
-      entriesOnlyOnPhone: phone.entries.filter((own) => !isDeleted(own) && !idsInFile.has(own.id))
-        .length,
+      ended: without(ended, skippedEntries),
+      joined,
+      notDeleted,
+      entriesOnlyOnPhone: without(withoutDeleted(phone.entries), file.entries).length,
+      allWorkplaces: withRecords(phone.workplaces, merged.workplaces),
     },
   };
 }
 
-/** A tombstone beats any live copy. Otherwise the later stamp wins, and a tie beats nothing. */
+/** A tombstone beats any live copy. Otherwise the later stamp wins, and on a tie `other` stays. */
 function beats(record: StoredRecord, other: StoredRecord | undefined): boolean {
   if (!other) return true;
   return isDeleted(record) === isDeleted(other)
@@ -100,38 +119,41 @@ function winners<T extends StoredRecord>(own: T[], incoming: T[]): T[] {
 }
 
 /** A copy that says nothing about earlier rates, as in a file from Doba 1.0, does not erase them. */
-function keepingEarlierRates(incoming: Workplace, own: Workplace[]): Workplace {
-  const ownRates = own.find(({ id }) => id === incoming.id)?.earlierRates ?? null;
-  return { ...incoming, earlierRates: incoming.earlierRates ?? ownRates };
+function withEarlierRatesOf(own: Workplace[], incoming: Workplace[]): Workplace[] {
+  const ownById = byId(own);
+  return incoming.map((workplace) => ({
+    ...workplace,
+    earlierRates: workplace.earlierRates ?? ownById.get(workplace.id)?.earlierRates ?? null,
+  }));
 }
 
-function filledProfile(own: BackupSettings, file: BackupSettings): Partial<BackupSettings> {
-  return { fullName: own.fullName ?? file.fullName, licenseNo: own.licenseNo ?? file.licenseNo };
+/** The phone's workplace of the running entry, if the file would delete it. */
+function stillInUse(running: Entry | undefined, own: Workplace[], incoming: Workplace[]) {
+  const inFile = incoming.find(({ id }) => id === running?.workplaceId);
+  return inFile && isDeleted(inFile)
+    ? withoutDeleted(own).filter(({ id }) => id === inFile.id)
+    : [];
 }
 
-function tally(before: StoredRecord[], after: StoredRecord[], inFile: StoredRecord[]): Tally {
-  const beforeById = byId(before);
-  const afterById = byId(after);
-  const fileById = byId(inFile);
-  const counts = { added: 0, changed: 0, deleted: 0, keptAsNewer: 0, skipped: 0 };
-  for (const id of new Set([...beforeById.keys(), ...fileById.keys()])) {
-    const outcome = outcomeOf(beforeById.get(id), afterById.get(id), fileById.get(id));
-    if (outcome) counts[outcome] += 1;
-  }
-  return counts;
+function restoredSettings(
+  own: BackupSettings,
+  file: BackupSettings,
+  mode: RestoreMode,
+): Partial<BackupSettings> {
+  return mode === 'merge'
+    ? { fullName: own.fullName ?? file.fullName, licenseNo: own.licenseNo ?? file.licenseNo }
+    : { ...file, zone: file.zone ?? own.zone };
 }
 
-/** What the user sees happen to one record, so a tombstone counts only where it deletes. */
-function outcomeOf(
-  before?: StoredRecord,
-  after?: StoredRecord,
-  inFile?: StoredRecord,
-): keyof Tally | null {
-  if (inFile && beats(inFile, after)) return 'skipped';
-  if (inFile && after && !isDeleted(inFile) && beats(after, inFile)) return 'keptAsNewer';
+function applyWrites(records: Records, writes: Records): Records {
+  return {
+    workplaces: withRecords(records.workplaces, writes.workplaces),
+    templates: withRecords(records.templates, writes.templates),
+    entries: withRecords(records.entries, writes.entries),
+  };
+}
 
-  const existed = before !== undefined && !isDeleted(before);
-  if (!after || isDeleted(after)) return existed ? 'deleted' : null;
-  if (!existed) return 'added';
-  return before !== after && differs(before, after) ? 'changed' : null;
+function without<T extends StoredRecord>(records: T[], unwanted: T[]): T[] {
+  const unwantedById = byId(unwanted);
+  return records.filter(({ id }) => !unwantedById.has(id));
 }

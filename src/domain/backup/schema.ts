@@ -6,10 +6,19 @@ import { ORIGINS, type Entry, type Template, type Workplace } from '../records';
 import { THEME_CHOICES } from '../settings';
 import { BACKUP_FORMAT, BACKUP_VERSION, type BackupSettings, type EntryKey } from './backup';
 import { readTimestamp } from './timestamp';
-import { floorToMinute } from '../time/instant';
+import { floorToMinute, type Instant } from '../time/instant';
 import { isKnownZone } from '../time/zone';
 
-export const id = v.pipe(v.string(), v.minLength(1), v.maxLength(64));
+const PAIR_OR_UNSTORABLE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\0\uD800-\uDFFF]/g;
+
+/** SQLite does not give back a NUL or half a surrogate pair as it got them. */
+const storable = v.transform((text: string) =>
+  text.replace(PAIR_OR_UNSTORABLE, (match) => (match.length === 2 ? match : '\uFFFD')),
+);
+/** For a time that is shown, and so needs a date in every zone. */
+const inCalendar = v.check((time: Instant) => time >= Date.UTC(999, 0) && time < Date.UTC(3001, 0));
+
+export const id = v.pipe(v.string(), v.minLength(1), v.maxLength(64), storable);
 const timestamp = v.pipe(v.string(), v.transform(readTimestamp), v.number());
 const minute = v.pipe(timestamp, v.transform(floorToMinute));
 const stamps = { updatedAt: timestamp, deletedAt: v.nullable(timestamp) };
@@ -28,7 +37,7 @@ const earlierRates = v.pipe(
 
 const workplace = v.object({
   id,
-  name: fields.workplaceName,
+  name: v.pipe(fields.workplaceName, storable),
   color: fields.color,
   hourlyRate: v.nullable(fields.hourlyRate),
   earlierRates: v.nullish(earlierRates, null),
@@ -42,7 +51,7 @@ const workplace = v.object({
 const template = v.object({
   id,
   workplaceId: id,
-  label: fields.templateLabel,
+  label: v.pipe(fields.templateLabel, storable),
   startTime: fields.startTime,
   durationMin: fields.durationMin,
   ...stamps,
@@ -52,10 +61,10 @@ const entry = v.pipe(
   v.object({
     id,
     workplaceId: id,
-    startUtc: minute,
+    startUtc: v.pipe(minute, inCalendar),
     endUtc: v.nullable(minute),
     origin: v.picklist(ORIGINS),
-    note: fields.note,
+    note: v.pipe(fields.note, storable),
     createdAt: timestamp,
     ...stamps,
   } satisfies Record<EntryKey, unknown>),
@@ -91,7 +100,7 @@ export const envelopeSchema = v.object({
 
 export const backupSchema = v.object({
   version: v.literal(BACKUP_VERSION),
-  exportedAt: timestamp,
+  exportedAt: v.pipe(timestamp, inCalendar),
   workplaces: v.array(workplace),
   templates: v.array(template),
   entries: v.array(entry),

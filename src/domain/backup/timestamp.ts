@@ -2,8 +2,12 @@ import type { Instant } from '../time/instant';
 
 /** The one form that every engine's `Date.parse` reads alike, and that Doba itself writes. */
 const STANDARD =
-  /^[12]\d{3}-(?:0[1-9]|1[0-2])-\d\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}(?:Z|[+-][01]\d:[0-5]\d)$/;
+  /^\d{4}-(?:0[1-9]|1[0-2])-\d\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}(?:Z|[+-][01]\d:[0-5]\d)$/;
 const LOOSE = /^(.{10})[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d{1,3})\d*)?)?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
+
+/** The instants that have a four-digit year in UTC, and so can be written in the standard form. */
+const FIRST = Date.parse('0000-01-01T00:00:00.000Z');
+const LAST = Date.parse('9999-12-31T23:59:59.999Z');
 
 /**
  * Reads an ISO 8601 time that names its offset, and gives NaN for anything else. `Date.parse` alone
@@ -11,11 +15,13 @@ const LOOSE = /^(.{10})[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d{1,3})\d*)?)?(?:Z|([+-
  */
 export function readTimestamp(text: string): Instant {
   const standard = STANDARD.test(text) ? text : standardise(text);
-  return standard && isRealDate(standard) ? Date.parse(standard) : NaN;
+  const instant = standard && isRealDate(standard) ? Date.parse(standard) : NaN;
+  return instant >= FIRST && instant <= LAST ? instant : NaN;
 }
 
+/** An edit adds at least 1 ms to a stamp, which could take it past the last one that can be read. */
 export function writeTimestamp(instant: Instant | null): string | null {
-  return instant === null ? null : new Date(instant).toISOString();
+  return instant === null ? null : new Date(Math.min(instant, LAST)).toISOString();
 }
 
 function standardise(text: string): string | null {

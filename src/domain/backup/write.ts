@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import type { Entry, StoredRecord, Template, Workplace } from '../records';
 import {
   BACKUP_FORMAT,
@@ -9,6 +10,8 @@ import {
 import { writeTimestamp } from './timestamp';
 import type { Instant } from '../time/instant';
 import { dayAt, type ZonedNow } from '../time/zone';
+
+const MAX_TIMESTAMP_BYTES_PER_RECORD = 140;
 
 // Each field is named here, so nothing else that the app stores can slip into a backup.
 // The return types name every field of a record, so one that is left out does not compile.
@@ -29,8 +32,18 @@ export function writeBackup(
   });
 }
 
+/** Indented for people to read, unless that would take the file over the limit. */
 export function writeJson(json: object): string {
-  return `${JSON.stringify(json, null, 2)}\n`;
+  const indented = `${JSON.stringify(json, null, 2)}\n`;
+  return byteLength(indented) <= LIMITS.backupBytes ? indented : JSON.stringify(json);
+}
+
+/** Whether a backup of this data would be small enough to restore. */
+export function fitsInBackup(backup: Backup): boolean {
+  // Writing the times is slow, so the file is written only when a generous estimate is too large.
+  const records = backup.workplaces.length + backup.templates.length + backup.entries.length;
+  const estimate = byteLength(JSON.stringify(backup)) + records * MAX_TIMESTAMP_BYTES_PER_RECORD;
+  return estimate <= LIMITS.backupBytes || byteLength(writeBackup(backup, 0)) <= LIMITS.backupBytes;
 }
 
 export function backupFileName({ now, zone }: ZonedNow): string {
@@ -80,4 +93,8 @@ function settingsAsJson(settings: BackupSettings): Record<keyof BackupSettings, 
 
 function stampsAsJson({ updatedAt, deletedAt }: StoredRecord) {
   return { updatedAt: writeTimestamp(updatedAt), deletedAt: writeTimestamp(deletedAt) };
+}
+
+function byteLength(text: string): number {
+  return new TextEncoder().encode(text).length;
 }

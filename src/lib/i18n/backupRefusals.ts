@@ -8,12 +8,14 @@ import { THEME_CHOICES } from '@/domain/settings';
 import { describeRule } from './fieldProblems';
 import type { Translate } from './translate';
 
+export const BACKUP_MEGABYTES = LIMITS.backupBytes / 1024 / 1024;
+
 const TIMESTAMPS = ['startUtc', 'createdAt', 'updatedAt', 'deletedAt', 'exportedAt'];
 
 export function explainBackupRefusal(t: Translate, refusal: BackupRefusal): string {
   switch (refusal.kind) {
     case 'tooLarge':
-      return t('backupFile.tooLarge', { megabytes: LIMITS.backupBytes / 1024 / 1024 });
+      return t('backupFile.tooLarge', { megabytes: BACKUP_MEGABYTES });
     case 'newerVersion':
       return t('backupFile.newerVersion', { version: refusal.version });
     case 'badField': {

@@ -1,4 +1,4 @@
-import type { Backup, Records } from '@/domain/backup/backup';
+import type { Records } from '@/domain/backup/backup';
 import type { Template } from '@/domain/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { ZonedNow } from '@/domain/time/zone';
@@ -34,7 +34,7 @@ export function createRepository(connection: Connection) {
     settings,
     lastEntries: (zonedNow: ZonedNow) => readLastEntries(connection, zonedNow),
 
-    async everything(): Promise<Backup> {
+    async everything(): Promise<Records & { settings: Settings }> {
       return {
         workplaces: await workplaces.all(),
         templates: await templates.all(),

@@ -1,5 +1,5 @@
 import { refuse } from '@/domain/result';
-import { OCTOBER } from '@test/backups';
+import { aBackup, OCTOBER } from '@test/backups';
 import { anEntry, at, CLINIC, WARD } from '@test/builders';
 import { SimulatedFailure } from '@test/failures';
 import { launchAt, wait } from '@test/story';
@@ -30,8 +30,8 @@ it.each([
   ['Stop', [running], (runtime) => stopWork(runtime)],
   ['Switch', [running], (runtime) => switchWork(runtime, CLINIC.id)],
   ['Save', [running], (runtime) => saveEntry(runtime, missed)],
-  ['a merge', [running], (runtime) => restoreBackup(runtime, OCTOBER, 'merge')],
-  ['a replace', [running], (runtime) => restoreBackup(runtime, OCTOBER, 'replace')],
+  ['a merge', [running], (runtime) => restoreBackup(runtime, aBackup(OCTOBER), 'merge')],
+  ['a replace', [running], (runtime) => restoreBackup(runtime, aBackup(OCTOBER), 'replace')],
 ])('changes nothing and says so when any statement of %s fails', async (_, entries, act) => {
   const count = await countStatements(entries, act);
   expect(count).toBeGreaterThan(3);

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { readBackup } from '@/domain/backup/read';
 import { findOverlap } from '@/domain/entries/overlap';
-import { isDeleted } from '@/domain/records';
+import { isDeleted, isFinished, isRunning } from '@/domain/records';
 import { HOUR } from '@/domain/time/instant';
 import { aBackup } from '@test/backups';
 import { anEntry, at } from '@test/builders';
@@ -36,18 +36,24 @@ const phoneEntries = fileEntries.map((entries) =>
   entries.filter((entry, index) => !findOverlap(entry, entries.slice(0, index))),
 );
 
+// Running work ends when an old file is restored, and goes on when the file is from today.
+const anyFile = fc.record({
+  entries: fileEntries,
+  exportedAt: fc.constantFrom(at('2026-10-05T20:00'), at(NOW)),
+});
+
 const byId = (entries) => Object.fromEntries(entries.map((entry) => [entry.id, entry]));
 
 async function afterMerging(own, ...files) {
   const { runtime, phone, kill } = await launchAt(NOW, { entries: own });
-  for (const entries of files) {
-    expect((await restoreBackup(runtime, aBackup({ entries }), 'merge')).ok).toBe(true);
+  for (const file of files) {
+    expect((await restoreBackup(runtime, aBackup(file), 'merge')).ok).toBe(true);
   }
   kill();
   return (await phone.stored()).entries;
 }
 
-const forAnyMerge = (check) => fc.assert(fc.asyncProperty(phoneEntries, fileEntries, check));
+const forAnyMerge = (check) => fc.assert(fc.asyncProperty(phoneEntries, anyFile, check));
 
 it('leaves no overlap', () =>
   forAnyMerge(async (own, file) => {
@@ -58,7 +64,9 @@ it('leaves no overlap', () =>
 
 it('does not depend on the order of records', () =>
   forAnyMerge(async (own, file) => {
-    expect(byId(await afterMerging([...own].reverse(), [...file].reverse()))).toEqual(
+    const reversed = { ...file, entries: [...file.entries].reverse() };
+
+    expect(byId(await afterMerging([...own].reverse(), reversed))).toEqual(
       byId(await afterMerging(own, file)),
     );
   }));
@@ -73,8 +81,15 @@ it('never brings back a deleted entry', () =>
     const merged = byId(await afterMerging(own, file));
 
     expect(
-      [...own, ...file].filter((entry) => isDeleted(entry) && !isDeleted(merged[entry.id])),
+      [...own, ...file.entries].filter((entry) => isDeleted(entry) && !isDeleted(merged[entry.id])),
     ).toEqual([]);
+  }));
+
+it('never takes away an end that the phone has', () =>
+  forAnyMerge(async (own, file) => {
+    const merged = byId(await afterMerging(own, file));
+
+    expect(own.filter((entry) => isFinished(entry) && isRunning(merged[entry.id]))).toEqual([]);
   }));
 
 it('gives the same data after export and replace on another phone', () =>

@@ -1,12 +1,15 @@
 import type { ExportedFile } from '@/lib/device/files';
 
-import { tryOrLog, waitForUser, type AppRuntime } from '../store/runtime';
+import { waitForUser, type AppRuntime } from '../store/runtime';
 import { showError, showToast } from '../store/toast';
 
 export type ExportMethod = 'share' | 'save';
 
 /** The share sheet cannot tell a cancel, so `shared` means only that it was shown. */
 type ExportOutcome = 'shared' | 'saved' | 'cancelled' | 'failed';
+
+/** A failure with a known cause. Its message is shown to the user. */
+export class ExportError extends Error {}
 
 /** Makes a file and hands it to the share sheet or the folder picker, one export at a time. */
 export async function exportFile(
@@ -18,11 +21,15 @@ export async function exportFile(
   if (exporting) return 'cancelled';
 
   runtime.store.setState({ exporting: method });
-  const outcome = await tryOrLog(runtime, async () => deliver(runtime, await make(), method));
-  runtime.store.setState({ exporting: null });
-
-  if (!outcome) showError(runtime, t('common.notExported'));
-  return outcome ?? 'failed';
+  try {
+    return await deliver(runtime, await make(), method);
+  } catch (error) {
+    runtime.services.logFailure(error);
+    showError(runtime, error instanceof ExportError ? error.message : t('common.notExported'));
+    return 'failed';
+  } finally {
+    runtime.store.setState({ exporting: null });
+  }
 }
 
 async function deliver(
@@ -31,7 +38,7 @@ async function deliver(
   method: ExportMethod,
 ): Promise<ExportOutcome> {
   const { files } = runtime.services;
-  // The system's sheets draw above the lock, which may have come down while the file was made.
+  // The system's sheets draw above the lock, and the app may have locked while the file was made.
   await waitForUser(runtime);
   if (method === 'share') {
     await files.share(file);

@@ -1,4 +1,4 @@
-import { OCTOBER, OCTOBER_TEXT } from '@test/backups';
+import { OCTOBER, OCTOBER_TEXT, WITH_RATES_TEXT } from '@test/backups';
 
 import { readBackup } from '../read';
 import { writeBackup } from '../write';
@@ -14,10 +14,13 @@ function changed(change) {
 const withFirstEntry = (fields) => changed((json) => Object.assign(json.entries[0], fields));
 const FIRST_ENTRY = { list: 'entries', position: 1, id: OCTOBER.entries[0].id };
 
-it('writes a version 1 file back exactly as it read it', () => {
-  const backup = read(OCTOBER_TEXT).value;
+it.each([
+  ['without', OCTOBER_TEXT],
+  ['with', WITH_RATES_TEXT],
+])('writes a version 1 file %s the optional keys back exactly as it read it', (_, text) => {
+  const backup = read(text).value;
 
-  expect(JSON.stringify(JSON.parse(writeBackup(backup, backup.exportedAt)))).toBe(OCTOBER_TEXT);
+  expect(JSON.stringify(JSON.parse(writeBackup(backup, backup.exportedAt)))).toBe(text);
 });
 
 it.each([
@@ -63,6 +66,9 @@ it.each([
   ['endUtc', '2026-09-30T18:00:00Z'],
   ['endUtc', '2026-10-03T18:01:00Z'],
   ['endUtc', undefined],
+  ['startUtc', '3026-09-30T18:00:00Z'],
+  ['updatedAt', '9999-12-31T23:59:59-05:00'],
+  ['updatedAt', '0000-01-01T00:00:00+05:00'],
   ['origin', 'guessed'],
   ['note', 'x'.repeat(501)],
 ])('names the entry whose %s is bad, case %#', (field, value) => {

@@ -8,8 +8,8 @@ const LATER = at('2026-10-20T12:00');
 const day = anEntry({ start: '2026-10-07T07:30', end: '2026-10-07T15:05' });
 const night = anEntry({ start: '2026-10-07T15:05', end: '2026-10-08T07:30' });
 
-const merge = (phone, file) => planRestore(aBackup(phone), aBackup(file), 'merge');
-const replace = (phone, file) => planRestore(aBackup(phone), aBackup(file), 'replace');
+const merge = (phone, file) => planRestore(aBackup(phone), aBackup(file), 'merge', LATER);
+const replace = (phone, file) => planRestore(aBackup(phone), aBackup(file), 'replace', LATER);
 const mergeEntries = (phone, file) => merge({ entries: phone }, { entries: file });
 
 describe('a merge', () => {
@@ -62,13 +62,13 @@ describe('a merge', () => {
     ]);
   });
 
-  it('spares a workplace where work runs', () => {
+  it('does not delete a workplace where work runs', () => {
     const plan = merge(
       { entries: [anEntry({ start: '2026-10-20T08:00' })] },
       { workplaces: [tombstone(WARD, LATER), CLINIC] },
     );
 
-    expect(plan).toMatchObject({ writes: { workplaces: [] }, summary: { spared: [WARD] } });
+    expect(plan).toMatchObject({ writes: { workplaces: [] }, summary: { notDeleted: [WARD] } });
   });
 
   it('fills only the empty half of the profile, and no other setting', () => {
@@ -79,27 +79,53 @@ describe('a merge', () => {
 
     expect(plan.settings).toEqual({ fullName: 'On phone', licenseNo: '123' });
   });
+});
 
-  it('tells what it adds, changes, deletes, keeps and skips', () => {
-    const [added, deleted] = ['01', '02'].map((date) =>
-      anEntry({ start: `2026-10-${date}T08:00`, end: `2026-10-${date}T09:00` }),
+describe('the summary of a merge', () => {
+  it('counts new entries, but not their tombstones', () => {
+    expect(mergeEntries([], [day, tombstone(night, LATER)]).summary.entries.added).toBe(1);
+  });
+
+  it('names a correction on the phone that a later note from the desktop undoes', () => {
+    const own = updateRecord(day, { start: at('2026-10-07T06:00') }, LATER - 1);
+    const inFile = updateRecord(day, { note: 'Busy' }, LATER);
+
+    expect(mergeEntries([own], [inFile]).summary.entries.changed).toEqual([
+      { winner: inFile, loser: own },
+    ]);
+  });
+
+  it.each([
+    ['has the same stamp', { ...day, note: 'Busy' }],
+    ['is newer', updateRecord(day, { note: 'Busy' }, LATER)],
+    ['is deleted', tombstone(day, LATER)],
+  ])('names a different copy that the phone keeps because it %s', (_, own) => {
+    expect(mergeEntries([own], [day]).summary.entries.kept).toEqual([{ winner: own, loser: day }]);
+  });
+
+  it('says nothing of copies that differ only in their stamps', () => {
+    const { summary } = mergeEntries(
+      [day, updateRecord(night, {}, LATER)],
+      [updateRecord(day, {}, LATER), night],
     );
-    const phone = [day, updateRecord(night, { note: 'Newer' }, LATER), deleted];
-    const file = [
-      added,
-      updateRecord(day, { note: 'Changed' }, LATER),
-      tombstone(deleted, LATER),
-      night,
-      { ...night, id: 'twin' },
-    ];
 
-    expect(mergeEntries(phone, file).summary.entries).toEqual({
-      added: 1,
-      changed: 1,
-      deleted: 1,
-      keptAsNewer: 1,
-      skipped: 1,
+    expect(summary.entries).toEqual({ added: 0, changed: [], deleted: [], kept: [] });
+  });
+
+  it('names both a deleted entry and the skipped one that was to take its place', () => {
+    const longer = anEntry({ start: '2026-10-07T07:30', end: '2026-10-07T16:10' });
+    const clinic = anEntry({ start: '2026-10-07T16:00', end: '2026-10-07T18:00' });
+
+    expect(mergeEntries([day, clinic], [tombstone(day, LATER), longer]).summary).toMatchObject({
+      entries: { added: 0, deleted: [day] },
+      skipped: [{ entry: longer, blockedBy: clinic }],
     });
+  });
+
+  it('does not list a skipped entry again as kept', () => {
+    const longer = updateRecord(day, { end: at('2026-10-07T16:00') }, LATER);
+
+    expect(mergeEntries([day, night], [longer]).summary.entries.kept).toEqual([]);
   });
 });
 
@@ -110,6 +136,12 @@ describe('a replace', () => {
     );
   });
 
+  it('names the entries that it deletes', () => {
+    expect(replace({ entries: [day, night] }, { entries: [day] }).summary.entries.deleted).toEqual([
+      night,
+    ]);
+  });
+
   it('takes the file’s settings', () => {
     expect(replace({}, { settings: { monthlyLimitH: 10 } }).settings.monthlyLimitH).toBe(10);
   });
@@ -118,8 +150,9 @@ describe('a replace', () => {
 describe('a file that overlaps itself', () => {
   it('loses its forgotten running entry, and not the later work', () => {
     const forgotten = anEntry({ start: '2026-10-01T08:00' });
+    const file = { entries: [forgotten, day, night], exportedAt: LATER };
 
-    expect(replace({}, { entries: [forgotten, day, night] }).writes.entries).toEqual([day, night]);
+    expect(replace({}, file).writes.entries).toEqual([day, night]);
   });
 
   it('does not lose an entry to one that is itself skipped', () => {

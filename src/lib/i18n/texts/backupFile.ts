@@ -2,9 +2,11 @@ import type { Polish } from '../textTypes';
 
 export const en = {
   unreadable: 'The file could not be read. Copy it to this device and try again.',
-  tooLarge: 'The file is larger than %{megabytes} MB, the limit for a backup.',
-  notUtf8: 'The file is not UTF-8 text. If you edited it, save it again as UTF-8.',
-  notJson: 'The file is not JSON. It may be damaged or cut short.',
+  tooLarge: 'The file is not a Doba backup: it is larger than %{megabytes} MB, the limit for one.',
+  notUtf8:
+    'The file is not a Doba backup. Look for one named doba-backup, with a date. If this is that file, it is no longer UTF-8 text: save it again as UTF-8.',
+  notJson:
+    'The file is not a Doba backup. Look for one named doba-backup, with a date. If this is that file, it is no longer valid JSON, and may have been cut short.',
   notBackup: 'The file is not a Doba backup.',
   newerVersion: 'The backup is in a newer format (version %{version}). Update Doba to open it.',
   file: 'The backup',
@@ -22,9 +24,12 @@ export const en = {
 
 export const pl: Polish<typeof en> = {
   unreadable: 'Nie udało się odczytać pliku. Skopiuj go na to urządzenie i spróbuj ponownie.',
-  tooLarge: 'Plik ma ponad %{megabytes} MB, czyli więcej, niż może mieć kopia zapasowa.',
-  notUtf8: 'Plik nie jest tekstem UTF-8. Jeśli był edytowany, zapisz go ponownie w UTF-8.',
-  notJson: 'Plik nie jest w formacie JSON. Może być uszkodzony lub niepełny.',
+  tooLarge:
+    'Ten plik nie jest kopią zapasową Doby: ma ponad %{megabytes} MB, czyli więcej, niż może mieć kopia.',
+  notUtf8:
+    'Ten plik nie jest kopią zapasową Doby. Poszukaj pliku o nazwie doba-backup z datą. Jeśli to ten plik, nie jest już tekstem UTF-8: zapisz go ponownie w UTF-8.',
+  notJson:
+    'Ten plik nie jest kopią zapasową Doby. Poszukaj pliku o nazwie doba-backup z datą. Jeśli to ten plik, nie jest już poprawnym plikiem JSON i może być niepełny.',
   notBackup: 'Ten plik nie jest kopią zapasową Doby.',
   newerVersion: 'Kopia ma nowszy format (wersja %{version}). Zaktualizuj Dobę, aby ją otworzyć.',
   file: 'Kopia zapasowa',

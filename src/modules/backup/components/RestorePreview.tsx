@@ -5,16 +5,16 @@ import { BackHeader } from '@/components/Header';
 import { useAsyncTask } from '@/components/hooks/useAsyncTask';
 import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
-import { Button, ChoiceField, Notice, Text, useColors } from '@/components/ui';
+import { Button, Choice, Column, Notice, Text, useColors } from '@/components/ui';
+import type { RestoreMode } from '@/domain/backup/backup';
 import type { BackupFile } from '@/domain/backup/read';
-import type { RestoreMode } from '@/domain/backup/restore';
 import { dayAt } from '@/domain/time/zone';
 import { formatDay } from '@/lib/i18n/dates';
 import { restoreBackup, setRestore } from '@/state/actions/restore';
 import { useRuntime, useStoreState } from '@/state/hooks';
 import { useRestorePreview } from '@/state/queries';
 
-import { SummaryCards } from './SummaryCards';
+import { Corrections, Differences, NewRecords } from './Summary';
 
 const MODES: RestoreMode[] = ['merge', 'replace'];
 
@@ -25,7 +25,7 @@ export function RestorePreview({ backup }: { backup: BackupFile }) {
   const [mode, setMode] = useState<RestoreMode>('merge');
   const { run, isBusy } = useAsyncTask();
 
-  // The restore's own write would otherwise have the whole file planned once more.
+  // The query is off during the restore, whose write would make it plan the whole file again.
   const { data: summary, ...query } = useRestorePreview(backup, mode, !isBusy);
   const isMerge = mode === 'merge';
 
@@ -46,16 +46,21 @@ export function RestorePreview({ backup }: { backup: BackupFile }) {
 
   return (
     <Screen header={<BackHeader title={t('restore.title')} />} footer={summary && confirmButton}>
-      <Text variant="subheading">
+      <Text role="heading" variant="heading">
         {t('restore.madeOn', { date: formatDay(t, dayAt(backup.exportedAt, zone), 'date') })}
       </Text>
-      <ChoiceField
-        label={t('restore.mode')}
-        hint={t(`restore.${mode}Hint`)}
-        options={MODES.map((value) => ({ value, label: t(`restore.${value}`) }))}
-        value={mode}
-        onChange={setMode}
-      />
+      <Column>
+        <Choice
+          fill
+          label={t('restore.mode')}
+          options={MODES.map((value) => ({ value, label: t(`restore.${value}`) }))}
+          value={mode}
+          onChange={setMode}
+        />
+        <Text variant="small" color="muted">
+          {t(`restore.${mode}Hint`)}
+        </Text>
+      </Column>
       <QueryError query={query} />
       {!summary && !query.isError && <ActivityIndicator size="large" color={colors.primary} />}
       {summary && !isMerge && summary.entriesOnlyOnPhone > 0 && (
@@ -64,7 +69,13 @@ export function RestorePreview({ backup }: { backup: BackupFile }) {
           text={t('restore.onlyOnPhone', { count: summary.entriesOnlyOnPhone })}
         />
       )}
-      {summary && <SummaryCards summary={summary} />}
+      {summary && (
+        <>
+          <NewRecords summary={summary} />
+          <Differences summary={summary} />
+          <Corrections summary={summary} />
+        </>
+      )}
     </Screen>
   );
 }

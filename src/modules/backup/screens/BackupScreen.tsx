@@ -22,7 +22,12 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   return (
     <Screen
       header={<BackHeader title={t('backup.title')} />}
-      footer={<ExportButtons onExport={(method) => exportBackup(runtime, method)} />}
+      footer={
+        <ExportButtons
+          shareLabel={t('backup.share')}
+          onExport={(method) => exportBackup(runtime, method)}
+        />
+      }
     >
       <Card>
         <Text variant="strong">{describeLastBackup(t, settings, zone)}</Text>

@@ -9,7 +9,7 @@ import { setRestore } from '@/state/actions/restore';
 import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { RestorePreview } from '../components/RestorePreview';
-import { SummaryCards } from '../components/SummaryCards';
+import { Corrections, Differences, NewRecords } from '../components/Summary';
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
   const runtime = useRuntime();
@@ -19,13 +19,17 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
 
   if (!restore) return null;
   if ('backup' in restore) return <RestorePreview backup={restore.backup} />;
+
+  const { summary, restoredAt } = restore.outcome;
   return (
     <Screen
       header={<BackHeader title={t('restore.title')} />}
       footer={<Button label={t('restore.finish')} onPress={() => navigation.goBack()} />}
     >
       <Notice icon={Check} text={t('restore.done')} />
-      <SummaryCards summary={restore.outcome} />
+      <Corrections summary={summary} restoredAt={restoredAt} />
+      <NewRecords summary={summary} />
+      <Differences summary={summary} />
     </Screen>
   );
 }

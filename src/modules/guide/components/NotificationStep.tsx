@@ -18,12 +18,21 @@ import {
 import { withoutDeleted } from '@/domain/records';
 import { formatDayAndTime } from '@/lib/i18n/dates';
 import { allowNotificationsAndFinish, finishGuide } from '@/state/actions/guide';
+import type { RestoreOutcome } from '@/state/actions/restore';
 import { changeSettings, openSystemSettings } from '@/state/actions/settings';
 import { useRuntime, useStoreState } from '@/state/hooks';
 
+import { RestoredNotice } from './RestoredNotice';
+
 const REMINDERS = ['remindStart', 'remindStop'] as const;
 
-export function NotificationStep({ header }: { header: ReactNode }) {
+interface Props {
+  header: ReactNode;
+  /** Set when the user got here by restoring a backup. */
+  restored?: RestoreOutcome;
+}
+
+export function NotificationStep({ header, restored }: Props) {
   const runtime = useRuntime();
   const { t, settings, notificationAccess } = useStoreState('t', 'settings', 'notificationAccess');
   const { run, isBusy } = useAsyncTask();
@@ -54,6 +63,7 @@ export function NotificationStep({ header }: { header: ReactNode }) {
 
   return (
     <Screen header={header} footer={footer}>
+      {restored && <RestoredNotice {...restored} />}
       <Text role="heading" variant="title">
         {t('guide.notificationTitle')}
       </Text>

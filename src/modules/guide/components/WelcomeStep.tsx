@@ -9,7 +9,12 @@ import { StyleSheet, View } from 'react-native';
 import { useBackupPicker } from '@/components/hooks/useBackupPicker';
 import { Screen } from '@/components/Screen';
 import { Button, ErrorNotice, Icon, IconBadge, Row, Text } from '@/components/ui';
-import { restoreBackup, setRestore, type Restore } from '@/state/actions/restore';
+import {
+  restoreBackup,
+  setRestore,
+  type Restore,
+  type RestoreOutcome,
+} from '@/state/actions/restore';
 import { useRuntime, useStoreState } from '@/state/hooks';
 
 const PROMISES = [
@@ -21,7 +26,7 @@ const PROMISES = [
 interface Props {
   header: ReactNode;
   onNext: () => void;
-  onRestored: () => void;
+  onRestored: (outcome: RestoreOutcome) => void;
 }
 
 export function WelcomeStep({ header, onNext, onRestored }: Props) {
@@ -40,8 +45,9 @@ export function WelcomeStep({ header, onNext, onRestored }: Props) {
 
     const restored = await restoreBackup(runtime, backup, 'replace');
     if (!restored.ok) return;
-    onRestored();
-    if (restored.value.skipped.length > 0) show({ outcome: restored.value });
+    onRestored(restored.value);
+    const { skipped, ended } = restored.value.summary;
+    if (skipped.length > 0 || ended.length > 0) show({ outcome: restored.value });
   });
 
   const footer = (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAsyncTask } from '@/components/hooks/useAsyncTask';
 import { useBackButton } from '@/components/hooks/useBackButton';
 import { finishGuide } from '@/state/actions/guide';
+import type { RestoreOutcome } from '@/state/actions/restore';
 import { useRuntime } from '@/state/hooks';
 
 import { GuideProgress } from '../components/GuideProgress';
@@ -16,6 +17,7 @@ export function Guide() {
   const guideForm = useGuideForm();
   const hasWorkplace = guideForm.added.length > 0;
   const [wantedStep, setWantedStep] = useState(hasWorkplace ? 3 : 1);
+  const [restored, setRestored] = useState<RestoreOutcome>();
   const { run } = useAsyncTask();
 
   const step = hasWorkplace ? wantedStep : Math.min(wantedStep, 2);
@@ -33,11 +35,14 @@ export function Guide() {
       <WelcomeStep
         header={header}
         onNext={() => setWantedStep(2)}
-        onRestored={() => setWantedStep(3)}
+        onRestored={(outcome) => {
+          setRestored(outcome);
+          setWantedStep(3);
+        }}
       />
     );
   }
-  if (step === 3) return <NotificationStep header={header} />;
+  if (step === 3) return <NotificationStep header={header} restored={restored} />;
   return (
     <WorkplaceStep
       // Each workplace gets a fresh screen, scrolled to the top.
