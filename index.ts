@@ -20,12 +20,15 @@ import { securePinVault } from '@/lib/device/pinVault';
 import { appStatePresence } from '@/lib/device/presence';
 import { nativeAppSwitcher } from '@/lib/device/privacy';
 import { sqliteFile } from '@/lib/device/sqlite';
+import { startLifecycle } from '@/state/store/lifecycle';
 import { createRuntime } from '@/state/store/runtime';
+
+// eslint-disable-next-line no-console -- The one place that writes to the device's log.
+const logFailure = (error: unknown) => console.warn(error);
 
 const runtime = createRuntime({
   languageTags: () => getLocales().map((locale) => locale.languageTag),
-  // eslint-disable-next-line no-console -- The one place that writes to the device's log.
-  logFailure: (error) => console.warn(error),
+  logFailure,
   appSwitcher: nativeAppSwitcher,
   backButton: hardwareBackButton,
   clock: deviceClock,
@@ -38,11 +41,12 @@ const runtime = createRuntime({
   flags: storedFlags,
   haptics: expoHaptics,
   locator: expoLocator,
-  notifier: createExpoNotifier(),
+  notifier: createExpoNotifier(logFailure),
   pinVault: securePinVault,
   presence: appStatePresence,
   Picker: NativePicker,
 });
 
 void preventAutoHideAsync();
+startLifecycle(runtime);
 registerRootComponent(() => createElement(App, { runtime }));

@@ -9,12 +9,13 @@ const shared = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 };
 
-/** Screen and device tests, which run once for each platform. */
+/** Screen and device tests run once for each platform, unless they are named `*.android.test.tsx`. */
 function phoneProject(displayName, { watchPlugins, ...preset }) {
   return {
     ...preset,
     displayName,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/lib/device/**/*.test.ts'],
+    testPathIgnorePatterns: displayName === 'ios' ? ['\\.android\\.test\\.'] : [],
     moduleNameMapper: { ...preset.moduleNameMapper, ...shared.moduleNameMapper },
     setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/test/setupScreens.ts'],
     transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },

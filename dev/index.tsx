@@ -5,6 +5,7 @@ import { expoCrypto } from '@/lib/device/crypto';
 import { storedFlags } from '@/lib/device/flags';
 import { appStatePresence } from '@/lib/device/presence';
 import type { Services } from '@/lib/device/services';
+import { startLifecycle } from '@/state/store/lifecycle';
 import { createRuntime } from '@/state/store/runtime';
 
 import { withDemoData } from './demo';
@@ -47,4 +48,5 @@ const services: Services = {
 const isDemo = new URLSearchParams(location.search).has('demo');
 const runtime = createRuntime(isDemo ? withDemoData(services) : services);
 
+startLifecycle(runtime);
 registerRootComponent(() => <App runtime={runtime} />);

@@ -19,7 +19,7 @@ test('a ward day survives a reload between Start and Stop', async ({ page }) => 
   await passGuide(page);
 
   await page.getByTestId('start-now').click();
-  await expect(notifications).toContainText('Ward A, since Fri 07:30');
+  await expect(notifications).toContainText('Ward A · since Fri 07:30');
 
   await page.clock.setSystemTime(new Date('2026-10-23T15:05+02:00'));
   await page.reload();
@@ -28,6 +28,21 @@ test('a ward day survives a reload between Start and Stop', async ({ page }) => 
   await page.getByTestId('stop').click();
   await expect(notifications).toBeEmpty();
   await expect(page.getByTestId('month-total')).toHaveText('7 h 35 min / 320 h');
+});
+
+test('the strip shows a reminder that is due, and its Stop works', async ({ page }) => {
+  const reminder = page.getByRole('paragraph').filter({ hasText: 'Still working?' });
+  await passGuide(page);
+  await page.getByTestId('start-now').click();
+  await page.getByTestId('settings').click();
+  await page.getByRole('switch', { name: 'Reminder to stop' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(reminder).toHaveCount(0);
+
+  await page.clock.setSystemTime(new Date('2026-10-23T15:35+02:00'));
+  await reminder.getByRole('button', { name: 'Stop' }).click();
+
+  await expect(page.getByTestId('month-total')).toHaveText('8 h 5 min / 320 h');
 });
 
 test('a double tap does not reach the next screen’s button', async ({ page }) => {

@@ -18,12 +18,9 @@ import { SchemeContext } from '@/components/ui';
 import { PinGate } from '@/modules/pin/screens/PinGate';
 import { Navigation } from '@/navigation/Navigation';
 import { RuntimeContext, useRuntime, useStoreState } from '@/state/hooks';
-import { startLifecycle } from '@/state/store/lifecycle';
 import type { AppRuntime } from '@/state/store/runtime';
 
 export function App({ runtime }: { runtime: AppRuntime }) {
-  useEffect(() => startLifecycle(runtime), [runtime]);
-
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>

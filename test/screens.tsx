@@ -4,6 +4,7 @@ import { BackHandler, TextInput } from 'react-native';
 import { App } from '@/App';
 import { hardwareBackButton } from '@/lib/device/backButton';
 import type { PickerProps } from '@/lib/device/picker';
+import { startLifecycle } from '@/state/store/lifecycle';
 import { createRuntime } from '@/state/store/runtime';
 
 import { at } from './builders';
@@ -15,6 +16,9 @@ import { aPhone, type FakePhone, type PhoneContents } from './fakes/phone';
 const BETWEEN_TAPS = 700;
 
 let backListeners: (() => boolean)[] = [];
+let stopLifecycle: (() => void) | undefined;
+
+afterEach(() => stopLifecycle?.());
 
 function TypedPicker({ label, part, value, onPick }: PickerProps) {
   return <TextInput aria-label={label} value={value[part]} onChangeText={onPick} />;
@@ -34,7 +38,9 @@ export async function openAppOn(phone: FakePhone, time: string) {
   phone.services.backButton.intercept = hardwareBackButton.intercept;
   phone.services.Picker = TypedPicker;
 
-  render(<App runtime={createRuntime(phone.services)} />);
+  const runtime = createRuntime(phone.services);
+  stopLifecycle = startLifecycle(runtime);
+  render(<App runtime={runtime} />);
   await wait();
   return phone;
 }
@@ -45,6 +51,7 @@ export async function openApp(time: string, contents?: PhoneContents) {
 
 export function killApp() {
   screen.unmount();
+  stopLifecycle?.();
 }
 
 export async function reopenApp(phone: FakePhone, time: string) {

@@ -26,13 +26,16 @@
       #notifications p {
         display: flex;
         align-items: center;
-        justify-content: space-between;
-        gap: 8px;
+        flex-wrap: wrap;
+        gap: 4px 8px;
         margin: 0;
         padding: 4px 12px;
         background: black;
         color: white;
         font: 12px sans-serif;
+      }
+      #notifications span {
+        flex: 1 1 60%;
       }
     </style>
   </head>

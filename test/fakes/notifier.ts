@@ -1,24 +1,29 @@
 import type {
+  ActionResult,
+  Channel,
   NotificationAccess,
+  NotificationContent,
   NotificationResponse,
-  NotificationText,
   Notifier,
   OngoingEntry,
+  ResponseListener,
 } from '@/lib/device/notifier';
 
 export class FakeNotifier implements Notifier {
   permission: NotificationAccess = 'granted';
   /** What the user answers when the system asks. */
   answer: NotificationAccess = 'granted';
+  blocked: Channel[] = [];
   ongoing: OngoingEntry | null = null;
-  reminders = new Map<string, NotificationText & { at: number }>();
+  reminders = new Map<string, NotificationContent & { at: number }>();
+  result: ActionResult | null = null;
   hasOpenedSettings = false;
-  private listener?: (response: NotificationResponse) => void;
+  private listener?: ResponseListener;
   private launchResponse?: NotificationResponse;
 
   /** While the app is not running, the response waits for its launch. */
   respond(response: NotificationResponse) {
-    if (this.listener) this.listener(response);
+    if (this.listener) void this.listener(response);
     else this.launchResponse = response;
   }
 
@@ -32,6 +37,10 @@ export class FakeNotifier implements Notifier {
     return this.permission;
   }
 
+  async blockedChannels() {
+    return this.blocked;
+  }
+
   async requestAccess() {
     if (this.permission === 'askable') this.permission = this.answer;
   }
@@ -40,8 +49,8 @@ export class FakeNotifier implements Notifier {
     this.hasOpenedSettings = true;
   }
 
-  async schedule(id: string, at: number, text: NotificationText) {
-    this.reminders.set(id, { at, ...text });
+  async schedule(id: string, at: number, content: NotificationContent) {
+    this.reminders.set(id, { at, ...content });
   }
 
   async cancel(id: string) {
@@ -60,9 +69,17 @@ export class FakeNotifier implements Notifier {
     this.ongoing = null;
   }
 
-  onResponse(listener: (response: NotificationResponse) => void) {
+  async showResult(result: ActionResult) {
+    this.result = result;
+  }
+
+  async clearResult() {
+    this.result = null;
+  }
+
+  onResponse(listener: ResponseListener) {
     this.listener = listener;
-    if (this.launchResponse) listener(this.launchResponse);
+    if (this.launchResponse) void listener(this.launchResponse);
     this.launchResponse = undefined;
     return () => (this.listener = undefined);
   }

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import type { AppProcess } from './appProcess';
 import type { NativeNotifications } from './notifications';
+import { SimulatedFailure } from '../failures';
 
 // Follows expo-notifications' ExpoHandlingDelegate.kt and EmitterModule.swift, and
 // expo-task-manager's TaskService.java.
@@ -16,6 +17,8 @@ const TAP = {
 /** How a tap on a notification, or on one of its buttons, reaches the app. */
 export class NativeResponses {
   canRegisterTasks = true;
+  /** Whether an app that a task has started also finds the press as its last response. */
+  handsOverAtTaskLaunch = false;
   private tasks = new Set<string>();
   private unfinishedTasks = 0;
   private lastResponse = null;
@@ -33,8 +36,9 @@ export class NativeResponses {
     if (!shown || !action) throw new Error(`Nothing to press: ${title}, ${buttonTitle}`);
 
     const staysOnAndroid = action !== TAP || shown.autoDismiss === false;
-    if (!isAndroid || !staysOnAndroid)
-      {this.notifications.dismiss(shown.notification.request.identifier);}
+    if (!isAndroid || !staysOnAndroid) {
+      this.notifications.dismiss(shown.notification.request.identifier);
+    }
 
     const response = { actionIdentifier: action.identifier, notification: shown.notification };
     const runsTasks = isAndroid && action !== TAP && !this.app.isInFront;
@@ -55,8 +59,7 @@ export class NativeResponses {
   }
 
   private runTask(taskName: string, data) {
-    // A killed app cannot count on the listener, so here it gets the response from the task alone.
-    if (!this.app.isRunning) this.lastResponse = null;
+    if (!this.app.isRunning && !this.handsOverAtTaskLaunch) this.lastResponse = null;
     this.app.startWithoutScreen();
     this.unfinishedTasks += 1;
     this.app.emit('ExpoTaskManager', TASK_EVENT, {
@@ -74,7 +77,9 @@ export class NativeResponses {
       },
       ExpoBackgroundNotificationTasksModule: {
         registerTaskAsync: async (taskName) => {
-          if (!this.canRegisterTasks) throw new Error('Background tasks are not available');
+          if (!this.canRegisterTasks) {
+            throw new SimulatedFailure('Background tasks are not available');
+          }
           this.tasks.add(taskName);
         },
       },

@@ -27,6 +27,10 @@ export class NativeNotifications {
     return [...this.presented.values()];
   }
 
+  get titles() {
+    return this.showing.map(({ title }) => title);
+  }
+
   /** What has yet to appear. */
   get waiting() {
     return [...this.scheduled.values()].map(({ request, at }) => ({ ...request.content, at }));
@@ -46,7 +50,7 @@ export class NativeNotifications {
     for (const { request, at } of [...this.scheduled.values()]) {
       if (at > Date.now()) continue;
       this.scheduled.delete(request.identifier);
-      this.receive(request);
+      this.receive(request, at);
       if (request.trigger.repeats) this.schedule(request);
     }
   }
@@ -62,16 +66,16 @@ export class NativeNotifications {
   }
 
   /** While the app is in front, its handler decides whether a notification shows. */
-  private receive(request) {
-    if (!this.app.isInFront) return this.present(request);
+  private receive(request, date = Date.now()) {
+    if (!this.app.isInFront) return this.present(request, date);
     this.awaitingHandler.set(request.identifier, request);
     this.app.emit('ExpoNotificationsHandlerModule', 'onHandleNotification', {
       id: request.identifier,
-      notification: { request: serialize(request), date: Date.now() },
+      notification: { request: serialize(request), date },
     });
   }
 
-  private present(request) {
+  private present(request, date = Date.now()) {
     const { identifier, content, trigger } = request;
     const channel = isAndroid ? (this.channels.get(trigger?.channelId) ?? FALLBACK_CHANNEL) : null;
     if (this.permission !== 'granted' || channel?.importance === IMPORTANCE.none) return;
@@ -82,7 +86,7 @@ export class NativeNotifications {
       makesSound: content.sound && channel?.sound !== null,
       // Android builds the buttons once, so a later change to the category does not reach them.
       buttons: this.categories.get(content.categoryIdentifier) ?? [],
-      notification: { request: serialize(request), date: Date.now() },
+      notification: { request: serialize(request), date },
     });
   }
 
@@ -108,7 +112,7 @@ export class NativeNotifications {
         },
       },
       ExpoNotificationChannelManager: {
-        getNotificationChannelsAsync: async () => [...this.channels.values()],
+        getNotificationChannelAsync: async (id) => this.channels.get(id) ?? null,
         // An app can rename a channel that exists, but it cannot make it louder.
         setNotificationChannelAsync: async (id, options) => {
           this.channels.set(id, { ...(this.channels.get(id) ?? options), id, name: options.name });

@@ -1,38 +1,43 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import type { NotificationResponse, Notifier, NotifierLabels, OngoingEntry } from './notifier';
+import { buttonsFor, createButtons, listenForResponses } from './notificationButtons';
+import { blockedChannels, CHANNEL_IDS, createChannels } from './notificationChannels';
+import type { ActionResult, Notifier, OngoingEntry } from './notifier';
 
-const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
+const { DATE, TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
 
-/** The id of the running notification, of its Android channel and of its category. */
-const RUNNING = 'running';
-const REMINDERS_CHANNEL = 'reminders';
-const STOP_ACTION = 'stop';
+const RUNNING_ID = 'running';
+const RESULT_ID = 'result';
 const REPOST_SECONDS = 15 * 60;
 
-export function createExpoNotifier(): Notifier {
-  let wantedKey: string | null = null;
+const isReminder = (id: string) => id !== RUNNING_ID && id !== RESULT_ID;
 
-  // In the foreground, a notification shows only after this handler answers. A Stop can come in
-  // between, so the handler turns away a running notification that is no longer wanted.
+export function createExpoNotifier(logFailure: (error: unknown) => void): Notifier {
+  let runningKey: string | null = null;
+
+  // In the foreground, a notification shows only after this handler answers. By then the work may
+  // have stopped, and a result is not needed once the user is in the app.
   Notifications.setNotificationHandler({
-    handleNotification({ request }) {
-      const isReminder = request.identifier !== RUNNING;
-      return Promise.resolve({
-        shouldShowList: isReminder || request.content.data?.key === wantedKey,
-        shouldShowBanner: isReminder,
-        shouldPlaySound: isReminder,
+    handleNotification: ({ request: { identifier, content } }) =>
+      Promise.resolve({
+        shouldShowList: isReminder(identifier) || content.data?.key === runningKey,
+        shouldShowBanner: isReminder(identifier),
+        shouldPlaySound: isReminder(identifier),
         shouldSetBadge: false,
-      });
-    },
+      }),
   });
 
   return {
-    prepare,
+    blockedChannels,
+    showResult,
     cancel: remove,
-    onResponse,
+    clearResult: () => Notifications.dismissNotificationAsync(RESULT_ID),
     openSystemSettings: () => Linking.openSettings(),
+
+    async prepare({ channels, buttons }) {
+      await Promise.all([createChannels(channels), createButtons(buttons, logFailure)]);
+    },
 
     async access() {
       // Android can give the status "denied" before it has asked, so the status is not used.
@@ -45,67 +50,51 @@ export function createExpoNotifier(): Notifier {
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },
 
-    async schedule(identifier, date, text) {
+    async schedule(identifier, date, { title, body, target }) {
       await Notifications.scheduleNotificationAsync({
         identifier,
-        content: { ...text, sound: true },
-        trigger: { type: SchedulableTriggerInputTypes.DATE, date, channelId: REMINDERS_CHANNEL },
+        content: { title, body, sound: true, ...(target && buttonsFor(target)) },
+        trigger: { type: DATE, date, channelId: CHANNEL_IDS.reminders },
       });
     },
 
     async reminderIds() {
       const requests = [
         ...(await Notifications.getAllScheduledNotificationsAsync()),
-        ...(await showing()),
+        ...(await presentedRequests()),
       ];
-      return requests.map(({ identifier }) => identifier).filter((id) => id !== RUNNING);
+      return requests.map(({ identifier }) => identifier).filter(isReminder);
     },
 
     showOngoing(entry) {
-      wantedKey = entry.key;
+      runningKey = entry.key;
       return Platform.OS === 'android' ? showOnAndroid(entry) : showOnIos(entry);
     },
 
     clearOngoing() {
-      wantedKey = null;
-      return remove(RUNNING);
+      runningKey = null;
+      return remove(RUNNING_ID);
     },
+
+    onResponse: (listener) =>
+      listenForResponses(async (response, id) => {
+        await listener(response);
+        // Android leaves a notification showing after one of its buttons is pressed.
+        if (isReminder(id)) await Notifications.dismissNotificationAsync(id);
+      }, logFailure),
   };
 }
 
-async function prepare(labels: NotifierLabels): Promise<void> {
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(RUNNING, {
-      name: labels.runningChannel,
-      importance: AndroidImportance.LOW,
-      showBadge: false,
-    });
-    await Notifications.setNotificationChannelAsync(REMINDERS_CHANNEL, {
-      name: labels.remindersChannel,
-      importance: AndroidImportance.DEFAULT,
-    });
-  }
-  await Notifications.setNotificationCategoryAsync(RUNNING, [
-    // A killed app runs no JavaScript unless the action opens it.
-    {
-      identifier: STOP_ACTION,
-      buttonTitle: labels.stopAction,
-      options: { opensAppToForeground: true },
-    },
-  ]);
-}
-
 async function postRunning(
-  { key, title, body }: OngoingEntry,
+  { title, body, key }: OngoingEntry,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
   await Notifications.scheduleNotificationAsync({
-    identifier: RUNNING,
+    identifier: RUNNING_ID,
     content: {
       title,
       body,
-      data: { key },
-      categoryIdentifier: RUNNING,
+      ...buttonsFor({ key }),
       sound: false,
       sticky: true,
       autoDismiss: false,
@@ -116,19 +105,21 @@ async function postRunning(
 }
 
 async function showOnAndroid(entry: OngoingEntry): Promise<void> {
-  await postRunning(entry, { channelId: RUNNING });
+  const channelId = CHANNEL_IDS.running;
+  // Always posted anew, because each posting's Stop works only once.
+  await postRunning(entry, { channelId });
   // A swipe, a reboot or an update clears it. A repeating copy outlives those and takes its place.
   await postRunning(entry, {
-    type: SchedulableTriggerInputTypes.TIME_INTERVAL,
+    type: TIME_INTERVAL,
     seconds: REPOST_SECONDS,
     repeats: true,
-    channelId: RUNNING,
+    channelId,
   });
 }
 
 /** iOS has no sticky notifications, so it is posted again whenever it is missing or out of date. */
 async function showOnIos(entry: OngoingEntry): Promise<void> {
-  const isShowing = (await showing()).some(
+  const isShowing = (await presentedRequests()).some(
     ({ content }) =>
       content.data?.key === entry.key &&
       content.title === entry.title &&
@@ -137,25 +128,21 @@ async function showOnIos(entry: OngoingEntry): Promise<void> {
   if (!isShowing) await postRunning(entry, null);
 }
 
-async function showing(): Promise<Notifications.NotificationRequest[]> {
+async function showResult({ title, body, needsAttention }: ActionResult): Promise<void> {
+  // On iOS every button opens the app, which shows the result itself.
+  if (Platform.OS !== 'android') return;
+  await Notifications.scheduleNotificationAsync({
+    identifier: RESULT_ID,
+    content: { title, body, sound: needsAttention },
+    trigger: { channelId: CHANNEL_IDS.results },
+  });
+}
+
+async function presentedRequests(): Promise<Notifications.NotificationRequest[]> {
   return (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request);
 }
 
 async function remove(id: string): Promise<void> {
   await Notifications.cancelScheduledNotificationAsync(id);
   await Notifications.dismissNotificationAsync(id);
-}
-
-function onResponse(listener: (response: NotificationResponse) => void): () => void {
-  function deliver({ actionIdentifier, notification }: Notifications.NotificationResponse) {
-    Notifications.clearLastNotificationResponse();
-    const key = notification.request.content.data?.key;
-    const isStop = actionIdentifier === STOP_ACTION && typeof key === 'string';
-    listener(isStop ? { kind: 'stop', key } : { kind: 'tap' });
-  }
-
-  const subscription = Notifications.addNotificationResponseReceivedListener(deliver);
-  const atLaunch = Notifications.getLastNotificationResponse();
-  if (atLaunch) deliver(atLaunch);
-  return () => subscription.remove();
 }

@@ -7,6 +7,8 @@ export interface Presence {
 
 export const appStatePresence: Presence = {
   subscribe(listener) {
+    // A notification's button can launch the app straight into the background.
+    if (AppState.currentState === 'background') listener(false);
     const subscription = AppState.addEventListener('change', (state) =>
       listener(state === 'active'),
     );

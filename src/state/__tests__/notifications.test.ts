@@ -168,13 +168,22 @@ describe('reminders', () => {
     expect(phone.notifier.timesOf('Starting work?')).toEqual([]);
   });
 
-  it('to stop follow the workplace’s median length', async () => {
+  it('to stop follow the usual length', async () => {
     const { runtime, phone } = await beforeWork();
 
     await startWork(runtime, WARD.id);
     await wait();
 
     expect(phone.notifier.timesOf('Still working?')).toEqual([at('2026-10-05T13:30')]);
+  });
+
+  it('do not ring for a time that has passed', async () => {
+    const { phone } = await launchAt('2026-10-05T18:00', {
+      entries: [running],
+      settings: { remindStop: true },
+    });
+
+    expect(phone.notifier.timesOf('Still working?')).toEqual([]);
   });
 
   it('to stop are cancelled by Stop', async () => {

@@ -1,23 +1,83 @@
-import type { NotificationResponse } from '@/lib/device/notifier';
+import { whyCannotStart } from '@/domain/startReminders';
+import type { Instant } from '@/domain/time/instant';
+import type {
+  ActionResult,
+  NotificationAction,
+  NotificationResponse,
+  StartAction,
+} from '@/lib/device/notifier';
 
-import { requestStop, thisMinute } from './work';
+import { describeStart, describeStop, notStarted, notStopped } from './notificationResults';
+import { saveStart, saveStop, thisMinute } from './work';
+import { showStartResult, showStopResult } from './workResults';
 import { ongoingKey, syncNotifications } from '../store/notifications';
 import { requestScreen } from '../store/pendingScreen';
-import { waitUntil, type AppRuntime } from '../store/runtime';
+import { tryOrLog, waitUntil, type AppRuntime } from '../store/runtime';
+import { showToast } from '../store/toast';
 
-/** Runs whether or not the app is locked, so a Stop is saved before any PIN prompt. */
+/**
+ * Runs behind the lock, and on Android also with no screen. The app may be shut down as soon as
+ * this resolves, so it awaits every write and notification.
+ */
 export async function handleNotificationResponse(
   runtime: AppRuntime,
   response: NotificationResponse,
 ): Promise<void> {
-  const askedAt = thisMinute(runtime);
-  await waitUntil(runtime, ({ status }) => status === 'ready');
+  const pressedAt = thisMinute(runtime);
+  await waitUntil(runtime, ({ status }) => status !== 'opening');
   requestScreen(runtime, { screen: 'Home' });
 
-  const { running } = runtime.store.getState();
-  if (response.kind === 'stop' && running && response.key === ongoingKey(running)) {
-    await requestStop(runtime, { entryId: running.id, end: askedAt, askedAt });
-  }
-  // iOS removes a notification that is tapped.
+  if (response.kind !== 'tap') await runAction(runtime, response, pressedAt);
+  // Also after a tap, because iOS removes a notification that is tapped.
   await syncNotifications(runtime);
+}
+
+async function runAction(runtime: AppRuntime, action: NotificationAction, pressedAt: Instant) {
+  const { notifier } = runtime.services;
+  const result =
+    action.kind === 'stop'
+      ? await stop(runtime, action.key, pressedAt)
+      : await start(runtime, action, pressedAt);
+
+  if (runtime.store.getState().isInFront) return;
+  await tryOrLog(runtime, () => (result ? notifier.showResult(result) : notifier.clearResult()));
+}
+
+async function stop(runtime: AppRuntime, key: string, pressedAt: Instant): Promise<ActionResult> {
+  const { t, status, running } = runtime.store.getState();
+  if (status !== 'ready') return notStopped(t, t('common.notSaved'));
+  if (!running || key !== ongoingKey(running)) {
+    return alsoAsToast(runtime, notStopped(t, t('notifications.outdated')));
+  }
+
+  const request = { entryId: running.id, end: pressedAt, askedAt: pressedAt };
+  const result = await saveStop(runtime, request);
+  showStopResult(runtime, request, result);
+  return describeStop(runtime.store.getState(), request, result);
+}
+
+async function start(
+  runtime: AppRuntime,
+  action: StartAction,
+  pressedAt: Instant,
+): Promise<ActionResult | null> {
+  const state = runtime.store.getState();
+  const { t } = state;
+  if (state.status !== 'ready') return notStarted(t, t('common.notSaved'));
+  const reason = whyCannotStart(action, { ...state, now: pressedAt });
+  if (reason) return alsoAsToast(runtime, notStarted(t, t(`notifications.${reason}`)));
+
+  const { kind, workplaceId, at } = action;
+  const request = { workplaceId, start: kind === 'startFrom' ? at : pressedAt };
+  const result = await saveStart(runtime, request);
+  showStartResult(runtime, request, result);
+  // This finds out whether the running notification is blocked, on which the answer depends.
+  await syncNotifications(runtime);
+  return describeStart(runtime.store.getState(), request, result);
+}
+
+/** For when the button has opened the app. */
+function alsoAsToast(runtime: AppRuntime, result: ActionResult): ActionResult {
+  showToast(runtime, { text: `${result.title}. ${result.body}` });
+  return result;
 }

@@ -30,12 +30,14 @@ export async function launch(runtime: AppRuntime): Promise<void> {
     return;
   }
 
-  const { settings, phoneZone } = store.getState();
+  const { settings, phoneZone, isInFront } = store.getState();
   if (settings.zone === null) await changeSettings(runtime, { zone: phoneZone });
   await Promise.all([
     resetPinIfDue(runtime),
     applyPinSetting(runtime),
-    syncNotifications(runtime),
+    // A launch in the background is for a pressed button, whose handler syncs. Posting now could
+    // leave the running notification behind, because Android may remove it before it is posted.
+    isInFront && syncNotifications(runtime),
     tryOrLog(runtime, () => services.files.clearCache()),
   ]);
 }

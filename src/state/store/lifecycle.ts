@@ -11,7 +11,10 @@ import { handleNotificationResponse } from '../actions/notifications';
 import { coverAppSwitcher, resetPinIfDue } from '../actions/pin';
 import { closeSheet } from '../actions/sheets';
 
-/** Launches the app and keeps it in step with the clock and the phone. Returns a cleanup function. */
+/**
+ * Launches the app and keeps it in step with the clock and the phone. An entry calls it outside
+ * React, because a notification's button can start the app with no screen. Returns a cleanup function.
+ */
 export function startLifecycle(runtime: AppRuntime): () => void {
   const { clock, notifier, presence } = runtime.services;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -43,8 +46,8 @@ export function startLifecycle(runtime: AppRuntime): () => void {
   void launch(runtime);
   tickOnTheMinute();
   const stopPresence = presence.subscribe((isInFront) => (isInFront ? onReturn() : onLeave()));
-  const stopResponses = notifier.onResponse(
-    (response) => void handleNotificationResponse(runtime, response),
+  const stopResponses = notifier.onResponse((response) =>
+    handleNotificationResponse(runtime, response),
   );
 
   return () => {

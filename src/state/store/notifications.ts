@@ -1,7 +1,11 @@
 import { planNotifications, type NotificationPlan, type Reminder } from '@/domain/notifications';
 import { workplaceOf, type Entry } from '@/domain/records';
-import type { NotificationText } from '@/lib/device/notifier';
-import { formatDayAndTime } from '@/lib/i18n/dates';
+import type {
+  NotificationAccess,
+  NotificationContent,
+  NotificationText,
+} from '@/lib/device/notifier';
+import { formatDayAndTime, formatTime } from '@/lib/i18n/dates';
 
 import { readZonedNow, tryOrLog, type AppRuntime } from './runtime';
 import type { StoreState } from './state';
@@ -10,17 +14,21 @@ const NOTHING: NotificationPlan = { ongoing: null, reminders: [] };
 
 /** Brings the phone's notifications in line with what is stored. It never fails its caller. */
 export function syncNotifications(runtime: AppRuntime): Promise<void> {
+  const { services, store } = runtime;
   return runtime.notificationQueue(async () => {
+    // Work may be running in a database that cannot be read, so its notifications stay.
+    if (store.getState().status !== 'ready') return;
+
     await tryOrLog(runtime, () => prepare(runtime));
-    const access = await tryOrLog(runtime, () => runtime.services.notifier.access());
-    if (access) runtime.store.setState({ notificationAccess: access });
+    const access = await tryOrLog(runtime, () => readAccess(runtime));
     // When access cannot be read, it is left to the system to refuse.
     const plan =
       access && access !== 'granted'
         ? NOTHING
-        : planNotifications({ ...runtime.store.getState(), ...readZonedNow(runtime) });
+        : planNotifications({ ...store.getState(), ...readZonedNow(runtime) });
     await tryOrLog(runtime, () => applyOngoing(runtime, plan.ongoing));
     await tryOrLog(runtime, () => applyReminders(runtime, plan.reminders));
+    if (store.getState().isInFront) await tryOrLog(runtime, () => services.notifier.clearResult());
   });
 }
 
@@ -41,10 +49,26 @@ export function ongoingKey({ id, updatedAt }: Entry): string {
 function prepare({ services, store }: AppRuntime): Promise<void> {
   const { t } = store.getState();
   return services.notifier.prepare({
-    runningChannel: t('notifications.runningChannel'),
-    remindersChannel: t('notifications.remindersChannel'),
-    stopAction: t('work.stop'),
+    channels: {
+      running: t('notifications.runningChannel'),
+      reminders: t('notifications.remindersChannel'),
+      results: t('notifications.resultsChannel'),
+    },
+    buttons: {
+      stop: t('work.stop'),
+      startNow: t('notifications.startNow'),
+      startFrom: t('notifications.startFrom'),
+    },
   });
+}
+
+async function readAccess({ services, store }: AppRuntime): Promise<NotificationAccess> {
+  const notificationAccess = await services.notifier.access();
+  store.setState({
+    notificationAccess,
+    blockedChannels: await services.notifier.blockedChannels(),
+  });
+  return notificationAccess;
 }
 
 function applyOngoing({ services, store }: AppRuntime, entry: Entry | null): Promise<void> {
@@ -56,17 +80,16 @@ function applyOngoing({ services, store }: AppRuntime, entry: Entry | null): Pro
 }
 
 async function applyReminders(
-  { services: { notifier }, store }: AppRuntime,
+  { services: { clock, notifier }, store }: AppRuntime,
   reminders: Reminder[],
 ): Promise<void> {
-  const wanted = new Map(
-    reminders.map((reminder) => [`${reminder.kind}-${reminder.at}`, reminder]),
-  );
+  const wanted = new Map(reminders.map((reminder) => [reminderId(reminder), reminder]));
   for (const id of await notifier.reminderIds()) {
     if (!wanted.has(id)) await notifier.cancel(id);
   }
   for (const [id, reminder] of wanted) {
-    await notifier.schedule(id, reminder.at, reminderText(reminder, store.getState()));
+    if (reminder.at <= clock.now()) continue;
+    await notifier.schedule(id, reminder.at, reminderContent(reminder, store.getState()));
   }
 }
 
@@ -79,6 +102,28 @@ function runningText(entry: Entry, state: StoreState): NotificationText {
   };
 }
 
-function reminderText({ kind }: Reminder, { t }: StoreState): NotificationText {
-  return { title: t(`notifications.${kind}Title`), body: t(`notifications.${kind}Body`) };
+/** A stop reminder's id holds its key, so that one whose Stop no longer works gets removed. */
+function reminderId(reminder: Reminder): string {
+  const id = `${reminder.kind}-${reminder.at}`;
+  return reminder.kind === 'stop' ? `${id}-${ongoingKey(reminder.running)}` : id;
+}
+
+function reminderContent(reminder: Reminder, state: StoreState): NotificationContent {
+  const { t, workplaces, zone } = state;
+  const title = t(`notifications.${reminder.kind}Title`);
+  switch (reminder.kind) {
+    case 'start': {
+      const { workplaceId, at } = reminder;
+      const workplace = workplaceOf(reminder, workplaces).name;
+      const body = t('notifications.startBody', { workplace, time: formatTime(t, at, zone) });
+      return { title, body, target: { workplaceId, at } };
+    }
+    case 'stop': {
+      const { title: workplace, body: since } = runningText(reminder.running, state);
+      const body = t('notifications.stopBody', { workplace, since });
+      return { title, body, target: { key: ongoingKey(reminder.running) } };
+    }
+    case 'backup':
+      return { title, body: t('notifications.backupBody') };
+  }
 }

@@ -1,4 +1,4 @@
-import type { NotificationAccess } from '@/lib/device/notifier';
+import type { Channel, NotificationAccess } from '@/lib/device/notifier';
 import type { Translate } from '@/lib/i18n/translate';
 
 import type { LaunchStatus } from './launch';
@@ -16,6 +16,7 @@ export interface StoreState extends Overview {
   isInFront: boolean;
   isLocked: boolean;
   notificationAccess: NotificationAccess;
+  blockedChannels: Channel[];
   toast: PostedToast | null;
   sheet: WorkSheet | null;
   /** A screen that an action wants shown. Navigation goes there once the app is unlocked. */
@@ -31,6 +32,7 @@ export const INITIAL_STATE: Omit<StoreState, keyof Overview | 't'> = {
   isInFront: true,
   isLocked: false,
   notificationAccess: 'askable',
+  blockedChannels: [],
   toast: null,
   sheet: null,
   pendingScreen: null,

@@ -3,42 +3,55 @@ import { changeSettings, openSystemSettings } from '@/state/actions/settings';
 import { useRuntime, useStoreState } from '@/state/hooks';
 import { requestNotificationAccess } from '@/state/store/notifications';
 
-const SWITCHES = ['notifyRunning', 'remindStart', 'remindStop', 'remindBackup'] as const;
+const SWITCHES = [
+  { name: 'notifyRunning', channel: 'running' },
+  { name: 'remindStart', channel: 'reminders' },
+  { name: 'remindStop', channel: 'reminders' },
+  { name: 'remindBackup', channel: 'reminders' },
+] as const;
 
-/** Without permission every switch shows off, but the stored choices are kept for when it comes. */
+type Switch = (typeof SWITCHES)[number];
+
+/** A switch that the phone blocks shows off, but the stored choice is kept for when it is allowed. */
 export function NotificationSwitches() {
   const runtime = useRuntime();
-  const { t, settings, notificationAccess } = useStoreState('t', 'settings', 'notificationAccess');
-  const isAllowed = notificationAccess === 'granted';
+  const { t, settings, notificationAccess, blockedChannels } = useStoreState(
+    't',
+    'settings',
+    'notificationAccess',
+    'blockedChannels',
+  );
+  const hasAccess = notificationAccess === 'granted';
   const canAsk = notificationAccess === 'askable';
-  const seekAccess = () =>
+  const isAllowed = ({ channel }: Switch) => hasAccess && !blockedChannels.includes(channel);
+  const askToAllow = () =>
     canAsk ? requestNotificationAccess(runtime) : openSystemSettings(runtime);
 
-  async function turn(name: (typeof SWITCHES)[number], isOn: boolean) {
-    await changeSettings(runtime, { [name]: isOn });
-    if (!isAllowed) await seekAccess();
+  async function change(changed: Switch, isOn: boolean) {
+    await changeSettings(runtime, { [changed.name]: isOn });
+    if (!isAllowed(changed)) await askToAllow();
   }
 
   return (
     <Section title={t('notifications.title')}>
-      {!isAllowed && (
-        <Notice text={t('notifications.notAllowed')}>
+      {!SWITCHES.every(isAllowed) && (
+        <Notice text={t(hasAccess ? 'notifications.someBlocked' : 'notifications.notAllowed')}>
           <Button
             variant="plain"
             size="small"
             label={t(canAsk ? 'notifications.allow' : 'common.openSystemSettings')}
-            onPress={seekAccess}
+            onPress={askToAllow}
           />
         </Notice>
       )}
       <RowGroup>
-        {SWITCHES.map((name) => (
+        {SWITCHES.map((each) => (
           <SwitchRow
-            key={name}
-            label={t(`notifications.${name}`)}
-            detail={t(`notifications.${name}Hint`)}
-            isOn={isAllowed && settings[name]}
-            onChange={(isOn) => turn(name, isOn)}
+            key={each.name}
+            label={t(`notifications.${each.name}`)}
+            detail={t(`notifications.${each.name}Hint`)}
+            isOn={isAllowed(each) && settings[each.name]}
+            onChange={(isOn) => change(each, isOn)}
           />
         ))}
       </RowGroup>

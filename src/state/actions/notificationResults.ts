@@ -1,0 +1,79 @@
+import { LIMITS } from '@/domain/limits';
+import { workplaceOf, type Entry } from '@/domain/records';
+import type { Result } from '@/domain/result';
+import { minutesIn } from '@/domain/time/instant';
+import { lateStoppedEntries } from '@/domain/work/forgottenStop';
+import type { StartRequest } from '@/domain/work/starting';
+import type { ActionResult } from '@/lib/device/notifier';
+import { formatDayAndTime, formatEntryTimes, formatTime } from '@/lib/i18n/dates';
+import { formatDuration } from '@/lib/i18n/durations';
+import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
+import type { Translate } from '@/lib/i18n/translate';
+
+import type { WorkChange } from './undo';
+import type { StopRefusal, StopRequest, WorkRefusal } from './work';
+import type { StoreState } from '../store/state';
+
+// The notification that answers a Start or Stop pressed outside the app.
+
+/** Null when the running notification appears, because that is the answer. */
+export function describeStart(
+  state: StoreState,
+  request: StartRequest,
+  result: Result<WorkChange, WorkRefusal>,
+): ActionResult | null {
+  const { t, settings, blockedChannels, workplaces, zone } = state;
+  if (!result.ok) return notStarted(t, explainRefusal(state, result.refusal));
+  if (settings.notifyRunning && !blockedChannels.includes('running')) return null;
+
+  return {
+    title: t('work.started', { time: formatTime(t, request.start, zone) }),
+    body: workplaceOf(request, workplaces).name,
+    needsAttention: false,
+  };
+}
+
+export function describeStop(
+  state: StoreState,
+  request: StopRequest,
+  result: Result<WorkChange<Entry>, StopRefusal>,
+): ActionResult {
+  const { t, settings, workplaces } = state;
+  if (!result.ok) return notStopped(t, explainRefusal(state, result.refusal));
+
+  const entry = { ...result.value.before, end: request.end };
+  const { name } = workplaceOf(entry, workplaces);
+  const minutes = minutesIn(entry);
+  if (minutes === 0) return { title: name, body: t('work.nothingKept'), needsAttention: false };
+
+  const isLate = lateStoppedEntries([entry], settings).length > 0;
+  return {
+    title: t('work.stopped', { duration: formatDuration(minutes) }),
+    body: isLate ? t('notifications.muchLonger') : `${name}, ${formatEntryTimes(t, entry, state)}`,
+    needsAttention: isLate,
+  };
+}
+
+export function notStarted(t: Translate, reason: string): ActionResult {
+  return { title: t('notifications.notStarted'), body: reason, needsAttention: true };
+}
+
+export function notStopped(t: Translate, reason: string): ActionResult {
+  return { title: t('notifications.notStopped'), body: reason, needsAttention: true };
+}
+
+function explainRefusal(state: StoreState, refusal: StopRefusal): string {
+  const { t } = state;
+  switch (refusal.kind) {
+    case 'notSaved':
+      return t('common.notSaved');
+    case 'outdated':
+      return t('notifications.outdated');
+    case 'whenFinished':
+      return t('notifications.whenFinished', { hours: LIMITS.entryHours });
+    case 'clockSetBack':
+      return t('work.clockSetBack', { time: formatDayAndTime(t, refusal.running.start, state) });
+    default:
+      return explainEntryRefusal(t, refusal, state);
+  }
+}
