@@ -15,6 +15,7 @@ import { EntryEditor } from '@/modules/entries/screens/EntryEditor';
 import { Guide } from '@/modules/guide/screens/Guide';
 import { PinSettings } from '@/modules/pin/screens/PinSettings';
 import { LimitEditor } from '@/modules/settings/screens/LimitEditor';
+import { PrivacyPolicy } from '@/modules/settings/screens/PrivacyPolicy';
 import { ProfileEditor } from '@/modules/settings/screens/ProfileEditor';
 import { SettingsMenu } from '@/modules/settings/screens/SettingsMenu';
 import { WorkplaceEditor } from '@/modules/workplaces/screens/WorkplaceEditor';
@@ -71,6 +72,7 @@ export function Navigation() {
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="Pin" component={PinSettings} />
+        <Stack.Screen name="Privacy" component={PrivacyPolicy} />
       </Stack.Navigator>
     </NavigationContainer>
   );

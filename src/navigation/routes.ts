@@ -33,6 +33,7 @@ export type StackRoutes = {
   Backup: undefined;
   Restore: undefined;
   Pin: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

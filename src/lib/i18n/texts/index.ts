@@ -11,6 +11,7 @@ import * as home from './home';
 import * as location from './location';
 import * as notifications from './notifications';
 import * as pin from './pin';
+import * as privacy from './privacy';
 import * as profile from './profile';
 import * as refusals from './refusals';
 import * as report from './report';
@@ -36,6 +37,7 @@ export const topics = {
   location,
   notifications,
   pin,
+  privacy,
   profile,
   refusals,
   report,

@@ -12,6 +12,7 @@ export const en = {
   dark: 'Dark',
   system: 'System',
   privacy: 'Data and privacy',
+  version: 'Version %{version}',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -26,4 +27,5 @@ export const pl: Polish<typeof en> = {
   dark: 'Ciemny',
   system: 'Systemowy',
   privacy: 'Dane i prywatność',
+  version: 'Wersja %{version}',
 };

@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { palettes } from '@/theme';
 import { control, enter, leaveUntil, openApp, tap } from '@test/screens';
 
+import { version } from '../../../../package.json';
+
 const NOW = '2026-10-05T12:00';
 
 async function openSettings(settings) {
@@ -43,6 +45,20 @@ it('lets the profile be emptied', async () => {
   await tap('Save');
 
   expect((await phone.stored()).settings.fullName).toBeNull();
+});
+
+it('shows the version', async () => {
+  await openSettings();
+
+  expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
+});
+
+it('opens the privacy policy', async () => {
+  await openSettings();
+
+  await tap('Privacy');
+
+  expect(screen.getByRole('heading', { name: 'What leaves the phone' })).toBeOnTheScreen();
 });
 
 describe('when notification permission is withdrawn', () => {

@@ -2,6 +2,7 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 
 import { BackHeader } from '@/components/Header';
@@ -14,6 +15,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { changeSettings } from '@/state/actions/settings';
 import { useRuntime, useStoreState } from '@/state/hooks';
 
+import appConfig from '../../../../app.json';
 import { NotificationSwitches } from '../components/NotificationSwitches';
 
 export function SettingsMenu({ navigation }: ScreenProps<'Settings'>) {
@@ -64,6 +66,11 @@ export function SettingsMenu({ navigation }: ScreenProps<'Settings'>) {
             isOn={settings.locationEnabled}
             onChange={(locationEnabled) => changeSettings(runtime, { locationEnabled })}
           />
+          <LinkRow
+            leading={<Icon icon={ShieldCheck} />}
+            label={t('privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
         </RowGroup>
       </Section>
 
@@ -80,6 +87,9 @@ export function SettingsMenu({ navigation }: ScreenProps<'Settings'>) {
 
       <Text variant="small" color="muted">
         {t('common.disclaimer')}
+      </Text>
+      <Text variant="small" color="muted">
+        {t('settings.version', { version: appConfig.expo.version })}
       </Text>
     </Screen>
   );
