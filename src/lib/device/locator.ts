@@ -7,12 +7,13 @@ import { accept, refuse, type Result } from '@/domain/result';
 /** Neither method throws, and each times out 10 s after the permission prompt is answered. */
 export interface Locator {
   /** Takes one fix, asking for permission if it is missing. */
-  currentPosition(): Promise<Result<Position, 'denied' | 'noFix'>>;
+  currentPosition(): Promise<Result<Position, 'denied' | 'imprecise' | 'noFix'>>;
   /** Hands the address to the phone's maps service. */
   findAddress(address: string): Promise<Result<Position, 'denied' | 'notFound'>>;
 }
 
 const TIMEOUT_MS = 10_000;
+const WORST_ACCURACY_M = 1000;
 
 export const expoLocator: Locator = {
   async currentPosition() {
@@ -25,6 +26,8 @@ export const expoLocator: Locator = {
           mayShowUserSettingsDialog: false,
         }),
       );
+      // Approximate access also counts as granted, and its fix can be kilometres off.
+      if ((coords.accuracy ?? 0) > WORST_ACCURACY_M) return refuse('imprecise');
       return accept({ lat: coords.latitude, lon: coords.longitude });
     } catch {
       return refuse('noFix');

@@ -5,7 +5,7 @@ import { accept, refuse, type Result } from '@/domain/result';
 
 import type { AppRuntime } from '../store/runtime';
 
-export type LocationRefusal = 'denied' | 'noFix' | 'notFound';
+export type LocationRefusal = 'denied' | 'imprecise' | 'noFix' | 'notFound';
 export type Recognition = Result<Workplace, LocationRefusal | 'noMatch'>;
 
 /** Takes one fix and answers with a workplace. The position itself never leaves this function. */

@@ -50,6 +50,15 @@ describe('the current position', () => {
     expect(location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
+  it.each([
+    [1000, accept(WARSAW)],
+    [1001, refuse('imprecise')],
+  ])('with an accuracy of %i m is %j', async (accuracy, expected) => {
+    location.getCurrentPositionAsync.mockResolvedValue({ coords: { ...coords, accuracy } });
+
+    expect(await expoLocator.currentPosition()).toEqual(expected);
+  });
+
   it('has no fix when location services are off', async () => {
     location.getCurrentPositionAsync.mockRejectedValue(new Error('Location is unavailable'));
 

@@ -36,7 +36,7 @@ it('says when an address is not found', async () => {
   enter('Address', 'Nowhere');
   await tap('Search');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Address not found');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Address not found/);
 });
 
 it('can be cleared', async () => {

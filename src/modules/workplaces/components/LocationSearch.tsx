@@ -88,7 +88,7 @@ function SearchError({ refusal }: { refusal: LocationRefusal | undefined }) {
   return (
     <>
       <ErrorNotice text={refusal && t(`location.${refusal}`)} />
-      {refusal === 'denied' && (
+      {(refusal === 'denied' || refusal === 'imprecise') && (
         <Button
           variant="plain"
           size="small"
