@@ -4,6 +4,7 @@ import type { MonthCount } from '@/domain/counting';
 import { workplaceOf } from '@/domain/records';
 import { formatMonthName } from '@/lib/i18n/dates';
 import { formatDuration } from '@/lib/i18n/durations';
+import { nameWorkplace } from '@/lib/i18n/names';
 
 import { t } from '../browser/locale';
 import type { CopyProps } from '../workingCopy';
@@ -25,11 +26,11 @@ export function MonthTotals({ count, canReport, copy, onChange }: Props) {
         <strong data-testid="month-total">{formatDuration(count.minutes)}</strong>
       </div>
       {count.workplaceTotals.map((workplaceTotal) => {
-        const { id, name, color } = workplaceOf(workplaceTotal, copy.backup.workplaces);
+        const workplace = workplaceOf(workplaceTotal, copy.backup.workplaces);
         return (
-          <p key={id} className="row">
-            <Dot color={color} />
-            <span className="fill">{name}</span>
+          <p key={workplace.id} className="row">
+            <Dot color={workplace.color} />
+            <span className="fill">{nameWorkplace(t, workplace)}</span>
             {formatDuration(workplaceTotal.minutes)}
           </p>
         );

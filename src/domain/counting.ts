@@ -42,14 +42,19 @@ export function minutesWorked(entry: Pick<Entry, 'start' | 'end'>, now: Instant)
   return minutesIn(workedSpan(entry, now));
 }
 
+/** The entries of one workplace, or all of them for null. */
+export function entriesAt(workplaceId: string | null, entries: Entry[]): Entry[] {
+  return entries.filter((entry) => workplaceId === null || entry.workplaceId === workplaceId);
+}
+
 /** Splits entries at the local midnights of consecutive days. Work outside them is left out. */
 export function countDays(entries: Entry[], days: Day[], { now, zone }: ZonedNow): DayCount[] {
   const counts = emptyDays(days, zone);
-  const ahead = [...counts];
+  const remaining = [...counts];
   for (const entry of timelineOf(entries)) {
     const worked = workedSpan(entry, now);
-    while (ahead[0] && ahead[0].end <= worked.start) ahead.shift();
-    for (const count of ahead) {
+    while (remaining[0] && remaining[0].end <= worked.start) remaining.shift();
+    for (const count of remaining) {
       if (count.start >= worked.end) break;
       addSegment(count, entry, worked);
     }

@@ -1,5 +1,6 @@
 import {
   countMonth,
+  entriesAt,
   workedSpan,
   type DayCount,
   type EntrySegment,
@@ -8,9 +9,11 @@ import {
 import type { Profile } from './forms/profileForm';
 import { rateIn, toGrosze } from './rates';
 import { isRunning, workplaceOf, type Entry, type Origin, type Workplace } from './records';
-import type { Day, Month } from './time/calendar';
+import { addMonths, dayOfMonth, monthOf, type Day, type Month } from './time/calendar';
 import type { Instant, Span } from './time/instant';
-import { clockChangeIn, type ClockChange, type Zone, type ZonedNow } from './time/zone';
+import { clockChangeIn, dayAt, type ClockChange, type Zone, type ZonedNow } from './time/zone';
+
+const DAYS_TO_REPORT_LAST_MONTH = 10;
 
 export interface ReportRequest {
   month: Month;
@@ -31,7 +34,7 @@ export interface ReportRow extends Span {
   clockChange: ClockChange | null;
 }
 
-interface ReportTotal {
+export interface ReportTotal {
   workplace: Workplace;
   minutes: number;
   /** That month's hourly rate in hundredths of a złoty, or null if there was none. */
@@ -53,14 +56,22 @@ export interface Report {
   grosze: number | null;
 }
 
+/** Early in a month, the report that is due is last month's, if that month has any work. */
+export function monthToReport(recent: Entry[], zonedNow: ZonedNow): Month {
+  const today = dayAt(zonedNow.now, zonedNow.zone);
+  const lastMonth = addMonths(monthOf(today), -1);
+  const isLastMonthDue =
+    dayOfMonth(today) <= DAYS_TO_REPORT_LAST_MONTH &&
+    countMonth(recent, lastMonth, zonedNow).minutes > 0;
+  return isLastMonthDue ? lastMonth : monthOf(today);
+}
+
 export function buildReport(
   { month, workplaceId, profile }: ReportRequest,
   { workplaces, entries }: { workplaces: Workplace[]; entries: Entry[] },
   zonedNow: ZonedNow,
 ): Report {
-  const inScope = entries.filter(
-    (entry) => workplaceId === null || entry.workplaceId === workplaceId,
-  );
+  const inScope = entriesAt(workplaceId, entries);
   const { days, workplaceTotals, minutes } = countMonth(inScope, month, zonedNow);
   const totals = (workplaceId === null ? workplaceTotals : [{ workplaceId, minutes }]).map(
     (workplaceTotal) => totalOf(workplaceTotal, workplaces, month),

@@ -1,7 +1,8 @@
 import { OCTOBER } from '@test/backups';
-import { anEntry, WARD } from '@test/builders';
+import { anEntry, aShift, inWarsawAt, WARD } from '@test/builders';
 import { aReport } from '@test/reports';
 
+import { monthToReport } from '../report';
 import { daysFromTo } from '../time/calendar';
 
 it('totals each workplace of the sample October, the deleted one too', () => {
@@ -65,4 +66,14 @@ it.each([
   const entries = [anEntry({ start: '2026-10-05T08:00', end: `2026-10-05T${end}` })];
 
   expect(aReport({ workplaces: [{ ...WARD, hourlyRate }], entries }).grosze).toBe(grosze);
+});
+
+it.each([
+  ['2026-11-01T00:00', '2026-10-20T08:00', '2026-10'],
+  ['2026-11-10T23:59', '2026-10-20T08:00', '2026-10'],
+  ['2026-11-11T00:00', '2026-10-20T08:00', '2026-11'],
+  ['2026-11-03T12:00', '2026-11-01T00:00', '2026-11'],
+  ['2027-01-02T12:00', '2026-12-31T20:00', '2026-12'],
+])('at %s, after a shift from %s, the month to report is %s', (now, start, month) => {
+  expect(monthToReport([aShift(start, 8)], inWarsawAt(now))).toBe(month);
 });

@@ -3,8 +3,9 @@ import { unparse } from 'papaparse';
 import type { Report } from '@/domain/report';
 import { dayAt, timeAt } from '@/domain/time/zone';
 
-import { endTimeOf, footnotes, headerDetails, remarksOn } from './wording';
+import { endTimeOf, footnotes, headerDetails, namedTotals, remarksOn } from './wording';
 import { NO_AMOUNT } from '../i18n/money';
+import { nameWorkplace } from '../i18n/names';
 import type { Translate } from '../i18n/translate';
 
 /** Without it, Excel does not read the file as UTF-8. */
@@ -39,7 +40,7 @@ function rowLines(t: Translate, { rows, zone }: Report) {
   ];
   const cells = rows.map((row) => [
     row.day,
-    row.workplace.name,
+    nameWorkplace(t, row.workplace),
     timeAt(row.start, zone),
     endTimeOf(row, zone),
     row.minutes,
@@ -50,37 +51,37 @@ function rowLines(t: Translate, { rows, zone }: Report) {
   return [heads, ...cells];
 }
 
+/** The blanks keep the workplace, minutes and hours in their columns, and money in its own. */
 function totalLines(t: Translate, report: Report) {
   const heads = [
+    t('report.totals'),
     t('entries.workplace'),
+    '',
+    '',
     t('report.minutes'),
     t('report.hours'),
+    '',
+    '',
     `${t('report.rate')} (PLN)`,
     `${t('report.earnings')} (PLN)`,
   ];
-  const cells = report.totals.map(({ workplace, minutes, rateInGrosze, grosze }) => [
-    workplace.name,
-    minutes,
-    hours(minutes),
-    amount(rateInGrosze),
-    amount(grosze),
-  ]);
-  return [
-    heads,
-    ...cells,
-    [t('report.total'), report.minutes, hours(report.minutes), '', amount(report.grosze)],
-  ];
+  const cells = namedTotals(t, report).map(({ name, minutes, rateInGrosze, grosze }) => {
+    const money = [amount(rateInGrosze), amount(grosze)];
+    return ['', name, '', '', minutes, hours(minutes), '', '', ...money];
+  });
+  return [heads, ...cells];
 }
 
+/** With four decimals, a month's rows add up to within seconds of its total. */
 function hours(minutes: number): string {
-  return withDecimalComma(minutes / 60);
+  return withDecimalComma(minutes / 60, 4);
 }
 
 function amount(grosze: number | null): string {
-  return grosze === null ? NO_AMOUNT : withDecimalComma(grosze / 100);
+  return grosze === null ? NO_AMOUNT : withDecimalComma(grosze / 100, 2);
 }
 
 /** A spreadsheet that splits on semicolons expects a comma, whatever the language. */
-function withDecimalComma(value: number): string {
-  return value.toFixed(2).replace('.', ',');
+function withDecimalComma(value: number, decimals: number): string {
+  return value.toFixed(decimals).replace('.', ',');
 }

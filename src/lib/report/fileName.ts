@@ -1,12 +1,20 @@
 import type { Report } from '@/domain/report';
 
-/** `doba-2026-10-ward-a`, with no ending. Only letters, digits and hyphens reach a file name. */
+/** `doba-2026-10-ward-a`, with no extension. A name with no letter or digit is replaced by the id. */
 export function reportFileName({ month, workplace }: Pick<Report, 'month' | 'workplace'>): string {
-  const plainName = (workplace?.name ?? '')
+  if (workplace === null) return `doba-${month}`;
+  return `doba-${month}-${slugify(workplace.name) || slugify(workplace.id)}`;
+}
+
+/** Keeps only letters and digits, of any script. Latin letters lose their accents. */
+function slugify(text: string): string {
+  const words = text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/([a-z])\p{M}+/gu, '$1')
     // The one Polish letter that Unicode does not split into a letter and an accent.
-    .replace(/ł/g, 'l');
-  return ['doba', month, ...(plainName.match(/[a-z\d]+/g) ?? [])].join('-');
+    .replace(/ł/g, 'l')
+    .normalize('NFC')
+    .match(/[\p{L}\p{N}]+/gu);
+  return words?.join('-') ?? '';
 }

@@ -1,17 +1,33 @@
 import type { Report, ReportRow } from '@/domain/report';
-import { weeksOf } from '@/domain/time/calendar';
 import { dayAt, timeAt, type Zone } from '@/domain/time/zone';
 
 import { reportFileName } from './fileName';
 import { markup, type Markup } from './markup';
+import { paginate, rowHeight } from './pages';
 import { reportStyle } from './style';
-import { endTimeOf, footnotes, headerDetails, remarksOn } from './wording';
+import {
+  endTimeOf,
+  footnotes,
+  headerDetails,
+  namedTotals,
+  remarksOn,
+  type NamedTotal,
+} from './wording';
 import { formatDay, formatMonth } from '../i18n/dates';
 import { formatDuration } from '../i18n/durations';
 import { formatMoney } from '../i18n/money';
+import { nameWorkplace } from '../i18n/names';
 import type { Translate } from '../i18n/translate';
 
+interface Column<Row> {
+  /** The CSS class of its cells. */
+  name: string;
+  head: string;
+  text: (row: Row) => string;
+}
+
 export function reportAsHtml(t: Translate, report: Report): string {
+  const totals = namedTotals(t, report);
   const footer = `${report.profile.fullName}, ${formatMonth(t, report.month)}`;
   // A browser names the printed file after the title.
   return markup`<!doctype html>
@@ -25,10 +41,10 @@ export function reportAsHtml(t: Translate, report: Report): string {
   <h1>${t('report.title')}</h1>
   ${details(t, report)}
   <h2>${t('report.totals')}</h2>
-  ${totalsTable(t, report)}
-  ${footnotes(t, report).map((note) => markup`<p>${note}</p>`)}
+  ${totalsTable(t, totals)}
   <h2>${t('report.byDay')}</h2>
-  ${report.rows.length === 0 ? markup`<p>${t('report.noWork')}</p>` : weekTables(t, report)}
+  ${report.rows.length === 0 ? markup`<p>${t('report.noWork')}</p>` : dayTables(t, report, totals)}
+  <footer>${footnotes(t, report).join(' ')}</footer>
 </body>
 </html>`.source;
 }
@@ -40,61 +56,56 @@ function details(t: Translate, report: Report): Markup {
   return markup`<dl>${pairs.map(([name, value]) => markup`<div><dt>${name}</dt><dd>${value}</dd></div>`)}</dl>`;
 }
 
-function totalsTable(t: Translate, report: Report): Markup {
-  const rows = report.totals.map(({ workplace, minutes, rateInGrosze, grosze }) =>
-    cells([
-      workplace.name,
-      formatDuration(minutes),
-      formatMoney(t, rateInGrosze),
-      formatMoney(t, grosze),
-    ]),
+function totalsTable(t: Translate, totals: NamedTotal[]): Markup {
+  const columns: Column<NamedTotal>[] = [
+    { name: 'workplace', head: t('entries.workplace'), text: (total) => total.name },
+    { name: 'hours', head: t('report.hours'), text: (total) => formatDuration(total.minutes) },
+    { name: 'money', head: t('report.rate'), text: (total) => formatMoney(t, total.rateInGrosze) },
+    { name: 'money', head: t('report.earnings'), text: (total) => formatMoney(t, total.grosze) },
+  ];
+  const rows = totals.map((total) => markup`<tr>${cells(columns, total)}</tr>\n`);
+  return table('totals', columns, rows);
+}
+
+function dayTables(t: Translate, report: Report, totals: NamedTotal[]): Markup[] {
+  // A single workplace is already named above the rows.
+  const showsWorkplace = report.totals.length > 1;
+  const columns = dayColumns(t, report.zone).filter(
+    ({ name }) => showsWorkplace || name !== 'workplace',
   );
-  const total = [
-    t('report.total'),
-    formatDuration(report.minutes),
-    '',
-    formatMoney(t, report.grosze),
+  const rows = report.rows.map((row) => {
+    const height = rowHeight(showsWorkplace ? nameWorkplace(t, row.workplace) : '');
+    return {
+      height,
+      html: markup`<tr style="height: ${String(height)}pt">${cells(columns, row)}</tr>\n`,
+    };
+  });
+  const totalNames = totals.map(({ name }) => name);
+  const pages = paginate(rows, totalNames).map((page) => page.map(({ html }) => html));
+  return pages.map((page) => table('days', columns, page));
+}
+
+function dayColumns(t: Translate, zone: Zone): Column<ReportRow>[] {
+  return [
+    { name: 'date', head: t('report.date'), text: (row) => formatDay(t, row.day, 'short') },
+    {
+      name: 'workplace',
+      head: t('entries.workplace'),
+      text: (row) => nameWorkplace(t, row.workplace),
+    },
+    { name: 'start', head: t('entries.start'), text: (row) => timeAt(row.start, zone) },
+    { name: 'end', head: t('entries.end'), text: (row) => endTimeOf(row, zone) },
+    { name: 'hours', head: t('report.hours'), text: (row) => formatDuration(row.minutes) },
+    { name: 'origin', head: t('report.origin'), text: (row) => t(`entries.${row.origin}`) },
+    { name: 'remarks', head: t('report.remarks'), text: (row) => remarksOn(t, row) },
   ];
-  return markup`<table class="totals">
-    ${heads([t('entries.workplace'), t('report.hours'), t('report.rate'), t('report.earnings')])}
-    <tbody>${rows}</tbody>
-    <tfoot>${cells(total)}</tfoot>
-  </table>`;
 }
 
-/** iOS does not repeat a table's head on a new page. One table a week puts a head on every page. */
-function weekTables(t: Translate, { month, rows, zone }: Report): Markup[] {
-  const names = [
-    t('report.date'),
-    t('entries.workplace'),
-    t('entries.start'),
-    t('entries.end'),
-    t('report.hours'),
-    t('report.origin'),
-    t('report.remarks'),
-  ];
-  return weeksOf(month)
-    .map((week) => rows.filter((row) => week.includes(row.day)).map((row) => dayRow(t, row, zone)))
-    .filter((week) => week.length > 0)
-    .map((week) => markup`<table class="rows">${heads(names)}<tbody>${week}</tbody></table>`);
+function table<Row>(className: string, columns: Column<Row>[], rows: Markup[]): Markup {
+  const heads = columns.map(({ name, head }) => markup`<th class="${name}">${head}</th>`);
+  return markup`<table class="${className}"><thead><tr>${heads}</tr></thead><tbody>${rows}</tbody></table>`;
 }
 
-function dayRow(t: Translate, row: ReportRow, zone: Zone): Markup {
-  return cells([
-    formatDay(t, row.day, 'short'),
-    row.workplace.name,
-    timeAt(row.start, zone),
-    endTimeOf(row, zone),
-    formatDuration(row.minutes),
-    t(`entries.${row.origin}`),
-    remarksOn(t, row),
-  ]);
-}
-
-function heads(names: string[]): Markup {
-  return markup`<thead><tr>${names.map((name) => markup`<th>${name}</th>`)}</tr></thead>`;
-}
-
-function cells(texts: string[]): Markup {
-  return markup`<tr>${texts.map((text) => markup`<td>${text}</td>`)}</tr>\n`;
+function cells<Row>(columns: Column<Row>[], row: Row): Markup[] {
+  return columns.map(({ name, text }) => markup`<td class="${name}">${text(row)}</td>`);
 }

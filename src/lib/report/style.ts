@@ -2,7 +2,7 @@ import { palettes } from '@/theme';
 
 const { text, muted, line, primary } = palettes.light;
 
-/** Printers drop backgrounds, so the report is drawn with type and rules alone. */
+/** Printers drop backgrounds, so the report is drawn with text and lines only. */
 export const reportStyle = (footer: string) => `
 @page {
   size: A4;
@@ -12,26 +12,30 @@ export const reportStyle = (footer: string) => `
   @bottom-left { content: "${escapeCss(footer)}"; }
   @bottom-right { content: counter(page) " / " counter(pages); }
 }
-body { margin: 0; color: ${text}; font: 9pt/1.35 -apple-system, Roboto, "Segoe UI", Arial, sans-serif; }
-h1 { margin: 0 0 10pt; padding-bottom: 6pt; border-bottom: 2pt solid ${primary}; font-size: 17pt; }
-h2 { margin: 18pt 0 4pt; font-size: 11pt; color: ${primary}; break-after: avoid; }
-dl { display: grid; grid-template-columns: 1fr 1fr; gap: 6pt 18pt; margin: 0; }
+body { margin: 0; color: ${text}; font: 8.5pt/11pt -apple-system, Roboto, "Segoe UI", Arial, sans-serif; }
+h1 { margin: 0 0 8pt; padding-bottom: 5pt; border-bottom: 2pt solid ${primary}; font-size: 16pt; line-height: 20pt; }
+h2 { margin: 14pt 0 3pt; font-size: 11pt; color: ${primary}; break-after: avoid; }
+dl { display: grid; grid-template-columns: 2.5fr 1fr 1fr; gap: 5pt 12pt; margin: 0; }
 dt { color: ${muted}; font-size: 8pt; }
-dd { margin: 0; font-size: 10pt; font-weight: 600; overflow-wrap: anywhere; }
-table { width: 100%; margin-bottom: 10pt; border-collapse: collapse; table-layout: fixed; break-inside: avoid; }
+dd { margin: 0; font-size: 9pt; font-weight: 600; overflow-wrap: anywhere; }
+table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 tr { break-inside: avoid; }
-th, td { padding: 3pt 5pt; border-bottom: 0.5pt solid ${line}; text-align: left; vertical-align: top; overflow-wrap: anywhere; font-variant-numeric: tabular-nums; }
+th, td { padding: 2pt 3pt; border-bottom: 0.5pt solid ${line}; text-align: left; white-space: nowrap; font-variant-numeric: tabular-nums; }
 th { border-bottom-color: ${text}; color: ${muted}; font-size: 8pt; }
-tfoot td { border-top: 1pt solid ${text}; border-bottom: 0; font-size: 10pt; font-weight: 700; }
-.totals th:first-child { width: 43%; }
-.totals tr > :not(:first-child), .rows tr > :nth-child(5) { text-align: right; }
-.rows th:nth-child(1) { width: 12%; }
-.rows th:nth-child(3), .rows th:nth-child(4) { width: 8.5%; }
-.rows th:nth-child(5) { width: 11%; }
-.rows th:nth-child(6) { width: 10%; }
-.rows th:nth-child(7) { width: 17%; }
-.rows tr > :nth-child(6) { padding-left: 12pt; }
-p { margin: 4pt 0; color: ${muted}; font-size: 8pt; }
+tr > :first-child { padding-left: 0; }
+tr > :last-child { padding-right: 0; }
+.workplace, .remarks { white-space: normal; overflow-wrap: anywhere; }
+.hours, .money { text-align: right; }
+.totals .hours, .totals .money { width: 76pt; }
+.totals tr:last-child td { border-top: 1pt solid ${text}; border-bottom: 0; font-size: 9.5pt; font-weight: 700; }
+.days + .days { break-before: page; }
+.days .date { width: 57pt; }
+.days .start { width: 40pt; }
+.days .end { width: 30pt; }
+.days .hours { width: 50pt; }
+.days .origin { width: 46pt; padding-left: 10pt; }
+.days .remarks { width: 74pt; }
+footer { margin-top: 10pt; color: ${muted}; font-size: 8pt; break-inside: avoid; }
 `;
 
 /** Writes all but letters and digits by their codes, so that users' text stays text in CSS. */

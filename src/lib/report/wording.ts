@@ -1,10 +1,13 @@
-import type { Report, ReportRow } from '@/domain/report';
+import type { Report, ReportRow, ReportTotal } from '@/domain/report';
 import { timeAt, type Zone } from '@/domain/time/zone';
 
 import { labelClockChange } from '../i18n/durations';
+import { nameWorkplace } from '../i18n/names';
 import type { Translate } from '../i18n/translate';
 
-// What the PDF and the CSV say alike.
+// The wording that the PDF and the CSV share.
+
+export type NamedTotal = Omit<ReportTotal, 'workplace'> & { name: string };
 
 /** Each format writes the month and the time of export in its own way. */
 export function headerDetails(
@@ -16,9 +19,24 @@ export function headerDetails(
     [t('profile.fullName'), report.profile.fullName],
     [t('profile.licenseNo'), report.profile.licenseNo],
     [t('report.month'), dates.month],
-    [t('entries.workplace'), report.workplace?.name ?? t('common.allWorkplaces')],
+    [
+      t('entries.workplace'),
+      report.workplace ? nameWorkplace(t, report.workplace) : t('common.allWorkplaces'),
+    ],
     [t('report.zone'), report.zone],
     [t('report.madeAt'), `${dates.madeOn} ${timeAt(report.madeAt, report.zone)}`],
+  ];
+}
+
+/** Each workplace's total and then the sum. A report on one workplace has only the sum. */
+export function namedTotals(
+  t: Translate,
+  { workplace, totals, minutes, grosze }: Report,
+): NamedTotal[] {
+  if (workplace) return totals.map((total) => ({ ...total, name: t('report.total') }));
+  return [
+    ...totals.map((total) => ({ ...total, name: nameWorkplace(t, total.workplace) })),
+    { name: t('report.total'), minutes, rateInGrosze: null, grosze },
   ];
 }
 

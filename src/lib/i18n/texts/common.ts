@@ -2,6 +2,7 @@ import type { Polish } from '../textTypes';
 
 export const en = {
   appName: 'Doba',
+  currency: 'PLN',
   save: 'Save',
   cancel: 'Cancel',
   delete: 'Delete',
@@ -34,6 +35,7 @@ export const en = {
 
 export const pl: Polish<typeof en> = {
   appName: 'Doba',
+  currency: 'zł',
   save: 'Zapisz',
   cancel: 'Anuluj',
   delete: 'Usuń',

@@ -18,8 +18,8 @@ export const en = {
   earnings: 'Earnings',
   total: 'Total',
   continues: 'continues',
-  noWork: 'No work in this month',
-  estimate: 'Earnings are an estimate at today’s hourly rate.',
+  noWork: 'No entries in this month',
+  estimate: 'Earnings are an estimate at the month’s hourly rate.',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -39,7 +39,7 @@ export const pl: Polish<typeof en> = {
   rate: 'Stawka godzinowa',
   earnings: 'Wynagrodzenie',
   total: 'Razem',
-  continues: 'c.d. następnego dnia',
-  noWork: 'Brak pracy w tym miesiącu',
-  estimate: 'Wynagrodzenie oszacowano według aktualnej stawki godzinowej.',
+  continues: 'c.d. po północy',
+  noWork: 'Brak wpisów w tym miesiącu',
+  estimate: 'Wynagrodzenie oszacowano według stawki z danego miesiąca.',
 };

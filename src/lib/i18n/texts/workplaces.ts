@@ -40,7 +40,7 @@ export const pl: Polish<typeof en> = {
   pink: 'Różowy',
   purple: 'Fioletowy',
   grey: 'Szary',
-  rate: 'Stawka godzinowa w PLN',
+  rate: 'Stawka godzinowa w zł',
   perHour: '%{amount} za godzinę',
   templateCount: { one: '%{count} szablon', few: '%{count} szablony', many: '%{count} szablonów' },
   delete: 'Usuń miejsce pracy',

@@ -1,6 +1,8 @@
 import { parse } from 'papaparse';
 
+import { daysFromTo } from '@/domain/time/calendar';
 import { OCTOBER } from '@test/backups';
+import { anEntry, WARD } from '@test/builders';
 import { aReport } from '@test/reports';
 
 import { translators } from '../../i18n/translate';
@@ -31,18 +33,39 @@ it('writes the 25-hour day as one row, with its workplace in one cell', () => {
     '00:00',
     '24:00',
     '1500',
-    '25,00',
+    '25,0000',
     'live',
     'continues, clock change +1 h',
   ]);
 });
 
 it('totals the month with decimal commas', () => {
-  expect(linesOf()).toContainEqual(['Total', '6455', '107,58', '', '19353,29']);
+  expect(csvOf()).toContain(';Total;;;6455;107,5833;;;–;19353,29');
+});
+
+it('gives each kind of figure a column of its own', () => {
+  const heads = linesOf().filter((line) => line.includes('Minutes'));
+
+  expect(heads.map((line) => line.slice(4))).toEqual([
+    ['Minutes', 'Hours', 'Recorded', 'Remarks'],
+    ['Minutes', 'Hours', '', '', 'Hourly rate (PLN)', 'Earnings (PLN)'],
+  ]);
+});
+
+it('has 22 ward days add up to their total of 166,83 hours', () => {
+  const entries = daysFromTo('2026-10-01', '2026-10-22').map((day) =>
+    anEntry({ start: `${day}T07:30`, end: `${day}T15:05` }),
+  );
+  const csv = reportAsCsv(translators.en, aReport({ workplaces: [WARD], entries }));
+
+  const rows = parse(csv, { delimiter: ';' }).data.filter(([date]) => date.startsWith('2026-10-'));
+  const sum = rows.reduce((hours, row) => hours + Number(row[5].replace(',', '.')), 0);
+
+  expect(sum).toBeCloseTo(166.83, 2);
 });
 
 it('keeps a name that looks like a formula as text', () => {
-  expect(linesOf()).toContainEqual(["'=Clinic <b>", '180', '3,00', '–', '–']);
+  expect(linesOf().flat()).toContain("'=Clinic <b> (deleted)");
 });
 
 it('keeps a formula with a line break as text', () => {
@@ -57,12 +80,12 @@ it('leaves notes out', () => {
 });
 
 it('gives an empty month a total of zero', () => {
-  expect(linesOf({ month: '2026-01' })).toContainEqual(['Total', '0', '0,00', '', '–']);
+  expect(csvOf({ month: '2026-01' })).toContain(';Total;;;0;0,0000;');
 });
 
 it('marks running work', () => {
   const entries = [{ ...OCTOBER.entries[1], end: null }];
   const report = aReport({ ...OCTOBER, entries }, { now: '2026-10-05T10:00' });
 
-  expect(reportAsCsv(translators.en, report)).toContain('07:30;10:00;150;2,50;live;running');
+  expect(reportAsCsv(translators.en, report)).toContain('07:30;10:00;150;2,5000;live;running');
 });
