@@ -46,8 +46,8 @@ export const EntryCard = memo(function EntryCard({ entry, workplace, minutesOnDa
             )}
           </Row>
         </SplitRow>
-        <Row>
-          <Text variant="small" color="muted" fill>
+        <SplitRow style={styles.times}>
+          <Text variant="small" color="muted">
             {formatEntryTimes(t, entry, zonedNow)}
           </Text>
           <View style={styles.marker}>
@@ -55,7 +55,7 @@ export const EntryCard = memo(function EntryCard({ entry, workplace, minutesOnDa
               {t(`entries.${entry.origin}`)}
             </Text>
           </View>
-        </Row>
+        </SplitRow>
         {clockChange && (
           <Text variant="small" color="primary">
             {labelClockChange(t, clockChange)}
@@ -73,7 +73,9 @@ export const EntryCard = memo(function EntryCard({ entry, workplace, minutesOnDa
 
 const useStyles = makeStyles((colors) => ({
   card: { gap: spacing.xs, paddingVertical: spacing.md },
+  times: { columnGap: spacing.xs },
   marker: {
+    marginLeft: 'auto',
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderWidth: 1,

@@ -3,8 +3,8 @@ import { useStoreState } from '@/state/hooks';
 
 import { Notice } from './ui';
 
-export function LimitBanner({ minutes }: { minutes: number }) {
+export function LimitBanner({ minutes, isMonthOver }: { minutes: number; isMonthOver?: boolean }) {
   const { t, settings } = useStoreState('t', 'settings');
-  const warning = limitWarning(t, minutes, settings.monthlyLimitH);
+  const warning = limitWarning(t, minutes, settings.monthlyLimitH, { isMonthOver });
   return warning && <Notice {...warning} />;
 }

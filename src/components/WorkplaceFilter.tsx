@@ -11,6 +11,11 @@ export function workplaceOption(t: Translate, workplace: Workplace): Option<stri
   return { value: workplace.id, label: nameWorkplace(t, workplace), color: workplace.color };
 }
 
+/** The chosen workplace's name, or "All workplaces". */
+export function nameFilter(t: Translate, workplace: Workplace | null): string {
+  return workplace ? nameWorkplace(t, workplace) : t('common.allWorkplaces');
+}
+
 interface Props {
   /** Null for all workplaces. */
   value: Workplace | null;
@@ -30,13 +35,13 @@ export function WorkplaceFilter({ value, onChange }: Props) {
   );
 }
 
-/** Falls back to all workplaces when the chosen one is no longer on offer. */
+/** Falls back to all workplaces when the chosen one is no longer listed. */
 export function useWorkplaceFilter(): [Workplace | null, Props['onChange']] {
-  const [chosenId, choose] = useState<string | null>(null);
-  return [useFilterableWorkplaces().find(({ id }) => id === chosenId) ?? null, choose];
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  return [useFilterableWorkplaces().find(({ id }) => id === chosenId) ?? null, setChosenId];
 }
 
-/** A deleted workplace stays on offer for as long as it has entries. */
+/** A deleted workplace stays listed for as long as it has entries. */
 function useFilterableWorkplaces(): Workplace[] {
   const { workplaces, lastEntries } = useStoreState('workplaces', 'lastEntries');
   return workplaces.filter((workplace) => !isDeleted(workplace) || lastEntries.has(workplace.id));

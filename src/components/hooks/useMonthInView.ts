@@ -1,13 +1,21 @@
-import { useState } from 'react';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation, type ParamListBase } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import type { Month } from '@/domain/time/calendar';
-import { monthAt } from '@/domain/time/zone';
-import { useZonedNow } from '@/state/hooks';
 
-/** Follows the present month, also past its end, unless the user has turned to another. */
-export function useMonthInView(): [Month, (month: Month) => void] {
-  const { now, zone } = useZonedNow();
-  const present = monthAt(now, zone);
+/** A tab's month: `defaultMonth` until the user turns to another. A tap on the open tab resets it. */
+export function useMonthInView(defaultMonth: Month): [Month, (month: Month) => void] {
+  const navigation = useNavigation<BottomTabNavigationProp<ParamListBase>>();
   const [chosen, setChosen] = useState<Month | null>(null);
-  return [chosen ?? present, (month) => setChosen(month === present ? null : month)];
+
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) setChosen(null);
+      }),
+    [navigation],
+  );
+
+  return [chosen ?? defaultMonth, (month) => setChosen(month === defaultMonth ? null : month)];
 }

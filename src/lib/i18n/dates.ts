@@ -22,6 +22,8 @@ const DAY_STYLES = {
   shortWithYear: 'EEE d MMM yyyy',
   /** Saturday 24 October */
   long: 'EEEE d MMMM',
+  /** Saturday 24 October 2026 */
+  longWithYear: 'EEEE d MMMM yyyy',
   /** 24 October 2026 */
   date: 'd MMMM yyyy',
 };
@@ -42,10 +44,15 @@ export function formatDay(t: Translate, day: Day, style: keyof typeof DAY_STYLES
   return formatAs(t, day, DAY_STYLES[style]);
 }
 
-/** "Sat 24 Oct", with the year when it is not this one. */
-export function formatNearDay(t: Translate, day: Day, { now, zone }: ZonedNow): string {
+/** "Sat 24 Oct" or "Saturday 24 October", with the year when it is not this one. */
+export function formatNearDay(
+  t: Translate,
+  day: Day,
+  { now, zone }: ZonedNow,
+  style: 'short' | 'long' = 'short',
+): string {
   const isThisYear = day.slice(0, 4) === dayAt(now, zone).slice(0, 4);
-  return formatDay(t, day, isThisYear ? 'short' : 'shortWithYear');
+  return formatDay(t, day, isThisYear ? style : `${style}WithYear`);
 }
 
 /** "October 2026" */

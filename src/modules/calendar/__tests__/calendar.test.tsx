@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { anEntry } from '@test/builders';
+import { anEntry, aShift, at, CLINIC, WARD } from '@test/builders';
 import { control, field, leaveUntil, openApp, openTab, tap } from '@test/screens';
 
 const weekend = anEntry({ start: '2026-10-24T08:00', end: '2026-10-26T08:00' });
 
-async function openCalendar(now, entries) {
-  const phone = await openApp(now, { entries });
+async function openCalendar(now, entries, contents) {
+  const phone = await openApp(now, { entries, ...contents });
   await openTab('calendar');
   return phone;
 }
@@ -71,4 +71,74 @@ it('offers no Add on a day that has not begun', async () => {
 
   expect(screen.getByText(/once this day has begun/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add entry' })).toBeNull();
+});
+
+it('shows the year of a day in another year', async () => {
+  await openCalendar('2027-01-05T12:00', []);
+
+  await tap('Previous month');
+  await tap(/Thursday 24 December/);
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Thursday 24 December 2026');
+});
+
+it('returns to this month on a tap on the open tab', async () => {
+  await openCalendar('2026-10-28T12:00', []);
+  await tap('Previous month');
+
+  await openTab('calendar');
+
+  expect(screen.getByRole('heading')).toHaveTextContent('October 2026');
+});
+
+it('does not say how much is left of a finished month’s limit', async () => {
+  await openCalendar('2026-11-03T12:00', [weekend], { settings: { monthlyLimitH: 50 } });
+
+  await tap('Previous month');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'The month ended at 98% of your limit of 50 h.',
+  );
+});
+
+describe('the totals', () => {
+  const NOW = '2026-10-28T12:00';
+  const entries = [
+    aShift('2026-10-05T08:00', 7),
+    aShift('2026-10-05T16:00', 3, CLINIC),
+    aShift('2026-10-06T08:00', 7),
+  ];
+
+  it('show only a workplace’s days after a tap on it', async () => {
+    await openCalendar(NOW, entries);
+
+    await tap('Clinic, 3 hours');
+
+    expect(screen.getByTestId('hours-2026-10-05')).toHaveTextContent('3 h');
+    expect(screen.queryByTestId('hours-2026-10-06')).toBeNull();
+  });
+
+  it('show all days again after a tap on the month’s total', async () => {
+    await openCalendar(NOW, entries);
+    await tap('Clinic, 3 hours');
+
+    await tap('All workplaces, 17 hours, of 320 h');
+
+    expect(screen.getByTestId('hours-2026-10-05')).toHaveTextContent('10 h');
+  });
+
+  it('keep the chosen workplace in a month where it has no work', async () => {
+    await openCalendar(NOW, entries);
+    await tap('Clinic, 3 hours');
+
+    await tap('Previous month');
+
+    expect(control('Clinic, 0 hours')).toBeChecked();
+  });
+
+  it('mark a deleted workplace', async () => {
+    await openCalendar(NOW, entries, { workplaces: [WARD, { ...CLINIC, deletedAt: at(NOW) }] });
+
+    expect(screen.getByText('Clinic (deleted)')).toBeOnTheScreen();
+  });
 });

@@ -34,7 +34,7 @@ export function MonthGrid({ month, days, workplaces }: Props) {
   return (
     <View style={isNarrow ? styles.widest : styles.wide}>
       <Card style={styles.grid}>
-        <View aria-hidden style={[styles.week, styles.names]}>
+        <View aria-hidden style={[styles.week, styles.weekdays]}>
           {weekdayNames(t).map((name) => (
             <Text key={name} variant="caption" color="muted" fill {...ONE_LINE}>
               {name}
@@ -44,7 +44,7 @@ export function MonthGrid({ month, days, workplaces }: Props) {
         {weeksOf(month).map((week, row) => (
           <View key={row} style={styles.week}>
             {week.map((day, column) => (
-              <View key={column} style={styles.slot}>
+              <View key={column} style={styles.cell}>
                 {day !== null && (
                   <GridDay
                     day={day}
@@ -116,13 +116,13 @@ function GridDay({
 }
 
 const useStyles = makeStyles((colors) => ({
-  // Reaching into the gutter makes a day 44 px wide on a 320 px phone.
+  // Negative margins make a day 44 px wide on a 320 px phone.
   widest: { marginHorizontal: -spacing.lg },
   wide: { marginHorizontal: -spacing.sm },
   grid: { gap: 0, padding: 2 },
-  names: { paddingVertical: spacing.md },
+  weekdays: { paddingVertical: spacing.md },
   week: { flexDirection: 'row' },
-  slot: { flex: 1 },
+  cell: { flex: 1 },
   day: {
     flexGrow: 1,
     gap: 2,

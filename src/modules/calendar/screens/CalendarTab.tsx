@@ -1,16 +1,14 @@
-import { StyleSheet } from 'react-native';
-
-import { Duration } from '@/components/Duration';
 import { MonthHeader } from '@/components/Header';
 import { useMonthInView } from '@/components/hooks/useMonthInView';
 import { LimitBanner } from '@/components/LimitBanner';
 import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
-import { Card, SplitRow, Text } from '@/components/ui';
-import { WorkplaceName } from '@/components/WorkplaceName';
-import { countMonth, type WorkplaceTotal } from '@/domain/counting';
-import { workplaceOf, type Workplace } from '@/domain/records';
-import { spanOfMonth } from '@/domain/time/zone';
+import { Text } from '@/components/ui';
+import { nameFilter, useWorkplaceFilter } from '@/components/WorkplaceFilter';
+import { WorkplaceTotals } from '@/components/WorkplaceTotals';
+import { countMonth, entriesAt } from '@/domain/counting';
+import { workplaceOf } from '@/domain/records';
+import { monthAt, spanOfMonth } from '@/domain/time/zone';
 import { formatDuration } from '@/lib/i18n/durations';
 import { useStoreState, useZonedNow } from '@/state/hooks';
 import { useEntriesDuring } from '@/state/queries';
@@ -18,51 +16,44 @@ import { useEntriesDuring } from '@/state/queries';
 import { MonthGrid } from '../components/MonthGrid';
 
 export function CalendarTab() {
-  const { settings } = useStoreState('settings');
+  const { t, settings, latest } = useStoreState('t', 'settings', 'latest');
   const zonedNow = useZonedNow();
-  const [month, setMonth] = useMonthInView();
+  const thisMonth = monthAt(zonedNow.now, zonedNow.zone);
+  const [month, setMonth] = useMonthInView(thisMonth);
+  const [workplace, setWorkplaceId] = useWorkplaceFilter();
   const query = useEntriesDuring(spanOfMonth(month, zonedNow.zone));
-  const count = query.data && countMonth(query.data.entries, month, zonedNow);
-  const workplaces = query.data?.workplaces ?? [];
-  const total = `${count ? formatDuration(count.minutes) : '…'} / ${formatDuration(settings.monthlyLimitH * 60)}`;
 
+  const { entries, workplaces = [] } = query.data ?? {};
+  const count = entries && countMonth(entries, month, zonedNow);
+  const shown =
+    entries && workplace ? countMonth(entriesAt(workplace.id, entries), month, zonedNow) : count;
+  const limit = formatDuration(settings.monthlyLimitH * 60);
+
+  // The key scrolls back to the top, because a small phone has no room for both days and totals.
   return (
-    <Screen header={<MonthHeader overline={total} month={month} onChange={setMonth} />}>
+    <Screen
+      key={workplace?.id}
+      header={<MonthHeader overline={nameFilter(t, workplace)} month={month} onChange={setMonth} />}
+    >
       <QueryError query={query} />
-      {count && <LimitBanner minutes={count.minutes} />}
-      <MonthGrid month={month} days={count?.days ?? []} workplaces={workplaces} />
-      {count && <WorkplaceTotals workplaceTotals={count.workplaceTotals} workplaces={workplaces} />}
+      {count && <LimitBanner minutes={count.minutes} isMonthOver={month < thisMonth} />}
+      <MonthGrid month={month} days={shown?.days ?? []} workplaces={workplaces} />
+      {count?.minutes === 0 && (
+        <Text color="muted" centered>
+          {t(latest ? 'report.noWork' : 'common.noEntries')}
+        </Text>
+      )}
+      {count && (
+        <WorkplaceTotals
+          sum={{ minutes: count.minutes, detail: t('calendar.shareOf', { duration: limit }) }}
+          totals={count.workplaceTotals.map((total) => ({
+            workplace: workplaceOf(total, workplaces),
+            minutes: total.minutes,
+          }))}
+          value={workplace}
+          onChange={setWorkplaceId}
+        />
+      )}
     </Screen>
   );
 }
-
-function WorkplaceTotals({
-  workplaceTotals,
-  workplaces,
-}: {
-  workplaceTotals: WorkplaceTotal[];
-  workplaces: Workplace[];
-}) {
-  const { t, latest } = useStoreState('t', 'latest');
-  if (workplaceTotals.length === 0) {
-    return (
-      <Text color="muted" centered>
-        {t(latest ? 'report.noWork' : 'common.noEntries')}
-      </Text>
-    );
-  }
-  return (
-    <Card>
-      {workplaceTotals.map((workplaceTotal) => (
-        <SplitRow key={workplaceTotal.workplaceId} accessible>
-          <WorkplaceName workplace={workplaceOf(workplaceTotal, workplaces)} variant="body" />
-          <Duration minutes={workplaceTotal.minutes} style={styles.total} />
-        </SplitRow>
-      ))}
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  total: { marginLeft: 'auto' },
-});

@@ -11,7 +11,7 @@ import { Button, Column, EmptyState, Notice, SplitRow, Text } from '@/components
 import { countDays, type DayCount } from '@/domain/counting';
 import { workplaceOf, type Workplace } from '@/domain/records';
 import { dayAt, spanOfDay } from '@/domain/time/zone';
-import { capitalize, formatDay } from '@/lib/i18n/dates';
+import { capitalize, formatNearDay } from '@/lib/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { useStoreState, useZonedNow } from '@/state/hooks';
 import { useEntriesDuring } from '@/state/queries';
@@ -27,9 +27,9 @@ export function DayDetail({ route }: ScreenProps<'Day'>) {
 
   return (
     <Screen
-      header={<BackHeader title={capitalize(formatDay(t, day, 'long'))} />}
+      header={<BackHeader title={capitalize(formatNearDay(t, day, zonedNow, 'long'))} />}
       footer={
-        isInFuture ? <Notice text={t('calendar.dayToCome')} /> : <Button icon={Plus} {...add} />
+        isInFuture ? <Notice text={t('calendar.futureDay')} /> : <Button icon={Plus} {...add} />
       }
     >
       <QueryError query={query} />

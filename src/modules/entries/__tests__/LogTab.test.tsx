@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { daysFromTo } from '@/domain/time/calendar';
 import { anEntry, CLINIC } from '@test/builders';
@@ -77,4 +78,13 @@ it('offers to try again when it cannot read', async () => {
   await tap('Try again');
 
   expect(shownTimes()).toHaveLength(2);
+});
+
+it('returns to the top on a tap on the open tab', async () => {
+  await openLog({ entries });
+  const scroll = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+  await openTab('log');
+
+  expect(scroll).toHaveBeenCalledWith({ offset: 0, animated: true });
 });

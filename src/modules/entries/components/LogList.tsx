@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
+import { useRef } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { EntryCard } from '@/components/EntryCard';
@@ -16,6 +18,8 @@ export function LogList({ workplaceId }: { workplaceId: string | null }) {
   const query = useLogPages(workplaceId);
   const rows = query.data?.pages.flat();
   const emptyText = t(workplaceId === null ? 'common.noEntries' : 'entries.noneAtWorkplace');
+  const list = useRef<FlatList>(null);
+  useScrollToTop(list);
 
   function readNextPage() {
     if (query.hasNextPage && !query.isStale) void query.fetchNextPage({ cancelRefetch: false });
@@ -45,6 +49,7 @@ export function LogList({ workplaceId }: { workplaceId: string | null }) {
       )}
       {/* Stale rows are hidden but stay mounted, so that the list keeps its place after a write. */}
       <FlatList
+        ref={list}
         testID="log"
         aria-hidden={query.isStale}
         style={query.isStale && styles.hidden}

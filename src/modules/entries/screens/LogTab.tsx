@@ -5,7 +5,7 @@ import { TabHeader } from '@/components/Header';
 import { useAddEntry } from '@/components/hooks/useAddEntry';
 import { ScreenFrame } from '@/components/Screen';
 import { IconButton } from '@/components/ui';
-import { useWorkplaceFilter, WorkplaceFilter } from '@/components/WorkplaceFilter';
+import { nameFilter, useWorkplaceFilter, WorkplaceFilter } from '@/components/WorkplaceFilter';
 import { useStoreState } from '@/state/hooks';
 import { spacing } from '@/theme';
 
@@ -17,7 +17,7 @@ export function LogTab() {
   const add = useAddEntry({ workplaceId: workplace?.id });
 
   const header = (
-    <TabHeader overline={workplace?.name ?? t('common.allWorkplaces')} title={t('entries.log')}>
+    <TabHeader overline={nameFilter(t, workplace)} title={t('entries.log')}>
       <IconButton testID="add-entry" icon={Plus} {...add} />
     </TabHeader>
   );

@@ -109,7 +109,7 @@ const useStyles = makeStyles((colors) => ({
   },
   filled: { borderColor: colors.primary, backgroundColor: colors.primary },
   message: { minHeight: 20 },
-  // Yoga adds a least width to a key's share of the row, which would make the keys unequal.
+  // Yoga adds `minWidth` to a key's share of the row, which would make the keys unequal.
   key: { flex: 1, minWidth: 0, minHeight: 60, paddingHorizontal: 0 },
   digit: {
     alignItems: 'center',

@@ -14,13 +14,13 @@ import { PinCheck } from '../components/PinCheck';
 export function PinLock() {
   const runtime = useRuntime();
   const { t } = useStoreState('t');
-  const [hasForgotten, setHasForgotten] = useState(false);
+  const [showsForgotPin, setShowsForgotPin] = useState(false);
 
   // The screens beneath must get neither the back button nor the keyboard.
-  useBackButton(() => (hasForgotten ? setHasForgotten(false) : leaveApp(runtime)));
+  useBackButton(() => (showsForgotPin ? setShowsForgotPin(false) : leaveApp(runtime)));
   useEffect(() => Keyboard.dismiss(), []);
 
-  if (hasForgotten) return <ForgotPin onBack={() => setHasForgotten(false)} />;
+  if (showsForgotPin) return <ForgotPin onBack={() => setShowsForgotPin(false)} />;
   return (
     <Screen
       footer={
@@ -28,7 +28,7 @@ export function PinLock() {
           variant="plain"
           size="small"
           label={t('pin.forgot')}
-          onPress={() => setHasForgotten(true)}
+          onPress={() => setShowsForgotPin(true)}
         />
       }
     >

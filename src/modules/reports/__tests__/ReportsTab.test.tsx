@@ -8,34 +8,51 @@ import { control, openApp, openTab, tap } from '@test/screens';
 async function openOctober(settings = PROFILE) {
   const phone = await openApp('2026-11-03T12:00', { ...OCTOBER, settings });
   await openTab('reports');
-  await tap('Previous month');
   return phone;
 }
 
-it('shows the totals that it will export', async () => {
+it('opens on last month’s total early in a month', async () => {
   await openOctober();
 
-  expect(screen.getByTestId('report-total')).toHaveTextContent(/107 h 35 min.*19,353.29 PLN/);
+  expect(control(/^All workplaces/)).toBeChecked();
+  expect(control(/^All workplaces/)).toHaveTextContent(/107 h 35 min.*19,353.29 PLN/);
 });
 
 it('shares one workplace as CSV', async () => {
   const phone = await openOctober();
 
-  await tap('Ward A');
+  await tap(/^Ward A/);
   await tap('CSV');
   await tap('Share');
 
   expect(phone.files.shared).toEqual([
-    { name: 'doba-2026-10-ward-a.csv', text: expect.stringContaining('Total;1895;31,58;;4753,29') },
+    {
+      name: 'doba-2026-10-ward-a.csv',
+      text: expect.stringContaining('Total;;;1895;31,5833;;;150,50;4753,29'),
+    },
   ]);
 });
 
 it('reports on a deleted workplace', async () => {
-  await openOctober();
+  const phone = await openOctober();
 
-  await tap('=Clinic <b> (deleted)');
+  await tap('=Clinic <b> (deleted), 3 hours');
+  await tap('Share');
 
-  expect(screen.getByTestId('report-total')).toHaveTextContent('Total3 h');
+  expect(phone.files.shared).toEqual([
+    { name: 'doba-2026-10-clinic-b.pdf', text: expect.stringContaining('(deleted)') },
+  ]);
+});
+
+it('reports on a workplace with no work in the month', async () => {
+  const phone = await openOctober();
+
+  await tap('Next month');
+  await tap('Next month');
+  await tap('Ward A, 0 hours');
+  await tap('Share');
+
+  expect(phone.files.shared).toMatchObject([{ name: 'doba-2026-12-ward-a.pdf' }]);
 });
 
 it('saves to a folder', async () => {

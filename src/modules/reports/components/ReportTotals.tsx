@@ -1,49 +1,44 @@
-import { View } from 'react-native';
-
-import { Duration } from '@/components/Duration';
-import { Card, Field, makeStyles, SplitRow, Text } from '@/components/ui';
-import { WorkplaceName } from '@/components/WorkplaceName';
+import { Column, Text } from '@/components/ui';
+import { WorkplaceTotals } from '@/components/WorkplaceTotals';
+import { withoutDeleted, type Workplace } from '@/domain/records';
 import type { Report } from '@/domain/report';
 import { formatMoney } from '@/lib/i18n/money';
 import { useStoreState } from '@/state/hooks';
-import { spacing } from '@/theme';
 
-export function ReportTotals({ report }: { report: Report }) {
-  const { t } = useStoreState('t');
-  const styles = useStyles();
-  const hasEarnings = report.grosze !== null;
-
-  const figures = ({ minutes, grosze }: Pick<Report, 'minutes' | 'grosze'>) => (
-    <View style={styles.figures}>
-      <Duration minutes={minutes} />
-      {hasEarnings && (
-        <Text variant="small" color="muted" tabular>
-          {formatMoney(t, grosze)}
-        </Text>
-      )}
-    </View>
-  );
-
-  return (
-    <Field label={t('report.totals')} hint={hasEarnings ? t('report.estimate') : undefined}>
-      <Card>
-        {report.totals.length === 0 && <Text color="muted">{t('report.noWork')}</Text>}
-        {report.totals.map((total) => (
-          <SplitRow key={total.workplace.id} accessible>
-            <WorkplaceName workplace={total.workplace} variant="body" />
-            {figures(total)}
-          </SplitRow>
-        ))}
-        <SplitRow testID="report-total" accessible style={styles.sum}>
-          <Text variant="strong">{t('report.total')}</Text>
-          {figures(report)}
-        </SplitRow>
-      </Card>
-    </Field>
-  );
+interface Props {
+  /** The report on all workplaces. */
+  report: Report;
+  value: Workplace | null;
+  onChange: (workplaceId: string | null) => void;
 }
 
-const useStyles = makeStyles((colors) => ({
-  figures: { alignItems: 'flex-end', marginLeft: 'auto' },
-  sum: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.line },
-}));
+export function ReportTotals({ report, ...choice }: Props) {
+  const { t, workplaces } = useStoreState('t', 'workplaces');
+  const earnings = (grosze: number | null) =>
+    grosze === null ? undefined : formatMoney(t, grosze);
+
+  return (
+    <Column>
+      <WorkplaceTotals
+        {...choice}
+        sum={{ minutes: report.minutes, detail: earnings(report.grosze) }}
+        totals={report.totals.map(({ workplace, minutes, grosze }) => ({
+          workplace,
+          minutes,
+          detail: earnings(grosze),
+        }))}
+        alwaysListed={withoutDeleted(workplaces)}
+      />
+      {report.minutes === 0 && (
+        <Text variant="small" color="muted">
+          {t('report.noWork')}
+        </Text>
+      )}
+      {report.grosze !== null && (
+        <Text variant="small" color="muted">
+          {t('report.estimate')}
+        </Text>
+      )}
+    </Column>
+  );
+}
