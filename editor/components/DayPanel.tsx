@@ -2,7 +2,6 @@ import { use, useState } from 'react';
 
 import type { BackupFile } from '@/domain/backup/read';
 import { minutesWorked, workedSpan, type DayCount, type EntrySegment } from '@/domain/counting';
-import { draftOf, newDraft, type EntryDraft } from '@/domain/entries/draft';
 import { isRunning, withoutDeleted, workplaceOf, type Entry } from '@/domain/records';
 import { clockChangeIn } from '@/domain/time/zone';
 import { capitalize, formatDay, formatEntryTimes } from '@/lib/i18n/dates';
@@ -17,16 +16,9 @@ export function DayPanel({
   copy,
   onChange,
 }: CopyProps & { count: DayCount }) {
-  const zone = use(ZoneContext);
   const { backup } = copy;
-  const [editing, setEditing] = useState<{ entry?: Entry; initial: EntryDraft }>();
-  const firstWorkplace = withoutDeleted(backup.workplaces)[0];
-
-  function add(workplaceId: string) {
-    setEditing({
-      initial: newDraft({ workplaceId, day }, backup.templates, { now: writeContext().now, zone }),
-    });
-  }
+  const [editing, setEditing] = useState<{ entry?: Entry }>();
+  const hasWorkplace = withoutDeleted(backup.workplaces).length > 0;
 
   function remove(entry: Entry) {
     const isSure = confirm(`${t('entries.deleteTitle')}\n\n${t('entries.deleteMessage')}`);
@@ -45,12 +37,12 @@ export function DayPanel({
           key={segment.entry.id}
           segment={segment}
           backup={backup}
-          onEdit={() => setEditing({ entry: segment.entry, initial: draftOf(segment.entry, zone) })}
+          onEdit={() => setEditing({ entry: segment.entry })}
           onDelete={() => remove(segment.entry)}
         />
       ))}
-      {firstWorkplace ? (
-        <button className="tinted" onClick={() => add(firstWorkplace.id)}>
+      {hasWorkplace ? (
+        <button className="tinted" onClick={() => setEditing({})}>
           {t('entries.add')}
         </button>
       ) : (
@@ -58,7 +50,8 @@ export function DayPanel({
       )}
       {editing && (
         <EntryDialog
-          {...editing}
+          entry={editing.entry}
+          day={day}
           copy={copy}
           onChange={onChange}
           onClose={() => setEditing(undefined)}

@@ -11,7 +11,7 @@ import { t, ZoneContext } from '../browser/locale';
 interface Props {
   edge: EntryEdge;
   value: PickedTime;
-  onChange: (value: PickedTime) => void;
+  onChange: (value: PickedTime, part: keyof PickedTime) => void;
 }
 
 export function EdgeInputs({ edge, value, onChange }: Props) {
@@ -23,12 +23,13 @@ export function EdgeInputs({ edge, value, onChange }: Props) {
       <DayInput
         label={t(`entries.${edge}Date`)}
         value={value.day}
-        onChange={(day) => onChange(repick(value, { day }))}
+        onChange={(day) => onChange(repick(value, { day }), 'day')}
       />
       <TimeInput
+        edge={edge}
         label={t(`entries.${edge}Time`)}
         value={value.time}
-        onChange={(time) => onChange(repick(value, { time }))}
+        onChange={(time) => onChange(repick(value, { time }), 'time')}
       />
       {instants.length > 1 &&
         instants.map((instant) => (
@@ -37,7 +38,7 @@ export function EdgeInputs({ edge, value, onChange }: Props) {
               type="radio"
               name={edge}
               checked={value.instant === instant}
-              onChange={() => onChange({ ...value, instant })}
+              onChange={() => onChange({ ...value, instant }, 'instant')}
             />
             {formatTime(t, instant, zone)}
           </label>

@@ -1,24 +1,17 @@
-import { use, useState } from 'react';
+import { Fragment, use, useDeferredValue, useMemo, useState } from 'react';
 
 import { minutesWorked, workedSpan } from '@/domain/counting';
-import {
-  followsTemplate,
-  resolveDraft,
-  selectableWorkplaces,
-  withStart,
-  withTemplate,
-  withWorkplace,
-  type EntryDraft,
-} from '@/domain/entries/draft';
+import { selectableWorkplaces } from '@/domain/entries/draft';
+import { matchesTemplate, withEnd, withStart, withTemplate } from '@/domain/entries/draftChanges';
 import { endsInFuture, type EntryFields } from '@/domain/entries/editing';
-import type { EntryRefusal } from '@/domain/entries/refusal';
-import type { Entry } from '@/domain/records';
+import type { Entry, Template } from '@/domain/records';
 import { templatesAt } from '@/domain/templates';
+import type { Day } from '@/domain/time/calendar';
 import type { Instant } from '@/domain/time/instant';
 import { clockChangeIn } from '@/domain/time/zone';
 import { explainClockChange, formatDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
-import { nameTemplate } from '@/lib/i18n/names';
+import { describeHours } from '@/lib/i18n/names';
 
 import { t, writeContext, ZoneContext } from '../browser/locale';
 import { useDiscardGuard } from '../browser/unsaved';
@@ -26,29 +19,43 @@ import { saveEntry, type CopyProps } from '../workingCopy';
 import { Notice } from './controls';
 import { EdgeInputs } from './EdgeInputs';
 import { FormDialog } from './FormDialog';
+import { useEntryDraft } from './useEntryDraft';
 import { WorkplaceSelect } from './WorkplaceSelect';
 
 interface Props extends CopyProps {
   /** Left out for a new entry. */
   entry?: Entry;
-  initial: EntryDraft;
+  /** The day on which a new entry starts. */
+  day: Day;
   onClose: () => void;
 }
 
-export function EntryDialog({ entry, initial, copy, onChange, onClose }: Props) {
+export function EntryDialog({ entry, day, copy, onChange, onClose }: Props) {
   const zone = use(ZoneContext);
   const { workplaces, templates } = copy.backup;
-  const [{ now }] = useState(writeContext);
-  const [draft, setDraft] = useState(initial);
-  const [refused, setRefused] = useState<{ draft: EntryDraft; refusal: EntryRefusal }>();
-  const mayDiscard = useDiscardGuard(draft !== initial);
-  const fields = resolveDraft(draft, zone);
-  const refusalOfSave = refused?.draft === draft ? refused.refusal : undefined;
-  const refusal = fields.ok ? refusalOfSave : fields.refusal;
+  const { draft, fields, hasChanges, setDraft, setWorkplace } = useEntryDraft(copy, entry, day);
+  const mayDiscard = useDiscardGuard(hasChanges);
+  const [context, setContext] = useState(writeContext);
+  const { now } = context;
+  // A new key resets the time inputs, so that a template also replaces half-typed text.
+  const [inputsKey, setInputsKey] = useState(0);
+  // The trial save goes through the whole file, so typing does not wait for it.
+  const tried = useDeferredValue(fields);
+  const trial = useMemo(
+    () => (tried.ok ? saveEntry(copy, tried.value, entry, context) : tried),
+    [context, copy, entry, tried],
+  );
+
+  function fillFrom(template: Template) {
+    setDraft(withTemplate(draft, template, zone));
+    setInputsKey(inputsKey + 1);
+  }
 
   function save() {
-    const saved = fields.ok ? saveEntry(copy, fields.value, entry, writeContext()) : fields;
-    if (!saved.ok) return setRefused({ draft, refusal: saved.refusal });
+    const current = writeContext();
+    const saved = fields.ok ? saveEntry(copy, fields.value, entry, current) : fields;
+    // With the same context, the trial shows the same refusal.
+    if (!saved.ok) return setContext(current);
     onChange(saved.value);
     onClose();
   }
@@ -63,30 +70,42 @@ export function EntryDialog({ entry, initial, copy, onChange, onClose }: Props) 
       <WorkplaceSelect
         workplaces={selectableWorkplaces(entry, workplaces)}
         value={draft.workplaceId}
-        onChange={(workplaceId) =>
-          setDraft(withWorkplace(draft, workplaceId, entry, templates, zone))
-        }
+        onChange={setWorkplace}
       />
       <div className="row wrap" role="group" aria-label={t('entries.templates')}>
         {templatesAt(draft.workplaceId, templates).map((template) => (
           <button
             key={template.id}
             type="button"
-            aria-pressed={followsTemplate(draft, template, zone)}
-            onClick={() => setDraft(withTemplate(draft, template, zone))}
+            className="template"
+            aria-pressed={matchesTemplate(draft, template, zone)}
+            onClick={() => fillFrom(template)}
           >
-            {nameTemplate(template)}
+            {template.label} <small>{describeHours(template)}</small>
           </button>
         ))}
       </div>
-      <EdgeInputs
-        edge="start"
-        value={draft.start}
-        onChange={(start) => setDraft(withStart(draft, start, entry))}
-      />
-      {draft.end && (
-        <EdgeInputs edge="end" value={draft.end} onChange={(end) => setDraft({ ...draft, end })} />
+      <Fragment key={inputsKey}>
+        <EdgeInputs
+          edge="start"
+          value={draft.start}
+          onChange={(start) => setDraft(withStart(draft, start, zone))}
+        />
+        {draft.end && (
+          <EdgeInputs
+            edge="end"
+            value={draft.end}
+            onChange={(end, part) => setDraft(withEnd(draft, end, part, zone))}
+          />
+        )}
+      </Fragment>
+      {!trial.ok && (
+        <Notice
+          variant="danger"
+          text={explainEntryRefusal(t, trial.refusal, { now, zone, workplaces })}
+        />
       )}
+      {fields.ok && <TimeNotices fields={fields.value} now={now} />}
       <label>
         {t('entries.note')}
         <textarea
@@ -95,26 +114,21 @@ export function EntryDialog({ entry, initial, copy, onChange, onClose }: Props) 
           onChange={({ target }) => setDraft({ ...draft, note: target.value })}
         />
       </label>
-      {fields.ok && <Outcome fields={fields.value} now={now} />}
-      {refusal && (
-        <Notice
-          variant="danger"
-          text={explainEntryRefusal(t, refusal, { now, zone, workplaces })}
-        />
-      )}
+      <p className="row duration">
+        <span className="muted">{t('entries.duration')}</span>
+        <strong data-testid="duration">
+          {fields.ok ? formatDuration(minutesWorked(fields.value, now)) : '–'}
+        </strong>
+      </p>
     </FormDialog>
   );
 }
 
-function Outcome({ fields, now }: { fields: EntryFields; now: Instant }) {
+function TimeNotices({ fields, now }: { fields: EntryFields; now: Instant }) {
   const zone = use(ZoneContext);
   const clockChange = clockChangeIn(workedSpan(fields, now), zone);
   return (
     <>
-      <p className="row">
-        <span className="muted fill">{t('entries.duration')}</span>
-        <strong data-testid="duration">{formatDuration(minutesWorked(fields, now))}</strong>
-      </p>
       {clockChange && <Notice text={explainClockChange(t, clockChange)} />}
       {endsInFuture(fields, now) && <Notice text={t('entries.endsInFuture')} />}
     </>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { readClockTime } from '@/domain/forms/parse';
+import type { EntryEdge } from '@/domain/entries/refusal';
+import { readClockTime, readEndTime } from '@/domain/forms/parse';
 
 import { t } from '../browser/locale';
 
@@ -18,8 +19,9 @@ export function DayInput(props: Props) {
 }
 
 /** A text field, because the browser's own time field shows a 12-hour clock in some locales. */
-export function TimeInput(props: Props) {
-  return <TypedInput {...props} type="text" read={readClockTime} problem={t('editor.badTime')} />;
+export function TimeInput({ edge, ...props }: Props & { edge: EntryEdge }) {
+  const read = edge === 'end' ? readEndTime : readClockTime;
+  return <TypedInput {...props} type="text" read={read} problem={t('editor.badTime')} />;
 }
 
 interface TypedInputProps extends Props {
@@ -28,7 +30,7 @@ interface TypedInputProps extends Props {
   problem: string;
 }
 
-/** Keeps half-typed text to itself, and holds its form back until the text makes a value. */
+/** Calls `onChange` only with valid values. While the text is invalid, the form cannot be submitted. */
 function TypedInput({ label, value, onChange, type, read, problem }: TypedInputProps) {
   const [typed, setTyped] = useState<{ text: string; value: string }>();
   const text = typed?.value === value ? typed.text : value;

@@ -67,6 +67,20 @@ button[aria-pressed='true'] {
   box-shadow: inset 0 0 0 1px var(--primary);
 }
 
+button.template {
+  max-width: 100%;
+  padding: 4px 12px;
+  text-align: left;
+  overflow-wrap: anywhere;
+}
+
+button.template small {
+  display: block;
+  color: var(--muted);
+  font-size: 12px;
+  font-weight: 400;
+}
+
 label,
 legend {
   font-size: 14px;
@@ -140,6 +154,15 @@ dialog::backdrop {
 
 dialog form {
   display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  gap: 16px;
+  grid-template-columns: minmax(0, 1fr) auto;
+  row-gap: 16px;
+}
+
+/* Each part takes a whole row, except that the duration shares one with the buttons. */
+dialog form > :not(.duration, .duration + *) {
+  grid-column: 1 / -1;
+}
+
+.duration strong {
+  font-size: 20px;
 }

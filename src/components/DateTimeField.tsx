@@ -14,7 +14,8 @@ interface Props {
   label?: string;
   value: PickedTime;
   zone: Zone;
-  onChange: (value: PickedTime) => void;
+  /** `part` is the one that the user picked. */
+  onChange: (value: PickedTime, part: keyof PickedTime) => void;
   isInvalid?: boolean;
 }
 
@@ -30,7 +31,7 @@ export function DateTimeField({ edge, label, value, zone, onChange, isInvalid }:
             label={t(`entries.${edge}Date`)}
             part="day"
             value={value}
-            onPick={(day) => onChange(repick(value, { day }))}
+            onPick={(day) => onChange(repick(value, { day }), 'day')}
           />
         </View>
         <View style={styles.time}>
@@ -39,7 +40,7 @@ export function DateTimeField({ edge, label, value, zone, onChange, isInvalid }:
             part="time"
             value={value}
             isInvalid={isInvalid}
-            onPick={(time) => onChange(repick(value, { time }))}
+            onPick={(time) => onChange(repick(value, { time }), 'time')}
           />
         </View>
       </Row>
@@ -51,7 +52,7 @@ export function DateTimeField({ edge, label, value, zone, onChange, isInvalid }:
             label: formatTime(t, instant, zone),
           }))}
           value={value.instant}
-          onChange={(instant) => onChange({ ...value, instant })}
+          onChange={(instant) => onChange({ ...value, instant }, 'instant')}
         />
       )}
     </Field>

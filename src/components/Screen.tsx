@@ -1,13 +1,24 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRuntime, useStoreState } from '@/state/hooks';
+import { hideSuccessToast } from '@/state/store/toast';
 import { spacing } from '@/theme';
 
 import { DoubleTapShield } from './DoubleTapShield';
+import { useScrollToError } from './hooks/useScrollToError';
 import { ToastView } from './ToastView';
-import { makeStyles } from './ui';
+import { ErrorViewsContext, makeStyles } from './ui';
 
 interface Props {
   header?: ReactNode;
@@ -18,6 +29,7 @@ interface Props {
 
 /** A screen whose content scrolls by itself, such as a list. */
 export function ScreenFrame({ header, footer, children }: Props) {
+  const runtime = useRuntime();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -28,13 +40,17 @@ export function ScreenFrame({ header, footer, children }: Props) {
     paddingRight: insets.right,
   };
 
+  useLayoutEffect(() => {
+    if (!hasTabBar) hideSuccessToast(runtime);
+  }, [hasTabBar, runtime]);
+
   return (
     <View style={[styles.screen, safeArea]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         <View style={styles.fill}>
           {children}
-          <ToastView />
+          <ToastView isFloating={hasTabBar} />
         </View>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
@@ -43,23 +59,35 @@ export function ScreenFrame({ header, footer, children }: Props) {
   );
 }
 
-export function Screen({ children, scrollRef, ...frame }: Props & { scrollRef?: Ref<ScrollView> }) {
+export interface ScreenHandle {
+  scrollToError: () => Promise<void>;
+}
+
+export function Screen({ children, ref, ...frame }: Props & { ref?: Ref<ScreenHandle> }) {
   const styles = useStyles();
+  const { toast } = useStoreState('toast');
+  const { errorViews, scrollRef, contentRef, scrollToError } = useScrollToError();
   const [viewHeight, setViewHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const runsUnderFooter = Boolean(frame.footer) && contentHeight > viewHeight + spacing.lg;
+
+  useImperativeHandle(ref, () => ({ scrollToError }));
+  useEffect(() => {
+    if (toast?.isError) void scrollToError();
+  }, [scrollToError, toast]);
 
   return (
     <ScreenFrame {...frame}>
       <ScrollView
         ref={scrollRef}
+        innerViewRef={contentRef}
         style={runsUnderFooter && styles.divided}
         onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
         onContentSizeChange={(_, height) => setContentHeight(height)}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
-        {children}
+        <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
       </ScrollView>
     </ScreenFrame>
   );

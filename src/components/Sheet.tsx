@@ -11,7 +11,7 @@ import { useBackButton } from './hooks/useBackButton';
 import { ToastView } from './ToastView';
 import { IconButton, makeStyles, Row, Text } from './ui';
 
-const RISE = { duration: 200, easing: Easing.out(Easing.cubic), useNativeDriver: true };
+const SLIDE_IN = { duration: 200, easing: Easing.out(Easing.cubic), useNativeDriver: true };
 const ROOM_FOR_TOAST = 104;
 
 interface Props {
@@ -29,13 +29,13 @@ export function Sheet({ title, onClose, children }: Props) {
   const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [80, 0] });
 
   useBackButton(onClose);
-  useEffect(() => Animated.timing(shown, { ...RISE, toValue: 1 }).start(), [shown]);
+  useEffect(() => Animated.timing(shown, { ...SLIDE_IN, toValue: 1 }).start(), [shown]);
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: shown }]}>
       <View style={[styles.outside, { minHeight: insets.top + ROOM_FOR_TOAST }]}>
         <Pressable aria-hidden onPress={onClose} style={styles.outside} />
-        <ToastView />
+        <ToastView isFloating />
       </View>
       <Animated.View
         role="dialog"

@@ -14,7 +14,7 @@ function useVisibleToast(): Toast | null {
   return isLocked ? null : toast;
 }
 
-/** Mounted once, at the root, so that a toast's time runs on from screen to screen. */
+/** Mounted once, at the root, so that changing screens does not restart a toast's timer. */
 export function ToastTimer() {
   const runtime = useRuntime();
   const { toast, isLocked } = useStoreState('toast', 'isLocked');
@@ -29,15 +29,18 @@ export function ToastTimer() {
   return null;
 }
 
-/** The screen or sheet on top draws the toast, just above its own buttons so that it hides none. */
-export function ToastView() {
+/**
+ * The screen or sheet on top draws the toast, just above its own buttons. Unless it floats, it takes
+ * its own room, so that it covers no field and no key.
+ */
+export function ToastView({ isFloating }: { isFloating: boolean }) {
   const styles = useStyles();
   const toast = useVisibleToast();
   const isCovered = useIsCovered();
   if (!toast || isCovered) return null;
 
   return (
-    <Row style={[styles.toast, toast.isError && styles.error]}>
+    <Row style={[styles.toast, isFloating && styles.floating, toast.isError && styles.error]}>
       <Text
         role="alert"
         maxFontSizeMultiplier={textScale.tight}
@@ -75,14 +78,18 @@ function ToastButton({ label, onPress, color }: ToastAction & { color: ColorName
 
 const useStyles = makeStyles((colors) => ({
   toast: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    bottom: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    marginVertical: spacing.sm,
     minHeight: 52,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.toast,
+  },
+  floating: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
   error: { backgroundColor: colors.danger },

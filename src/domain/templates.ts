@@ -1,3 +1,4 @@
+import { daysToEnd, type ClockTimes, type EndHints } from './entries/endDay';
 import { isDeleted, type Template } from './records';
 import { addDays, addMinutes, asUtc, daysApart, type ClockTime, type Day } from './time/calendar';
 import { MINUTE, type Instant, type Span } from './time/instant';
@@ -11,14 +12,12 @@ export interface Shift extends Span {
 }
 
 /** A template's hours as a form shows them. */
-export interface FromTo {
-  from: ClockTime;
-  to: ClockTime;
+export interface FromTo extends ClockTimes {
   /** 0 when the work ends on the day that it starts. */
   daysLater: number;
 }
 
-/** Stands in where only the time of day matters. */
+/** A placeholder date, for when only the time of day matters. */
 export const ANY_DAY = '2000-01-01';
 
 export function asFromTo({ startTime, durationMin }: TemplateHours): FromTo {
@@ -32,11 +31,20 @@ export function asTemplateHours({ from, to, daysLater }: FromTo): TemplateHours 
   return { startTime: from, durationMin: (end - start) / MINUTE };
 }
 
-/** The end keeps to the first day on which it can fall, unless the user has chosen another. */
-export function withTime(hours: FromTo, edge: 'from' | 'to', time: ClockTime): FromTo {
-  const soonest = ({ from, to }: FromTo) => (to > from ? 0 : 1);
+/** The end's day follows the new time. `hints` is null once the user has picked that day. */
+export function withTime(
+  hours: FromTo,
+  edge: keyof ClockTimes,
+  time: ClockTime,
+  hints: EndHints | null,
+): FromTo {
   const changed = { ...hours, [edge]: time };
-  return hours.daysLater === soonest(hours) ? { ...changed, daysLater: soonest(changed) } : changed;
+  return hints ? { ...changed, daysLater: daysToEnd(changed, hints) } : changed;
+}
+
+/** The hints of a form that opens on stored hours. */
+export function storedEndHints(hours: FromTo): EndHints {
+  return { expectedMinutes: asTemplateHours(hours).durationMin, storedDaysLater: hours.daysLater };
 }
 
 /** A workplace's templates, earliest first. */

@@ -1,25 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { newDraft, type NewEntryRequest } from '@/domain/entries/newDraft';
+import { blockedSpan } from '@/domain/entries/overlap';
 import { withoutDeleted } from '@/domain/records';
-import type { Day } from '@/domain/time/calendar';
-import { useStoreState } from '@/state/hooks';
+import { useHistory, useStoreState } from '@/state/hooks';
 
-/** The label and action of an Add button. With no workplace to add an entry at, it adds one of those. */
-export function useAddEntry({ day, workplaceId }: { day?: Day; workplaceId?: string }) {
-  const { t, workplaces, latest } = useStoreState('t', 'workplaces', 'latest');
+import { useEntriesAround } from './useEntriesAround';
+
+/** The label and action of an Add button. It adds a workplace instead while none is in use. */
+export function useAddEntry({ day, workplaceId }: NewEntryRequest) {
+  const { t } = useStoreState('t');
+  const history = useHistory();
+  const { entries } = useEntriesAround(day);
   const navigation = useNavigation();
-  const ids = withoutDeleted(workplaces).map(({ id }) => id);
-  const likeliest = [workplaceId, latest?.workplaceId, ...ids].find(
-    (id) => id !== undefined && ids.includes(id),
-  );
+  const idsInUse = withoutDeleted(history.workplaces).map(({ id }) => id);
 
-  return likeliest === undefined
-    ? {
+  function addEntry() {
+    const request = { day, workplaceId: idsInUse.find((id) => id === workplaceId) };
+    const draft = newDraft(request, history, entries.map(blockedSpan));
+    navigation.navigate('Entry', { workplaceId: draft.workplaceId, day });
+  }
+
+  return idsInUse.length > 0
+    ? { label: t('entries.add'), onPress: addEntry }
+    : {
         label: t('common.addWorkplace'),
         onPress: () => navigation.navigate('Workplace', { workplaceId: null }),
-      }
-    : {
-        label: t('entries.add'),
-        onPress: () => navigation.navigate('Entry', { workplaceId: likeliest, day }),
       };
 }

@@ -1,23 +1,30 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 
 import { confirm } from '@/state/actions/confirm';
 import { useRuntime, useStoreState } from '@/state/hooks';
-import { hideToast } from '@/state/store/toast';
+import { hideToast, hideUnrelatedToast } from '@/state/store/toast';
 
 import { useAsyncTask } from './useAsyncTask';
 
+const differsAsJson = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
+
 /** The draft of a screen with a Save button. Leaving with unsaved changes asks first. */
-export function useEditor<Draft>(firstDraft: () => Draft) {
+export function useEditor<Draft>(
+  initialDraft: () => Draft,
+  differs: (a: Draft, b: Draft) => boolean = differsAsJson,
+) {
   const runtime = useRuntime();
   const { t } = useStoreState('t');
   const navigation = useNavigation();
   const task = useAsyncTask();
-  const [initial] = useState(firstDraft);
+  const [initial] = useState(initialDraft);
   const [draft, setDraft] = useState(initial);
   const isFinished = useRef(false);
 
-  usePreventRemove(JSON.stringify(draft) !== JSON.stringify(initial), async ({ data }) => {
+  useLayoutEffect(() => hideUnrelatedToast(runtime), [runtime]);
+
+  usePreventRemove(differs(draft, initial), async ({ data }) => {
     const question = {
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
@@ -32,7 +39,7 @@ export function useEditor<Draft>(firstDraft: () => Draft) {
   function finish(work: () => Promise<boolean>): Promise<void> {
     return task.run(async () => {
       if (isFinished.current) return;
-      // An earlier "saved" must not stand beside this try's refusal.
+      // An error from an earlier try no longer applies.
       hideToast(runtime);
       if (!(await work())) return;
       isFinished.current = true;

@@ -24,14 +24,14 @@ export function useSaveWorkplace(stored: Workplace | undefined, form: WorkplaceF
   const isRefused = hasTried && !details.ok;
   const problems: WorkplaceProblems = isRefused ? details.refusal : {};
 
-  // The toast about the problems goes when they, or the form, do.
+  // Hides the toast once the problems are fixed or the form closes.
   useEffect(() => (isRefused ? () => hideToast(runtime) : undefined), [runtime, isRefused]);
 
   /** Returns the saved workplace, or null after saying why it was not saved. */
   async function save(): Promise<Workplace | null> {
     setHasTried(!details.ok);
     if (!details.ok) {
-      // The field at fault may be scrolled out of sight.
+      // The screen scrolls to the first invalid field when this toast appears.
       showError(runtime, t('common.checkFields'));
       return null;
     }

@@ -1,11 +1,16 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { fontFamily, fontSize, radius, spacing, textScale } from '@/theme';
 
-import { Column } from './layout';
+import { Dot } from './Dot';
+import { useErrorViewRef } from './errorViews';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
 import { Text } from './Text';
 import { makeStyles, useColors } from './theme';
+import { Touchable } from './Touchable';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 
 interface FieldProps {
@@ -16,9 +21,11 @@ interface FieldProps {
 
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   useAnnouncement(error);
+  const styles = useStyles();
+  const ref = useErrorViewRef(error !== undefined);
   const note = error ?? hint;
   return (
-    <Column>
+    <View ref={ref} collapsable={false} style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
       {note !== undefined && (
@@ -26,7 +33,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
           {note}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
 
@@ -58,7 +65,33 @@ export function ValueBox({ text, isInvalid }: { text: string; isInvalid?: boolea
   );
 }
 
+interface SelectFieldProps {
+  label: string;
+  text: string;
+  color: string;
+  onPress: () => void;
+}
+
+/** Shows the chosen option. A tap opens the list of options. */
+export function SelectField({ label, text, color, onPress }: SelectFieldProps) {
+  const styles = useStyles();
+  return (
+    <Field label={label}>
+      <Touchable aria-label={label} aria-valuetext={text} onPress={onPress}>
+        <Row style={styles.box}>
+          <Dot color={color} />
+          <Text fill numberOfLines={1}>
+            {text}
+          </Text>
+          <Icon icon={ChevronDown} />
+        </Row>
+      </Touchable>
+    </Field>
+  );
+}
+
 const useStyles = makeStyles((colors) => ({
+  field: { gap: spacing.sm },
   box: {
     minHeight: 48,
     padding: spacing.md,

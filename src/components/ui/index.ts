@@ -1,9 +1,11 @@
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
+export { Chip } from './Chip';
 export { Choice, ChoiceField, type Option } from './Choice';
 export { Dot } from './Dot';
 export { EmptyState } from './EmptyState';
-export { Field, TextField, ValueBox } from './Field';
+export { ErrorViewsContext, useErrorViewRef } from './errorViews';
+export { Field, SelectField, TextField, ValueBox } from './Field';
 export { IconBadge, Icon } from './Icon';
 export { Layer, useIsCovered } from './Layer';
 export { Column, Row, SplitRow } from './layout';

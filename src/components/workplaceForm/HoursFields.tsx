@@ -1,8 +1,17 @@
 import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { withoutStoredEnd, type ClockTimes, type EndHints } from '@/domain/entries/endDay';
 import { checkField } from '@/domain/forms/parse';
-import { ANY_DAY, asTemplateHours, withTime, type FromTo } from '@/domain/templates';
+import {
+  ANY_DAY,
+  asTemplateHours,
+  storedEndHints,
+  withTime,
+  type FromTo,
+} from '@/domain/templates';
+import type { ClockTime } from '@/domain/time/calendar';
 import { formatDuration } from '@/lib/i18n/durations';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
 import { useStoreState } from '@/state/hooks';
@@ -21,6 +30,20 @@ export function HoursFields({
 }) {
   const { t } = useStoreState('t');
   const minutes = checkField('durationMin', asTemplateHours(hours).durationMin);
+  const [endHints, setEndHints] = useState<EndHints | null>(() => storedEndHints(hours));
+
+  function pickTime(edge: keyof ClockTimes, time: ClockTime) {
+    if (time === hours[edge]) return;
+    const hints = endHints && edge === 'to' ? withoutStoredEnd(endHints) : endHints;
+    setEndHints(hints);
+    onChange(withTime(hours, edge, time, hints));
+  }
+
+  function pickEndDay(daysLater: number) {
+    setEndHints(null);
+    onChange({ ...hours, daysLater });
+  }
+
   return (
     <>
       <Row wrap>
@@ -31,7 +54,7 @@ export function HoursFields({
                 label={t(`templates.${edge}`)}
                 part="time"
                 value={{ day: ANY_DAY, time: hours[edge] }}
-                onPick={(time) => onChange(withTime(hours, edge, time))}
+                onPick={(time) => pickTime(edge, time)}
               />
             </Field>
           </Column>
@@ -41,7 +64,7 @@ export function HoursFields({
         label={t('templates.ends')}
         options={END_DAYS.map((name, value) => ({ value, label: t(`templates.${name}`) }))}
         value={hours.daysLater}
-        onChange={(daysLater) => onChange({ ...hours, daysLater })}
+        onChange={pickEndDay}
       />
       {minutes.ok ? (
         <Notice icon={Clock} text={formatDuration(minutes.value)} />

@@ -1,6 +1,6 @@
-import { FULL_DUTY, WARSAW } from '@test/builders';
+import { FULL_DUTY, NIGHT_DUTY, WARD_DAY, WARSAW } from '@test/builders';
 
-import { asFromTo, asTemplateHours, shiftOn, withTime } from '../templates';
+import { asFromTo, asTemplateHours, shiftOn, storedEndHints, withTime } from '../templates';
 import { minutesIn } from '../time/instant';
 
 it.each([
@@ -29,10 +29,18 @@ it('shows a night duty as ending on the next day', () => {
   });
 });
 
-it('moves the end to the next day when it comes before the start', () => {
-  expect(withTime({ from: '07:30', to: '15:05', daysLater: 0 }, 'from', '20:00').daysLater).toBe(1);
+it.each([
+  { template: WARD_DAY, from: '20:00' },
+  { template: FULL_DUTY, from: '07:30' },
+  { template: NIGHT_DUTY, from: '07:00' },
+])('ends $template.label on the next day when it starts at $from', ({ template, from }) => {
+  const hours = asFromTo(template);
+
+  expect(withTime(hours, 'from', from, storedEndHints(hours)).daysLater).toBe(1);
 });
 
 it('keeps an end day that the user chose', () => {
-  expect(withTime({ from: '08:00', to: '08:00', daysLater: 2 }, 'to', '07:00').daysLater).toBe(2);
+  expect(
+    withTime({ from: '08:00', to: '08:00', daysLater: 2 }, 'to', '01:00', null).daysLater,
+  ).toBe(2);
 });

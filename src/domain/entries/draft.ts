@@ -1,18 +1,12 @@
-import { isDeleted, type Entry, type Template, type Workplace } from '../records';
+import { isDeleted, type Entry, type Workplace } from '../records';
 import { accept, refuse, type Result } from '../result';
-import { shiftOn, templatesAt, type TemplateHours } from '../templates';
+import { storedEndHints } from '../templates';
 import { checkLength, type EntryFields } from './editing';
+import type { EndHints } from './endDay';
 import type { EntryEdge, EntryRefusal } from './refusal';
-import { addDays, daysApart, type Day, type WallClock } from '../time/calendar';
+import { daysApart, type WallClock } from '../time/calendar';
 import type { Instant } from '../time/instant';
-import {
-  dayAt,
-  possibleInstants,
-  wallClockAt,
-  wallClockToInstant,
-  type Zone,
-  type ZonedNow,
-} from '../time/zone';
+import { possibleInstants, wallClockAt, wallClockToInstant, type Zone } from '../time/zone';
 
 // An entry while it is in an editor, on the phone or on the desktop.
 
@@ -27,39 +21,53 @@ export interface EntryDraft {
   /** Null while the work runs. */
   end: PickedTime | null;
   note: string;
+  /** False while a new entry has the hours that the app suggested. */
+  areHoursChosen: boolean;
+  /** What places the end. Null once the user has picked its date, and while the work runs. */
+  endHints: EndHints | null;
+  /** The end as it is stored. Null for a new entry, and once the user has changed the end. */
+  storedEnd: PickedTime | null;
 }
-
-const OFFICE_HOURS: TemplateHours = { startTime: '08:00', durationMin: 480 };
 
 export function pickedAt(instant: Instant, zone: Zone): PickedTime {
   return { ...wallClockAt(instant, zone), instant };
 }
 
-/** Confirming a picker on the reading that it already shows keeps the stored instant. */
+/** Unlike `resolveTime`, this guesses at a missing or repeated time and never refuses. */
+export function instantOf(picked: PickedTime, zone: Zone): Instant {
+  return picked.instant ?? wallClockToInstant(picked, zone);
+}
+
+/** Confirming a picker on the value that it already shows keeps the stored instant. */
 export function repick(picked: PickedTime, change: Partial<WallClock>): PickedTime {
   const { day = picked.day, time = picked.time } = change;
   return day === picked.day && time === picked.time ? picked : { day, time, instant: null };
 }
 
-export function draftOf({ workplaceId, start, end, note }: EntryFields, zone: Zone): EntryDraft {
+export function draftOf(fields: EntryFields, zone: Zone): EntryDraft {
+  const start = pickedAt(fields.start, zone);
+  const end = fields.end === null ? null : pickedAt(fields.end, zone);
   return {
-    workplaceId,
-    start: pickedAt(start, zone),
-    end: end === null ? null : pickedAt(end, zone),
-    note,
+    workplaceId: fields.workplaceId,
+    start,
+    end,
+    note: fields.note,
+    areHoursChosen: true,
+    endHints: end && endHintsOf(start, end),
+    storedEnd: end,
   };
 }
 
-/** A new entry has its workplace's first template: on `day`, or else when that last started. */
-export function newDraft(
-  { workplaceId, day }: { workplaceId: string; day?: Day },
-  templates: Template[],
-  { now, zone }: ZonedNow,
-): EntryDraft {
-  const hours = firstHoursAt(workplaceId, templates);
-  const today = dayAt(now, zone);
-  const lastStarted = shiftOn(today, hours, zone).start <= now ? today : addDays(today, -1);
-  return { workplaceId, note: '', ...timesOn(day ?? lastStarted, hours, zone) };
+export function endHintsOf(start: WallClock, end: WallClock): EndHints {
+  const daysLater = daysApart(start.day, end.day);
+  return storedEndHints({ from: start.time, to: end.time, daysLater });
+}
+
+/** Compares only what the form shows. */
+export function draftsDiffer(a: EntryDraft, b: EntryDraft): boolean {
+  const shown = ({ workplaceId, start, end, note }: EntryDraft) =>
+    JSON.stringify([workplaceId, start, end, note]);
+  return shown(a) !== shown(b);
 }
 
 /** An entry may stay at its deleted workplace, but cannot move to one. */
@@ -70,45 +78,6 @@ export function selectableWorkplaces(
   return workplaces.filter(
     (workplace) => !isDeleted(workplace) || workplace.id === stored?.workplaceId,
   );
-}
-
-export function followsTemplate(draft: EntryDraft, hours: TemplateHours, zone: Zone): boolean {
-  const { start, end } = withTemplate(draft, hours, zone);
-  return (
-    start.time === draft.start.time && end?.day === draft.end?.day && end?.time === draft.end?.time
-  );
-}
-
-export function withTemplate(draft: EntryDraft, hours: TemplateHours, zone: Zone): EntryDraft {
-  const { start, end } = timesOn(draft.start.day, hours, zone);
-  // A template corrects the start of running work without stopping it.
-  return { ...draft, start, end: draft.end && end };
-}
-
-/** A new entry that still has one workplace's first hours takes the next workplace's. */
-export function withWorkplace(
-  draft: EntryDraft,
-  workplaceId: string,
-  stored: Entry | undefined,
-  templates: Template[],
-  zone: Zone,
-): EntryDraft {
-  const moved = { ...draft, workplaceId };
-  const isUntouched =
-    !stored && followsTemplate(draft, firstHoursAt(draft.workplaceId, templates), zone);
-  return isUntouched ? withTemplate(moved, firstHoursAt(workplaceId, templates), zone) : moved;
-}
-
-/** In a new entry, another start date takes the end along, so the shift keeps its shape. */
-export function withStart(
-  draft: EntryDraft,
-  start: PickedTime,
-  stored: Entry | undefined,
-): EntryDraft {
-  if (stored) return { ...draft, start };
-  const days = daysApart(draft.start.day, start.day);
-  const end = draft.end && repick(draft.end, { day: addDays(draft.end.day, days) });
-  return { ...draft, start, end };
 }
 
 export function resolveTime(
@@ -126,15 +95,16 @@ export function resolveTime(
 }
 
 export function resolveDraft(draft: EntryDraft, zone: Zone): Result<EntryFields, EntryRefusal> {
+  const { workplaceId, note } = draft;
   const start = resolveTime(draft.start, 'start', zone);
   if (!start.ok) return start;
-  if (!draft.end) return accept({ ...draft, start: start.value, end: null });
+  if (!draft.end) return accept({ workplaceId, note, start: start.value, end: null });
 
   const end = resolveTime(draft.end, 'end', zone);
   if (!end.ok) return end;
   const span = { start: start.value, end: end.value };
   const refusal = checkLength(span);
-  return refusal ? refuse(refusal) : accept({ ...draft, ...span });
+  return refusal ? refuse(refusal) : accept({ workplaceId, note, ...span });
 }
 
 /** The time that an editor marks for a refusal. */
@@ -154,20 +124,9 @@ export function invalidEdge(
     case 'tooLong':
       return draft.end ? 'end' : 'start';
     case 'overlap':
-      return draft.end && refusal.other.start > wallClockToInstant(draft.start, zone)
-        ? 'end'
-        : 'start';
+      return draft.end && refusal.other.start > instantOf(draft.start, zone) ? 'end' : 'start';
     case 'noteTooLong':
     case 'alreadyDeleted':
       return null;
   }
-}
-
-function firstHoursAt(workplaceId: string, templates: Template[]): TemplateHours {
-  return templatesAt(workplaceId, templates)[0] ?? OFFICE_HOURS;
-}
-
-function timesOn(day: Day, hours: TemplateHours, zone: Zone) {
-  const { start, end } = shiftOn(day, hours, zone);
-  return { start: pickedAt(start, zone), end: pickedAt(end, zone) };
 }

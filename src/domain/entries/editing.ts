@@ -5,7 +5,7 @@ import { accept, refuse, type Result } from '../result';
 import type { EntryRefusal } from './refusal';
 import { floorToMinute, HOUR, type Instant, type Span } from '../time/instant';
 
-// The rules for one entry by itself. `findOverlap` judges it against the others.
+// The rules for one entry by itself. `findOverlap` checks it against the others.
 
 export type EntryFields = Pick<Entry, 'workplaceId' | 'start' | 'end' | 'note'>;
 
@@ -41,7 +41,7 @@ export function editEntry(
   return refusal ? refuse(refusal) : accept(edited);
 }
 
-/** This is allowed, unlike a start in the future, and the entry counts in full. */
+/** An end may lie in the future, although a start may not. The entry counts in full. */
 export function endsInFuture({ start, end }: EntryFields, now: Instant): boolean {
   return start <= now && end !== null && end > now;
 }
@@ -58,6 +58,6 @@ function checkTimes({ start, end }: EntryFields, now: Instant): EntryRefusal | n
   return floorToMinute(now) - start > LONGEST_ENTRY ? { kind: 'tooLong' } : null;
 }
 
-function checkNote(note: string): EntryRefusal | null {
-  return checkField('note', note).ok ? null : { kind: 'noteTooLong' };
+export function checkNote(note: string): EntryRefusal | null {
+  return checkField('note', note).ok ? null : { kind: 'noteTooLong', length: note.length };
 }

@@ -6,7 +6,7 @@ export function blockedSpan(entry: Pick<Entry, 'start' | 'end'>): Span {
   return { start: entry.start, end: entry.end ?? Number.MAX_SAFE_INTEGER };
 }
 
-/** The first of `others` that is in the entry's way. Tombstones neither block nor are blocked. */
+/** The first of `others` that overlaps the entry. Tombstones neither block nor are blocked. */
 export function findOverlap(entry: Entry, others: Entry[]): Entry | undefined {
   if (isDeleted(entry)) return undefined;
   const span = blockedSpan(entry);

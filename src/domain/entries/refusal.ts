@@ -9,7 +9,7 @@ export type EntryRefusal =
   | { kind: 'tooLong' }
   | { kind: 'startInFuture' }
   | { kind: 'startTooEarly' }
-  | { kind: 'noteTooLong' }
+  | { kind: 'noteTooLong'; length: number }
   | { kind: 'alreadyDeleted' }
   | { kind: 'missingHour'; edge: EntryEdge; clock: WallClock }
   | { kind: 'repeatedHour'; edge: EntryEdge; clock: WallClock };

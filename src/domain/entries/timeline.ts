@@ -4,7 +4,7 @@ import { overlaps } from '../time/instant';
 
 // Overlap among thousands of entries, where comparing each with each would take too long.
 
-/** The entries that are not deleted, by start. A tie goes by id, so their order decides nothing. */
+/** The entries that are not deleted, by start. Entries with the same start are sorted by id. */
 export function timelineOf(entries: Entry[]): Entry[] {
   return withoutDeleted(entries).sort((a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
 }

@@ -19,8 +19,8 @@ export type FieldProblem =
 
 export type Parsed<Value> = Result<Value, FieldProblem>;
 
-export function problemOf(typed: Parsed<unknown>): FieldProblem | undefined {
-  return typed.ok ? undefined : typed.refusal;
+export function problemOf(parsed: Parsed<unknown>): FieldProblem | undefined {
+  return parsed.ok ? undefined : parsed.refusal;
 }
 
 export function checkField<Name extends FieldName>(
@@ -46,7 +46,7 @@ const UNITS = {
 };
 /** 1,200 is twelve hundred in English, and a little over one in Polish. */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
-const WAYS_TO_WRITE = [
+const NUMBER_FORMATS = [
   /^(\d+)(?:[.,](\d*))?$/, // 1200,50
   /^(\d{1,3}(?:\s\d{3})+)(?:[.,](\d*))?$/, // 1 200,50
   /^(\d{1,3}(?:,\d{3})+)\.(\d+)$/, // 1,200.50
@@ -57,7 +57,8 @@ export function readNumber(field: keyof typeof UNITS, typed: string): Parsed<num
   const text = typed.trim().replace(UNITS[field], '');
   if (AMBIGUOUS.test(text)) return refuse({ kind: 'ambiguousNumber' });
 
-  const [, whole, fraction = ''] = WAYS_TO_WRITE.map((way) => way.exec(text)).find(Boolean) ?? [];
+  const [, whole, fraction = ''] =
+    NUMBER_FORMATS.map((format) => format.exec(text)).find(Boolean) ?? [];
   if (whole === undefined) return refuse({ kind: 'breaksRule', field });
   return checkField(field, Number(`${whole.replace(/\D/g, '')}.${fraction}`));
 }
@@ -67,6 +68,11 @@ export function readClockTime(typed: string): ClockTime | null {
   const [, hours = '', minutes = '00'] = /^(\d{1,2})(?:[:.,]?(\d\d))?$/.exec(typed.trim()) ?? [];
   const time = `${hours.padStart(2, '0')}:${minutes}`;
   return hours !== '' && v.is(fields.startTime, time) ? time : null;
+}
+
+/** An end may also be `24:00`, the midnight at which its day ends. */
+export function readEndTime(typed: string): ClockTime | null {
+  return /^24([:.,]?00)?$/.test(typed.trim()) ? '24:00' : readClockTime(typed);
 }
 
 /** A comma between a whole number and a digit is a decimal comma, so `52,21` is one number. */

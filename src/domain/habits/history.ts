@@ -1,3 +1,4 @@
+import { timelineOf } from '../entries/timeline';
 import {
   isFinished,
   type Entry,
@@ -29,6 +30,26 @@ export interface LastEntries {
   times: Pick<Entry, 'start' | 'end'>[];
   /** At least the last 20 starts on today's weekday, and the last 20 on yesterday's. */
   weekdayStarts: Instant[];
+}
+
+/** The history of records that are all in memory, such as those of a backup. */
+export function historyOf(
+  {
+    workplaces,
+    templates,
+    entries,
+  }: Pick<History, 'workplaces' | 'templates'> & { entries: Entry[] },
+  { now, zone }: ZonedNow,
+): History {
+  const timeline = timelineOf(entries);
+  const lastEntries = new Map<string, LastEntries>();
+  for (const id of new Set(timeline.map((entry) => entry.workplaceId))) {
+    const times = timeline.filter((entry) => entry.workplaceId === id).reverse();
+    lastEntries.set(id, { times, weekdayStarts: times.map(({ start }) => start) });
+  }
+  const since = weeksAgo(HABIT_WEEKS, { now, zone });
+  const recent = timeline.filter(({ end }) => end === null || end > since);
+  return { now, zone, workplaces, templates, recent, lastEntries };
 }
 
 /** The midnight that began the same weekday, that many weeks ago. */

@@ -1,4 +1,4 @@
-import type { Entry } from '../records';
+import type { Entry, FinishedEntry, Template } from '../records';
 import { LAST_ENTRIES, type History } from './history';
 import { median } from '../statistics';
 import { shiftOn, startsAround, templatesAt, type Shift } from '../templates';
@@ -7,13 +7,27 @@ import { HOUR, nearestTo, type Instant } from '../time/instant';
 import { dayAt } from '../time/zone';
 
 /** The shifts of the entry's workplace's templates that start within an hour of it. */
-export function matchingShifts(entry: Entry, { templates, zone }: History): Shift[] {
+function matchingShifts(
+  entry: Pick<Entry, 'workplaceId' | 'start'>,
+  { templates, zone }: History,
+): Shift[] {
   return templatesAt(entry.workplaceId, templates).flatMap((template) =>
     startsAround(entry.start, template, zone)
       .filter((start) => Math.abs(start - entry.start) <= HOUR)
       .map((start) => ({ template, ...shiftOn(dayAt(start, zone), template, zone) }))
       .filter((shift) => shift.end > entry.start),
   );
+}
+
+/** Of the templates that start near the entry, the one that ends nearest to it. */
+export function templateOf(
+  entry: Pick<FinishedEntry, 'workplaceId' | 'start' | 'end'>,
+  history: History,
+): Template | undefined {
+  const shifts = matchingShifts(entry, history);
+  const ends = shifts.map((shift) => shift.end);
+  const end = nearestTo(entry.end, ends);
+  return shifts.find((shift) => shift.end === end)?.template;
 }
 
 /** Earliest first. */

@@ -7,7 +7,7 @@ import { addDays, addMinutes, midnightOf, weekdayOf } from '../time/calendar';
 import { MINUTE, type Instant } from '../time/instant';
 import { dayAt, timeOfDayAt, wallClockToInstant, weekdayAt } from '../time/zone';
 
-const LIKELIEST_WEEKS = 3;
+export const LIKELIEST_WEEKS = 3;
 
 /** The starts of the workplace's templates on the days around an instant, latest first. */
 export function templateStarts(

@@ -2,33 +2,13 @@ import { workedSpan } from '../counting';
 import { resolveTime, type PickedTime } from '../entries/draft';
 import type { EntryRefusal } from '../entries/refusal';
 import { recentlyFinished, type History } from '../habits/history';
-import {
-  likeLengths,
-  likeliestEnd,
-  matchingShifts,
-  usualEnds,
-  usualLength,
-} from '../habits/usualEnds';
-import {
-  isFinished,
-  withoutDeleted,
-  type Entry,
-  type FinishedEntry,
-  type Template,
-} from '../records';
+import { likeLengths, likeliestEnd, templateOf, usualEnds, usualLength } from '../habits/usualEnds';
+import { isFinished, withoutDeleted, type Entry, type FinishedEntry } from '../records';
 import { refuse, type Result } from '../result';
 import type { Settings } from '../settings';
 import { mostFrequent } from '../statistics';
 import { shiftOn, templatesAt, type Shift } from '../templates';
-import {
-  DAY,
-  floorToMinute,
-  HOUR,
-  MINUTE,
-  nearestTo,
-  type Instant,
-  type Span,
-} from '../time/instant';
+import { DAY, floorToMinute, HOUR, MINUTE, type Instant, type Span } from '../time/instant';
 import { dayAt, type Zone } from '../time/zone';
 
 const FAR_TOO_LATE = 4 * HOUR;
@@ -75,16 +55,6 @@ function entriesAfterWorkAt(workplaceId: string, history: History): FinishedEntr
       return before?.workplaceId === workplaceId && entry.start - before.end <= HANDOVER;
     })
     .reverse();
-}
-
-/** Of the templates that start near the entry, the one that ends nearest to it. */
-function templateOf(entry: FinishedEntry, history: History): Template | undefined {
-  const shifts = matchingShifts(entry, history);
-  const end = nearestTo(
-    entry.end,
-    shifts.map((shift) => shift.end),
-  );
-  return shifts.find((shift) => shift.end === end)?.template;
 }
 
 /** More than four hours past both its usual length and its last usual end, and like no other entry. */

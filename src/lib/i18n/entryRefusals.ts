@@ -4,7 +4,6 @@ import { workplaceOf, type Entry, type Workplace } from '@/domain/records';
 import type { ZonedNow } from '@/domain/time/zone';
 
 import { formatEntryTimes, formatNearDay } from './dates';
-import { describeRule } from './fieldProblems';
 import type { Translate } from './translate';
 
 interface EntryContext extends ZonedNow {
@@ -29,7 +28,7 @@ export function explainEntryRefusal(
     case 'startTooEarly':
       return t('refusals.startTooEarly', { year: LIMITS.earliestYear });
     case 'noteTooLong':
-      return describeRule(t, 'note');
+      return t('refusals.noteTooLong', { length: refusal.length, max: LIMITS.noteLength });
     case 'missingHour':
     case 'repeatedHour':
       return t(`refusals.${refusal.kind}`, {

@@ -3,26 +3,36 @@ import { LIMITS } from '@/domain/limits';
 
 import type { Translate } from './translate';
 
+const TEXT_FIELDS = ['workplaceName', 'templateLabel', 'note', 'fullName', 'licenseNo'] as const;
+
 export function explainProblem(
   t: Translate,
   problem: FieldProblem | undefined,
 ): string | undefined {
   if (!problem) return undefined;
   return problem.kind === 'breaksRule'
-    ? describeRule(t, problem.field)
+    ? explainBrokenRule(t, problem.field)
     : t(`fields.${problem.kind}`);
 }
 
-/** A field's rule in words, for a form and for a refused backup alike. */
+/** Typed text can break its rule only by its length, because an empty field is `required`. */
+function explainBrokenRule(t: Translate, field: FieldName): string {
+  return isTextField(field)
+    ? t('fields.tooLong', { max: LIMITS[`${field}Length`] })
+    : describeRule(t, field);
+}
+
+function isTextField(field: FieldName): field is (typeof TEXT_FIELDS)[number] {
+  return TEXT_FIELDS.some((name) => name === field);
+}
+
+/** A field's whole rule in words. */
 export function describeRule(t: Translate, field: FieldName): string {
+  if (isTextField(field)) {
+    const max = LIMITS[`${field}Length`];
+    return t(field === 'workplaceName' ? 'fields.someText' : 'fields.text', { max });
+  }
   switch (field) {
-    case 'workplaceName':
-      return t('fields.someText', { max: LIMITS.workplaceNameLength });
-    case 'templateLabel':
-    case 'note':
-    case 'fullName':
-    case 'licenseNo':
-      return t('fields.text', { max: LIMITS[`${field}Length`] });
     case 'hourlyRate':
       return t('fields.amount', { max: LIMITS.hourlyRate });
     case 'lat':

@@ -30,6 +30,7 @@ it.each([
 it('refuses a note of 501 characters', () => {
   expect(add('2026-10-05T08:00', '2026-10-05T16:00', 'x'.repeat(501)).refusal).toEqual({
     kind: 'noteTooLong',
+    length: 501,
   });
 });
 

@@ -1,4 +1,4 @@
-import { readClockTime, readCoordinates, readNumber } from '../parse';
+import { readClockTime, readCoordinates, readEndTime, readNumber } from '../parse';
 
 it.each([
   ['150,50', 150.5],
@@ -65,6 +65,16 @@ it.each([
   ['', null],
 ])('reads the time %j as %j', (typed, time) => {
   expect(readClockTime(typed)).toBe(time);
+});
+
+it.each([
+  ['24:00', '24:00'],
+  ['2400', '24:00'],
+  [' 24', '24:00'],
+  ['240', '02:40'],
+  ['24:01', null],
+])('reads the end %j as %j', (typed, time) => {
+  expect(readEndTime(typed)).toBe(time);
 });
 
 it.each(['180 zł/godz.', '180zł / h', '180/godz', '180 PLN/hour'])('reads the rate %s', (typed) => {

@@ -17,6 +17,7 @@ export const en = {
   nameTaken: 'Another workplace already has this name.',
   addressTyped: 'Tap Search to find this address, or clear it.',
   searching: 'Doba is still finding the location. Save again in a moment.',
+  tooLong: 'This is too long. Shorten it to %{max} characters.',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -36,4 +37,5 @@ export const pl: Polish<typeof en> = {
   nameTaken: 'Inne miejsce pracy ma już tę nazwę.',
   addressTyped: 'Dotknij Szukaj, aby znaleźć ten adres, albo go usuń.',
   searching: 'Trwa ustalanie lokalizacji. Zapisz ponownie za chwilę.',
+  tooLong: 'Ten tekst jest za długi. Skróć go do %{max} znaków.',
 };

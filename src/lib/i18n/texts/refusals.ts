@@ -9,6 +9,7 @@ export const en = {
   missingHour: '%{time} does not exist on %{day}: the clocks go forward that night.',
   repeatedHour: '%{time} happens twice on %{day}. Choose summer or winter time.',
   startTooEarly: 'The start cannot be before the year %{year}.',
+  noteTooLong: 'The note is too long. Shorten it from %{length} to %{max} characters.',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -20,4 +21,5 @@ export const pl: Polish<typeof en> = {
   missingHour: 'Godzina %{time} nie istnieje (%{day}): tej nocy zegary przestawia się do przodu.',
   repeatedHour: 'Godzina %{time} występuje dwa razy (%{day}). Wybierz czas letni albo zimowy.',
   startTooEarly: 'Początek nie może być przed rokiem %{year}.',
+  noteTooLong: 'Notatka jest za długa. Skróć ją z %{length} do %{max} znaków.',
 };

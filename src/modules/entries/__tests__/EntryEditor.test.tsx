@@ -39,7 +39,7 @@ it.each([
   await adding({ templates: [FULL_DUTY] });
   enterTimes(`${day}T12:00`, `${day}T13:00`);
 
-  await tap('24 h duty 08:00–08:00');
+  await tap('24 h duty 08:00–08:00, 24 h');
 
   expect(field('End time')).toHaveDisplayValue('08:00');
   expect(duration()).toHaveTextContent(hours);
@@ -150,6 +150,7 @@ it('keeps what was typed when the write fails', async () => {
 it('edits a running entry without stopping it', async () => {
   const phone = await editing(anEntry({ start: '2026-11-03T08:00' }));
 
+  await tap('Workplace');
   await tap('Clinic');
   await tap('Save');
 
@@ -179,6 +180,7 @@ it('proposes the template’s end for work that was left running overnight', asy
 it('gives a new entry the usual hours of the workplace that is chosen', async () => {
   await adding({ templates: [FULL_DUTY, aTemplate({ workplaceId: CLINIC.id, durationMin: 180 })] });
 
+  await tap('Workplace');
   await tap('Clinic');
 
   expect(duration()).toHaveTextContent('3 h');
@@ -188,6 +190,7 @@ it('keeps picked times when another workplace is chosen', async () => {
   await adding();
   enter('End time', '12:30');
 
+  await tap('Workplace');
   await tap('Clinic');
 
   expect(duration()).toHaveTextContent('5 h');
@@ -195,6 +198,8 @@ it('keeps picked times when another workplace is chosen', async () => {
 
 it('keeps an entry at its deleted workplace', async () => {
   await editing(monday, NOW, { workplaces: [{ ...WARD, deletedAt: 1 }, CLINIC] });
+
+  await tap('Workplace');
 
   expect(control('Ward A (deleted)')).toBeChecked();
 });

@@ -1,64 +1,59 @@
-import { DateTimeField } from '@/components/DateTimeField';
-import { Button, ChoiceField, Field, SplitRow, Text } from '@/components/ui';
-import {
-  followsTemplate,
-  invalidEdge,
-  pickedAt,
-  withStart,
-  withTemplate,
-  type EntryDraft,
-} from '@/domain/entries/draft';
-import type { EntryRefusal } from '@/domain/entries/refusal';
-import type { Entry } from '@/domain/records';
-import { templatesAt } from '@/domain/templates';
-import { floorToMinute } from '@/domain/time/instant';
-import type { Zone } from '@/domain/time/zone';
-import { passedEnds } from '@/domain/work/forgottenStop';
-import { nameTemplate } from '@/lib/i18n/names';
-import { useHistory, useStoreState } from '@/state/hooks';
+import { StyleSheet, View } from 'react-native';
 
-interface DraftProps {
+import { DateTimeField } from '@/components/DateTimeField';
+import { Button, ErrorNotice, Field, SplitRow, Text, useErrorViewRef } from '@/components/ui';
+import { instantOf, type EntryDraft } from '@/domain/entries/draft';
+import { withEnd, withFilledEnd, withStart } from '@/domain/entries/draftChanges';
+import type { EntryEdge } from '@/domain/entries/refusal';
+import type { Entry } from '@/domain/records';
+import type { Zone } from '@/domain/time/zone';
+import { proposedEnd } from '@/domain/work/forgottenStop';
+import { useHistory, useStoreState } from '@/state/hooks';
+import { spacing } from '@/theme';
+
+interface Props {
   draft: EntryDraft;
+  /** The stored entry, unless this is a new one. */
+  entry: Entry | undefined;
   zone: Zone;
+  error: { text: string; edge: EntryEdge | null } | undefined;
   onChange: (draft: EntryDraft) => void;
 }
 
-interface Props extends DraftProps {
-  /** The stored entry, unless this is a new one. */
-  entry: Entry | undefined;
-  refusal: EntryRefusal | undefined;
-}
-
-export function DraftTimes({ draft, entry, zone, refusal, onChange }: Props) {
+export function DraftTimes({ draft, entry, zone, error, onChange }: Props) {
   const { t } = useStoreState('t');
   const history = useHistory();
-  const invalid = refusal && invalidEdge(refusal, draft, zone);
-  const setEnd = (end: EntryDraft['end']) => onChange({ ...draft, end });
+  const ref = useErrorViewRef(error !== undefined);
+  const running = entry?.end === null ? entry : undefined;
 
-  function proposeEnd() {
-    const usualEnd = entry && passedEnds(entry, history)[0];
-    setEnd(pickedAt(usualEnd ?? floorToMinute(history.now), zone));
+  function proposeEnd(stored: Entry) {
+    const edited = {
+      ...stored,
+      workplaceId: draft.workplaceId,
+      start: instantOf(draft.start, zone),
+    };
+    onChange(withFilledEnd(draft, proposedEnd(edited, history), zone));
   }
 
   return (
-    <>
-      <TemplateChips draft={draft} zone={zone} onChange={onChange} />
+    <View ref={ref} collapsable={false} style={styles.times}>
       <DateTimeField
         edge="start"
         value={draft.start}
         zone={zone}
-        isInvalid={invalid === 'start'}
-        onChange={(start) => onChange(withStart(draft, start, entry))}
+        isInvalid={error?.edge === 'start'}
+        onChange={(start) => onChange(withStart(draft, start, zone))}
       />
-      {draft.end ? (
+      {draft.end && (
         <DateTimeField
           edge="end"
           value={draft.end}
           zone={zone}
-          isInvalid={invalid === 'end'}
-          onChange={setEnd}
+          isInvalid={error?.edge === 'end'}
+          onChange={(end, part) => onChange(withEnd(draft, end, part, zone))}
         />
-      ) : (
+      )}
+      {running && !draft.end && (
         <Field label={t('entries.end')}>
           <SplitRow>
             <Text color="muted">{t('entries.stillRunning')}</Text>
@@ -66,39 +61,24 @@ export function DraftTimes({ draft, entry, zone, refusal, onChange }: Props) {
               variant="tinted"
               size="small"
               label={t('entries.setEnd')}
-              onPress={proposeEnd}
+              onPress={() => proposeEnd(running)}
             />
           </SplitRow>
         </Field>
       )}
-      {draft.end && entry?.end === null && (
+      <ErrorNotice text={error?.text} />
+      {running && draft.end && (
         <Button
           variant="plain"
           size="small"
           label={t('entries.keepRunning')}
-          onPress={() => setEnd(null)}
+          onPress={() => onChange(withFilledEnd(draft, null, zone))}
         />
       )}
-    </>
+    </View>
   );
 }
 
-function TemplateChips({ draft, zone, onChange }: DraftProps) {
-  const { t, templates } = useStoreState('t', 'templates');
-  const own = templatesAt(draft.workplaceId, templates);
-  if (own.length === 0) return null;
-
-  function fillFrom(templateId: string) {
-    const template = own.find(({ id }) => id === templateId);
-    if (template) onChange(withTemplate(draft, template, zone));
-  }
-
-  return (
-    <ChoiceField
-      label={t('entries.templates')}
-      options={own.map((template) => ({ value: template.id, label: nameTemplate(template) }))}
-      value={own.find((template) => followsTemplate(draft, template, zone))?.id}
-      onChange={fillFrom}
-    />
-  );
-}
+const styles = StyleSheet.create({
+  times: { gap: spacing.md },
+});

@@ -1,114 +1,104 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { BackHeader } from '@/components/Header';
-import { useEditor } from '@/components/hooks/useEditor';
-import { Screen } from '@/components/Screen';
-import { Button, ChoiceField, TextField } from '@/components/ui';
-import { workplaceOption } from '@/components/WorkplaceFilter';
-import {
-  draftOf,
-  newDraft,
-  resolveDraft,
-  selectableWorkplaces,
-  withWorkplace,
-  type EntryDraft,
-} from '@/domain/entries/draft';
-import type { EntryRefusal } from '@/domain/entries/refusal';
-import { describeRule } from '@/lib/i18n/fieldProblems';
+import { Screen, type ScreenHandle } from '@/components/Screen';
+import { Button, Column, Layer, SelectField, TextField } from '@/components/ui';
+import { selectableWorkplaces } from '@/domain/entries/draft';
+import { workplaceOf } from '@/domain/records';
+import { nameWorkplace } from '@/lib/i18n/names';
 import type { ScreenProps } from '@/navigation/routes';
 import { confirmDeletion } from '@/state/actions/confirm';
-import { deleteEntry, saveEntry } from '@/state/actions/entries';
-import { useRuntime, useStoreState, useZonedNow } from '@/state/hooks';
+import { deleteEntry } from '@/state/actions/entries';
+import { useRuntime, useStoreState } from '@/state/hooks';
 
-import { DraftOutcome } from '../components/DraftOutcome';
 import { DraftTimes } from '../components/DraftTimes';
+import { EntryFooter } from '../components/EntryFooter';
+import { TemplateChips } from '../components/TemplateChips';
+import { TimeNotices } from '../components/TimeNotices';
+import { WorkplaceSheet } from '../components/WorkplaceSheet';
+import { useEntryForm } from '../hooks/useEntryForm';
 
 export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
   const { entry } = params;
   const runtime = useRuntime();
-  const { t, workplaces, templates } = useStoreState('t', 'workplaces', 'templates');
-  const zonedNow = useZonedNow();
-  // The draft holds readings of this zone's clocks, so it keeps the zone if the phone's changes.
-  const [zone] = useState(zonedNow.zone);
-  const { draft, setDraft, finish } = useEditor(() => {
-    if (params.proposed) return draftOf(params.proposed, zone);
-    return params.entry ? draftOf(params.entry, zone) : newDraft(params, templates, zonedNow);
-  });
-  const [refusal, setRefusal] = useState<EntryRefusal>();
-  const scrollRef = useRef<ScrollView>(null);
-  const fields = resolveDraft(draft, zone);
+  const { t, workplaces } = useStoreState('t', 'workplaces');
+  const form = useEntryForm(params);
+  const { draft, zone, fields, change, finish } = form;
+  const workplace = workplaceOf(draft, workplaces);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const screen = useRef<ScreenHandle>(null);
 
-  useEffect(() => {
-    if (refusal) scrollRef.current?.scrollToEnd();
-  }, [refusal]);
-
-  function change(next: EntryDraft) {
-    setDraft(next);
-    setRefusal(undefined);
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
   }
 
   async function save() {
-    const result = fields.ok ? await saveEntry(runtime, fields.value, entry) : fields;
-    if (!result.ok && result.refusal.kind !== 'notSaved') setRefusal(result.refusal);
-    return result.ok;
+    const isSaved = await form.save();
+    if (!isSaved) void screen.current?.scrollToError();
+    return isSaved;
   }
 
   async function remove(id: string) {
     return (await confirmDeletion(runtime, 'entries')) && (await deleteEntry(runtime, id)).ok;
   }
 
-  const shownRefusal = fields.ok ? refusal : fields.refusal;
-  const isNoteRefused = shownRefusal?.kind === 'noteTooLong';
-  const timesRefusal = isNoteRefused ? undefined : shownRefusal;
-  const choices = selectableWorkplaces(entry, workplaces);
-
   return (
-    <Screen
-      scrollRef={scrollRef}
-      header={<BackHeader title={t(entry ? 'entries.edit' : 'entries.add')} />}
-      footer={<Button testID="save" label={t('common.save')} onPress={() => finish(save)} />}
-    >
-      <ChoiceField
-        label={t('entries.workplace')}
-        options={choices.map((workplace) => workplaceOption(t, workplace))}
-        value={draft.workplaceId}
-        onChange={(workplaceId) =>
-          change(withWorkplace(draft, workplaceId, entry, templates, zone))
-        }
-      />
-      <DraftTimes
-        draft={draft}
-        entry={entry}
-        zone={zone}
-        refusal={timesRefusal}
-        onChange={change}
-      />
-      <DraftOutcome
-        fields={fields.ok ? fields.value : undefined}
-        zone={zone}
-        refusal={timesRefusal}
-      />
-      <TextField
-        label={t('entries.note')}
-        placeholder={t('common.optional')}
-        value={draft.note}
-        error={isNoteRefused ? describeRule(t, 'note') : undefined}
-        onChangeText={(note) => change({ ...draft, note })}
-        autoCorrect
-        multiline
-        // iOS lifts a field above the keyboard only if the field does not scroll by itself.
-        scrollEnabled={false}
-      />
-      {entry && (
-        <Button
-          variant="plainDanger"
-          icon={Trash}
-          label={t('entries.delete')}
-          onPress={() => finish(() => remove(entry.id))}
+    <>
+      <Layer isCovered={isSheetOpen}>
+        <Screen
+          ref={screen}
+          header={<BackHeader title={t(entry ? 'entries.edit' : 'entries.add')} />}
+          footer={<EntryFooter fields={fields} onSave={() => finish(save)} />}
+        >
+          <Column gap="md">
+            <SelectField
+              label={t('entries.workplace')}
+              text={nameWorkplace(t, workplace)}
+              color={workplace.color}
+              onPress={openSheet}
+            />
+            <TemplateChips draft={draft} zone={zone} onChange={change} />
+            <DraftTimes
+              draft={draft}
+              entry={entry}
+              zone={zone}
+              error={form.timesError}
+              onChange={change}
+            />
+            {fields && <TimeNotices fields={fields} zone={zone} />}
+            <TextField
+              label={t('entries.note')}
+              placeholder={t('common.optional')}
+              value={draft.note}
+              error={form.noteError}
+              onChangeText={(note) => change({ ...draft, note })}
+              autoCorrect
+              multiline
+              // iOS lifts a field above the keyboard only if the field does not scroll by itself.
+              scrollEnabled={false}
+            />
+          </Column>
+          {entry && (
+            <Button
+              variant="plainDanger"
+              icon={Trash}
+              label={t('entries.delete')}
+              onPress={() => finish(() => remove(entry.id))}
+            />
+          )}
+        </Screen>
+      </Layer>
+      {isSheetOpen && (
+        <WorkplaceSheet
+          workplaces={selectableWorkplaces(entry, workplaces)}
+          value={draft.workplaceId}
+          onChange={form.changeWorkplace}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }
