@@ -163,6 +163,15 @@ dialog form > :not(.duration, .duration + *) {
   grid-column: 1 / -1;
 }
 
+.duration,
+.duration + * {
+  position: sticky;
+  bottom: -24px;
+  margin-block: -12px;
+  padding-block: 12px;
+  background: var(--card);
+}
+
 .duration strong {
   font-size: 20px;
 }

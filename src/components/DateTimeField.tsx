@@ -61,5 +61,5 @@ export function DateTimeField({ edge, label, value, zone, onChange, isInvalid }:
 
 const styles = StyleSheet.create({
   day: { flexGrow: 1, minWidth: 168 },
-  time: { flexGrow: 1, minWidth: 88 },
+  time: { minWidth: 100 },
 });

@@ -44,7 +44,9 @@ export function historyOf(
   const timeline = timelineOf(entries);
   const lastEntries = new Map<string, LastEntries>();
   for (const id of new Set(timeline.map((entry) => entry.workplaceId))) {
-    const times = timeline.filter((entry) => entry.workplaceId === id).reverse();
+    const own = timeline.filter((entry) => entry.workplaceId === id);
+    // On average, this many hold 20 for each weekday.
+    const times = own.slice(-7 * LAST_ENTRIES).reverse();
     lastEntries.set(id, { times, weekdayStarts: times.map(({ start }) => start) });
   }
   const since = weeksAgo(HABIT_WEEKS, { now, zone });

@@ -1,4 +1,4 @@
-import type { Entry, FinishedEntry, Template } from '../records';
+import type { Entry, Template } from '../records';
 import { LAST_ENTRIES, type History } from './history';
 import { median } from '../statistics';
 import { shiftOn, startsAround, templatesAt, type Shift } from '../templates';
@@ -6,11 +6,11 @@ import { likeEntries } from './likeEntries';
 import { HOUR, nearestTo, type Instant } from '../time/instant';
 import { dayAt } from '../time/zone';
 
+/** Where and when an entry starts. One that is not saved yet has no id. */
+export type EntryStart = Pick<Entry, 'workplaceId' | 'start'> & { id?: string };
+
 /** The shifts of the entry's workplace's templates that start within an hour of it. */
-function matchingShifts(
-  entry: Pick<Entry, 'workplaceId' | 'start'>,
-  { templates, zone }: History,
-): Shift[] {
+function matchingShifts(entry: EntryStart, { templates, zone }: History): Shift[] {
   return templatesAt(entry.workplaceId, templates).flatMap((template) =>
     startsAround(entry.start, template, zone)
       .filter((start) => Math.abs(start - entry.start) <= HOUR)
@@ -21,7 +21,7 @@ function matchingShifts(
 
 /** Of the templates that start near the entry, the one that ends nearest to it. */
 export function templateOf(
-  entry: Pick<FinishedEntry, 'workplaceId' | 'start' | 'end'>,
+  entry: EntryStart & { end: Instant },
   history: History,
 ): Template | undefined {
   const shifts = matchingShifts(entry, history);
@@ -31,13 +31,13 @@ export function templateOf(
 }
 
 /** Earliest first. */
-export function usualEnds(entry: Entry, history: History): Instant[] {
+export function usualEnds(entry: EntryStart, history: History): Instant[] {
   const ends = new Set(matchingShifts(entry, history).map((shift) => shift.end));
   return [...ends].sort((a, b) => a - b);
 }
 
 /** In milliseconds. It is undefined for the first entry at a workplace with no matching template. */
-export function usualLength(entry: Entry, history: History): number | undefined {
+export function usualLength(entry: EntryStart, history: History): number | undefined {
   const ofLikeEntries = median(likeLengths(entry, history));
   if (ofLikeEntries !== undefined) return ofLikeEntries;
 
@@ -51,12 +51,12 @@ export function usualLength(entry: Entry, history: History): number | undefined 
 }
 
 /** Until when such work usually runs: the usual end that is nearest to its usual length. */
-export function likeliestEnd(entry: Entry, history: History): Instant | undefined {
+export function likeliestEnd(entry: EntryStart, history: History): Instant | undefined {
   return nearestTo(entry.start + (usualLength(entry, history) ?? 0), usualEnds(entry, history));
 }
 
 /** The lengths of the entry's like entries, in milliseconds. It is never one of them itself. */
-export function likeLengths(entry: Entry, history: History): number[] {
+export function likeLengths(entry: EntryStart, history: History): number[] {
   return likeEntries(entry.workplaceId, entry.start, history)
     .filter(({ id }) => id !== entry.id)
     .map(({ start, end }) => end - start);

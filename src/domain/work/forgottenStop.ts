@@ -2,7 +2,14 @@ import { workedSpan } from '../counting';
 import { resolveTime, type PickedTime } from '../entries/draft';
 import type { EntryRefusal } from '../entries/refusal';
 import { recentlyFinished, type History } from '../habits/history';
-import { likeLengths, likeliestEnd, templateOf, usualEnds, usualLength } from '../habits/usualEnds';
+import {
+  likeLengths,
+  likeliestEnd,
+  templateOf,
+  usualEnds,
+  usualLength,
+  type EntryStart,
+} from '../habits/usualEnds';
 import { isFinished, withoutDeleted, type Entry, type FinishedEntry } from '../records';
 import { refuse, type Result } from '../result';
 import type { Settings } from '../settings';
@@ -79,7 +86,7 @@ export function lateStoppedEntries(recent: Entry[], { lateStops }: Settings): Fi
 }
 
 /** The time that a picker for the end of running work opens on. It is never in the future. */
-export function proposedEnd(running: Entry, history: History): Instant {
+export function proposedEnd(running: EntryStart, history: History): Instant {
   const end =
     likeliestEnd(running, history) ?? running.start + (usualLength(running, history) ?? DAY);
   return floorToMinute(Math.min(end, history.now));

@@ -5,6 +5,7 @@ import { Chip, Column } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
 import type { Workplace } from '@/domain/records';
 import { useStoreState } from '@/state/hooks';
+import { spacing } from '@/theme';
 
 interface Props {
   workplaces: Workplace[];
@@ -31,7 +32,7 @@ export function WorkplaceSheet({ workplaces, value, onChange, onClose }: Props) 
             onPress={() => choose(workplace.id)}
             style={styles.option}
           >
-            <WorkplaceName workplace={workplace} />
+            <WorkplaceName workplace={workplace} style={styles.name} />
           </Chip>
         ))}
       </Column>
@@ -41,4 +42,5 @@ export function WorkplaceSheet({ workplaces, value, onChange, onClose }: Props) 
 
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', minHeight: 52 },
+  name: { paddingVertical: spacing.sm },
 });

@@ -21,7 +21,7 @@ import { WorkplaceSheet } from '../components/WorkplaceSheet';
 import { useEntryForm } from '../hooks/useEntryForm';
 
 export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
-  const { entry } = params;
+  const { entry, proposed } = params;
   const runtime = useRuntime();
   const { t, workplaces } = useStoreState('t', 'workplaces');
   const form = useEntryForm(params);
@@ -36,9 +36,10 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
   }
 
   async function save() {
-    const isSaved = await form.save();
-    if (!isSaved) void screen.current?.scrollToError();
-    return isSaved;
+    if (await form.save()) return true;
+    Keyboard.dismiss();
+    void screen.current?.scrollToError();
+    return false;
   }
 
   async function remove(id: string) {
@@ -63,7 +64,8 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
             <TemplateChips draft={draft} zone={zone} onChange={change} />
             <DraftTimes
               draft={draft}
-              entry={entry}
+              entryId={entry?.id}
+              canKeepRunning={(proposed ?? entry)?.end === null}
               zone={zone}
               error={form.timesError}
               onChange={change}
