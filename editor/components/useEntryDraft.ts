@@ -1,14 +1,14 @@
 import { use, useMemo, useState } from 'react';
 
-import { workedSpan } from '@/domain/counting';
 import { draftOf, draftsDiffer, resolveDraft } from '@/domain/entries/draft';
 import { newDraft, withWorkplace } from '@/domain/entries/newDraft';
+import { blockedSpan } from '@/domain/entries/overlap';
 import { historyOf } from '@/domain/habits/history';
 import { withoutDeleted, type Entry } from '@/domain/records';
 import type { Day } from '@/domain/time/calendar';
 
 import { ZoneContext } from '../browser/locale';
-import type { WorkingCopy } from '../workingCopy';
+import { blockingEntries, type WorkingCopy } from '../workingCopy';
 
 /** The draft of a stored entry, or of a new one on `day`. Habits are those at the time of the backup. */
 export function useEntryDraft({ backup }: WorkingCopy, entry: Entry | undefined, day: Day) {
@@ -16,7 +16,7 @@ export function useEntryDraft({ backup }: WorkingCopy, entry: Entry | undefined,
   const { history, taken } = useMemo(
     () => ({
       history: historyOf(backup, { now: backup.exportedAt, zone }),
-      taken: withoutDeleted(backup.entries).map((each) => workedSpan(each, backup.exportedAt)),
+      taken: withoutDeleted(blockingEntries(backup)).map(blockedSpan),
     }),
     [backup, zone],
   );
