@@ -18,11 +18,17 @@ export function Guide() {
   const hasWorkplace = guideForm.added.length > 0;
   const [wantedStep, setWantedStep] = useState(hasWorkplace ? 3 : 1);
   const [restored, setRestored] = useState<RestoreOutcome>();
+  const [formsOpened, setFormsOpened] = useState(0);
   const { run } = useAsyncTask();
 
   const step = hasWorkplace ? wantedStep : Math.min(wantedStep, 2);
   const goBack = step > 1 ? () => setWantedStep(step - 1) : null;
   useBackButton(goBack);
+
+  function openForm(workplaceId: string | null) {
+    guideForm.open(workplaceId);
+    setFormsOpened(formsOpened + 1);
+  }
 
   /** Every way out of the form saves it first. If it cannot be saved, the form says why. */
   const saveThen = (next: () => unknown) =>
@@ -46,10 +52,10 @@ export function Guide() {
   return (
     <WorkplaceStep
       // Each workplace gets a fresh screen, scrolled to the top.
-      key={guideForm.stored?.id ?? guideForm.added.length}
+      key={formsOpened}
       header={header}
       guideForm={guideForm}
-      onOpen={(workplaceId) => saveThen(() => guideForm.open(workplaceId))}
+      onOpen={(workplaceId) => saveThen(() => openForm(workplaceId))}
       onNext={() => saveThen(() => setWantedStep(3))}
     />
   );
