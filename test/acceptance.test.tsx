@@ -51,7 +51,7 @@ it('4. a shift over two midnights is 36 h, in cells of 4 h, 24 h and 8 h', async
   await addEntry('2026-10-01T20:00', '2026-10-03T08:00');
   await openTab('calendar');
 
-  expect(screen.getByText('36 h / 320 h')).toBeOnTheScreen();
+  expect(control('All workplaces, 36 hours, of 320 h')).toBeOnTheScreen();
   expect(screen.getByTestId('hours-2026-10-01')).toHaveTextContent('4 h');
   expect(screen.getByTestId('hours-2026-10-02')).toHaveTextContent('24 h');
   expect(screen.getByTestId('hours-2026-10-03')).toHaveTextContent('8 h');

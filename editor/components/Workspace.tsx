@@ -7,7 +7,7 @@ import { firstOverlap } from '@/domain/entries/timeline';
 import { withoutDeleted, type Entry } from '@/domain/records';
 import { dayOfMonth, monthOf, type Day, type Month } from '@/domain/time/calendar';
 import { overlaps } from '@/domain/time/instant';
-import { dayAt, spanOfMonth, type Zone } from '@/domain/time/zone';
+import { dayAt, monthAt, spanOfMonth, type Zone } from '@/domain/time/zone';
 import { explainEntryRefusal, nameEntry } from '@/lib/i18n/entryRefusals';
 import { limitWarning } from '@/lib/i18n/limit';
 
@@ -32,7 +32,9 @@ export function Workspace({ copy, onChange }: CopyProps) {
   const context = { now: backup.exportedAt, zone, workplaces: backup.workplaces };
   const count = countMonth(entries, month, context);
   const dayCount = count.days[dayOfMonth(day) - 1];
-  const warning = limitWarning(t, count.minutes, backup.settings.monthlyLimitH);
+  const warning = limitWarning(t, count.minutes, backup.settings.monthlyLimitH, {
+    isMonthOver: month < monthAt(backup.exportedAt, zone),
+  });
   const overlap = firstOverlap(blockingEntries({ entries, exportedAt: backup.exportedAt }));
 
   return (

@@ -22,7 +22,8 @@ type EntryParams = ({ entry: Entry } | { entry?: undefined; workplaceId: string;
 export type StackRoutes = {
   Guide: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Day: { day: Day };
+  /** `workplaceId` is preselected in an entry that is added there. */
+  Day: { day: Day; workplaceId?: string };
   Entry: EntryParams;
   Settings: undefined;
   Workplaces: undefined;

@@ -136,6 +136,15 @@ describe('the totals', () => {
     expect(control('Clinic, 0 hours')).toBeChecked();
   });
 
+  it('choose the workplace of an entry that is then added on a day', async () => {
+    await openCalendar(NOW, entries);
+    await tap('Clinic, 3 hours');
+
+    for (const name of [/Monday 12 October/, 'Add entry', 'Save', 'Back']) await tap(name);
+
+    expect(screen.getByTestId('hours-2026-10-12')).toBeOnTheScreen();
+  });
+
   it('mark a deleted workplace', async () => {
     await openCalendar(NOW, entries, { workplaces: [WARD, { ...CLINIC, deletedAt: at(NOW) }] });
 

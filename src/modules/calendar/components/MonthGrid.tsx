@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Dot, makeStyles, Text, Touchable } from '@/components/ui';
@@ -23,9 +22,10 @@ interface Props {
   month: Month;
   days: DayCount[];
   workplaces: Workplace[];
+  onOpenDay: (day: Day) => void;
 }
 
-export function MonthGrid({ month, days, workplaces }: Props) {
+export function MonthGrid({ month, days, workplaces, onOpenDay }: Props) {
   const { t, now, zone } = useStoreState('t', 'now', 'zone');
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < 360;
@@ -51,6 +51,7 @@ export function MonthGrid({ month, days, workplaces }: Props) {
                     count={days[dayOfMonth(day) - 1]}
                     workplaces={workplaces}
                     isToday={day === today}
+                    onPress={() => onOpenDay(day)}
                   />
                 )}
               </View>
@@ -67,14 +68,15 @@ function GridDay({
   count,
   workplaces,
   isToday,
+  onPress,
 }: {
   day: Day;
   count: DayCount | undefined;
   workplaces: Workplace[];
   isToday: boolean;
+  onPress: () => void;
 }) {
   const { t } = useStoreState('t');
-  const navigation = useNavigation();
   const styles = useStyles();
   const spoken = [
     formatDay(t, day, 'long'),
@@ -85,7 +87,7 @@ function GridDay({
   return (
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Day', { day })}
+      onPress={onPress}
       style={[styles.day, isToday && styles.today]}
     >
       <Text

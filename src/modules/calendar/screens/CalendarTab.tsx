@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { MonthHeader } from '@/components/Header';
 import { useMonthInView } from '@/components/hooks/useMonthInView';
 import { LimitBanner } from '@/components/LimitBanner';
@@ -18,6 +20,7 @@ import { MonthGrid } from '../components/MonthGrid';
 export function CalendarTab() {
   const { t, settings, latest } = useStoreState('t', 'settings', 'latest');
   const zonedNow = useZonedNow();
+  const navigation = useNavigation();
   const thisMonth = monthAt(zonedNow.now, zonedNow.zone);
   const [month, setMonth] = useMonthInView(thisMonth);
   const [workplace, setWorkplaceId] = useWorkplaceFilter();
@@ -37,7 +40,12 @@ export function CalendarTab() {
     >
       <QueryError query={query} />
       {count && <LimitBanner minutes={count.minutes} isMonthOver={month < thisMonth} />}
-      <MonthGrid month={month} days={shown?.days ?? []} workplaces={workplaces} />
+      <MonthGrid
+        month={month}
+        days={shown?.days ?? []}
+        workplaces={workplaces}
+        onOpenDay={(day) => navigation.navigate('Day', { day, workplaceId: workplace?.id })}
+      />
       {count?.minutes === 0 && (
         <Text color="muted" centered>
           {t(latest ? 'report.noWork' : 'common.noEntries')}

@@ -22,7 +22,7 @@ export function DayDetail({ route }: ScreenProps<'Day'>) {
   const zonedNow = useZonedNow();
   const query = useEntriesDuring(spanOfDay(day, zonedNow.zone));
   const count = query.data && countDays(query.data.entries, [day], zonedNow)[0];
-  const add = useAddEntry({ day });
+  const add = useAddEntry(route.params);
   const isInFuture = day > dayAt(zonedNow.now, zonedNow.zone);
 
   return (
