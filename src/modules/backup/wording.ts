@@ -41,10 +41,6 @@ interface Description {
   fields: { label?: string; text: string }[];
 }
 
-export function minutesGained({ winner, loser }: Copies<AnyRecord>, { now }: ZonedNow): number {
-  return minutesOf(winner, now) - minutesOf(loser, now);
-}
-
 /** Names a record, with an optional remark below. */
 export function plainRow(record: AnyRecord, context: WordingContext, remark?: string): RowWording {
   const { fields, ...heading } = describe(record, context);
@@ -63,7 +59,8 @@ export function changedRow(copies: Copies<AnyRecord>, context: WordingContext): 
     if (replaced !== field.text) return [{ ...field, replaced }];
     return index === 0 ? [field] : [];
   });
-  return { ...heading, lines, minutes: minutesGained(copies, context) };
+  const minutes = minutesOf(copies.winner, context.now) - minutesOf(copies.loser, context.now);
+  return { ...heading, lines, minutes };
 }
 
 export function keptRow(copies: Copies<AnyRecord>, context: WordingContext): RowWording {

@@ -14,7 +14,7 @@ import { restoreBackup, setRestore } from '@/state/actions/restore';
 import { useRuntime, useStoreState } from '@/state/hooks';
 import { useRestorePreview } from '@/state/queries';
 
-import { Corrections, Differences, NewRecords } from './Summary';
+import { ChangedRecords, Corrections, KeptRecords, NewRecords } from './Summary';
 
 const MODES: RestoreMode[] = ['merge', 'replace'];
 
@@ -72,8 +72,9 @@ export function RestorePreview({ backup }: { backup: BackupFile }) {
       {summary && (
         <>
           <NewRecords summary={summary} />
-          <Differences summary={summary} />
+          <ChangedRecords summary={summary} />
           <Corrections summary={summary} />
+          <KeptRecords summary={summary} />
         </>
       )}
     </Screen>

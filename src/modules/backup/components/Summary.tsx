@@ -9,7 +9,6 @@ import {
   changedRow,
   deletedRow,
   keptRow,
-  minutesGained,
   plainRow,
   skippedRow,
   type AnyRecord,
@@ -46,21 +45,20 @@ export function NewRecords({ summary }: Props) {
   );
 }
 
-export function Differences({ summary }: Props) {
+export function ChangedRecords({ summary }: Props) {
   const context = useWordingContext(summary);
   const { t } = context;
   const { entries, workplaces, templates } = summary;
-  const changesHours = (copies: Copies<Entry>) => minutesGained(copies, context) !== 0;
 
   return (
     <>
       <PagedSection<Copies<AnyRecord>>
         title={t('restore.changed')}
-        // Changes to hours and rates come first, so that pages of changed notes cannot hide them.
+        // Changes to times and rates come first, so that pages of changed notes cannot hide them.
         items={[
-          ...entries.changed.filter(changesHours),
+          ...entries.changed.filter(differInTimes),
           ...workplaces.changed,
-          ...entries.changed.filter((copies) => !changesHours(copies)),
+          ...entries.changed.filter((copies) => !differInTimes(copies)),
           ...templates.changed,
         ]}
         renderRow={(copies, key) => <SummaryRow key={key} {...changedRow(copies, context)} />}
@@ -70,6 +68,17 @@ export function Differences({ summary }: Props) {
         items={[...workplaces.deleted, ...entries.deleted, ...templates.deleted]}
         renderRow={(record, key) => <SummaryRow key={key} {...deletedRow(record, context)} />}
       />
+    </>
+  );
+}
+
+export function KeptRecords({ summary }: Props) {
+  const context = useWordingContext(summary);
+  const { t } = context;
+  const { entries, workplaces, templates } = summary;
+
+  return (
+    <>
       <PagedSection<Copies<AnyRecord>>
         title={t('restore.kept')}
         items={[...workplaces.kept, ...entries.kept, ...templates.kept]}
@@ -128,4 +137,8 @@ export function Corrections({ summary, restoredAt }: Props & { restoredAt?: Inst
 
 function useWordingContext({ allWorkplaces }: RestoreSummary): WordingContext {
   return { ...useStoreState('t', 'now', 'zone'), workplaces: allWorkplaces };
+}
+
+function differInTimes({ winner, loser }: Copies<Entry>): boolean {
+  return winner.start !== loser.start || winner.end !== loser.end;
 }

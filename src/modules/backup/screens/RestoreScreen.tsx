@@ -9,7 +9,7 @@ import { setRestore } from '@/state/actions/restore';
 import { useRuntime, useStoreState } from '@/state/hooks';
 
 import { RestorePreview } from '../components/RestorePreview';
-import { Corrections, Differences, NewRecords } from '../components/Summary';
+import { ChangedRecords, Corrections, KeptRecords, NewRecords } from '../components/Summary';
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
   const runtime = useRuntime();
@@ -29,7 +29,8 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
       <Notice icon={Check} text={t('restore.done')} />
       <Corrections summary={summary} restoredAt={restoredAt} />
       <NewRecords summary={summary} />
-      <Differences summary={summary} />
+      <ChangedRecords summary={summary} />
+      <KeptRecords summary={summary} />
     </Screen>
   );
 }
