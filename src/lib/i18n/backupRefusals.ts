@@ -1,3 +1,4 @@
+import { BACKUP_VERSION } from '@/domain/backup/backup';
 import type { BackupRefusal, RecordPlace } from '@/domain/backup/read';
 import { fields } from '@/domain/fields';
 import type { FieldName } from '@/domain/forms/parse';
@@ -42,6 +43,8 @@ function ruleOf(t: Translate, field: string): string {
   if (field === 'endUtc') return t('backupFile.end', { hours: LIMITS.entryHours });
   if (field === 'origin') return t('backupFile.oneOf', { choices: ORIGINS.join(', ') });
   if (field === 'theme') return t('backupFile.oneOf', { choices: THEME_CHOICES.join(', ') });
+  if (field === 'version') return t('backupFile.version', { version: BACKUP_VERSION });
+  if (field === 'earlierRates') return t('backupFile.earlierRates');
   if (field === 'name') return describeRule(t, 'workplaceName');
   return field in fields ? describeRule(t, field as FieldName) : '';
 }

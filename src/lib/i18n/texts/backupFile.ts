@@ -20,6 +20,9 @@ export const en = {
   timestamp: 'It must be a time with its offset, like 2026-10-05T05:30:00Z.',
   end: 'It must be a time with its offset, from 1 min to %{hours} h after the start.',
   oneOf: 'It must be one of: %{choices}.',
+  version: 'It must be the number %{version}.',
+  earlierRates:
+    'Each needs an “untilMonth” of its own, like 2026-10, and an “hourlyRate” that is a number or null.',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -43,4 +46,7 @@ export const pl: Polish<typeof en> = {
   timestamp: 'Musi to być czas ze strefą, na przykład 2026-10-05T05:30:00Z.',
   end: 'Musi to być czas ze strefą, od 1 min do %{hours} h po początku.',
   oneOf: 'Dozwolone wartości: %{choices}.',
+  version: 'Musi to być liczba %{version}.',
+  earlierRates:
+    'Każda pozycja musi mieć inny „untilMonth”, na przykład 2026-10, oraz „hourlyRate” będące liczbą lub null.',
 };
