@@ -89,3 +89,8 @@ export function usePhoneVersion({ id, start, end }: Entry, restoredAt: Instant) 
     { gcTime: 0 },
   );
 }
+
+/** What can still be read of a damaged database. The query fails if nothing can. */
+export function useSalvage() {
+  return useDatabaseQuery(['salvage'], (repository) => repository.salvage(), { gcTime: 0 });
+}

@@ -7,6 +7,8 @@ import type { Connection, SqlValue } from '@/lib/storage/connection';
 
 import { SimulatedFailure } from '../failures';
 
+const PAGE_BYTES = 4096;
+
 const wasm = readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'));
 const loading = initSqlJs({ wasmBinary: new Uint8Array(wasm).buffer });
 
@@ -25,10 +27,18 @@ export async function openMemorySqlite(file?: Uint8Array) {
       runAsync: (sql, values) => run(sql, values, () => engine.run(sql, values)),
       getAllAsync: <Row>(sql: string, values: SqlValue[]) =>
         run(sql, values, () => rowsOf(sql, values) as Row[]),
+      closeAsync: async () => {},
     } satisfies Connection,
 
     failNextRead: () => failNext(/^\s*SELECT/),
     failNextWrite: () => failNext(/^\s*(INSERT|UPDATE|DELETE)/),
+
+    /** A copy of this database with one page overwritten by zeros. Pages are counted from 1. */
+    withPageZeroed: (page: number): Uint8Array =>
+      engine.export().fill(0, (page - 1) * PAGE_BYTES, page * PAGE_BYTES),
+
+    lastPageWith: (text: string) =>
+      Math.floor(Buffer.from(engine.export()).lastIndexOf(text) / PAGE_BYTES) + 1,
 
     recordStatements() {
       const statements: { sql: string; values: SqlValue[] }[] = [];
@@ -68,9 +78,16 @@ export async function openMemorySqlite(file?: Uint8Array) {
 }
 
 export class FakeDatabaseFile implements DatabaseFile {
+  setAsideFiles: MemorySqlite[] = [];
+
   constructor(public sqlite: MemorySqlite) {}
 
   async open() {
     return this.sqlite.connection;
+  }
+
+  async setAside() {
+    this.setAsideFiles.push(this.sqlite);
+    this.sqlite = await openMemorySqlite();
   }
 }

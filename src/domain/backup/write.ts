@@ -46,8 +46,8 @@ export function fitsInBackup(backup: Backup): boolean {
   return estimate <= LIMITS.backupBytes || byteLength(writeBackup(backup, 0)) <= LIMITS.backupBytes;
 }
 
-export function backupFileName({ now, zone }: ZonedNow): string {
-  return `doba-backup-${dayAt(now, zone)}.json`;
+export function backupFileName({ now, zone }: ZonedNow, suffix: string): string {
+  return `doba-backup-${dayAt(now, zone)}${suffix}.json`;
 }
 
 export function entryAsJson(entry: Entry): Record<EntryKey, unknown> {

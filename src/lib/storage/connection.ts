@@ -5,6 +5,7 @@ export interface Connection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, values: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, values: SqlValue[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
 }
 
 /** The first column of a query's first row. */
@@ -25,8 +26,18 @@ export async function inTransaction<T>(connection: Connection, job: () => Promis
     await connection.execAsync('COMMIT');
     return result;
   } catch (error) {
-    // After some errors, such as a full disk, SQLite has already rolled back by itself.
-    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    // The job's error is the one to report. The database rolls back again before its next job.
+    await rollBack(connection).catch(() => undefined);
     throw error;
+  }
+}
+
+/** Resolves only if no transaction is left open. */
+export async function rollBack(connection: Connection): Promise<void> {
+  try {
+    await connection.execAsync('ROLLBACK');
+  } catch (error) {
+    // After some errors, such as a full disk, SQLite has already rolled back by itself.
+    if (!String(error).includes('no transaction is active')) throw error;
   }
 }

@@ -1,5 +1,8 @@
+import type { Settings } from '@/domain/settings';
+
 import { createQueue } from '../queue';
-import { inTransaction, type Connection } from './connection';
+import { inTransaction, rollBack, type Connection } from './connection';
+import { isDamageError } from './damage';
 import { migrate } from './migrations';
 import { createRepository, type Repository } from './repository';
 
@@ -12,6 +15,10 @@ export interface Database {
   read<T>(job: Job<T>): Promise<T>;
   /** Saves all of the job's writes, or none if it throws. */
   transaction<T>(job: Job<T>): Promise<T>;
+  /** Calls the listener whenever a job fails because the file is damaged. Returns a cleanup function. */
+  onDamage(listener: () => void): () => void;
+  /** Closes the file for `setAside` to move. The next job opens a new one, with these settings. */
+  replaceFile(setAside: () => Promise<void>, settings: Partial<Settings>): Promise<void>;
 }
 
 /**
@@ -20,25 +27,62 @@ export interface Database {
  */
 export function createDatabase(open: () => Promise<Connection>): Database {
   const enqueue = createQueue();
+  const damageListeners = new Set<() => void>();
   let connection: Connection | undefined;
   let repository: Repository | undefined;
+  let needsRollback = false;
+  let settingsForNewFile: Partial<Settings> | undefined;
 
   async function connect() {
     connection ??= await open();
+    if (needsRollback) {
+      await rollBack(connection);
+      needsRollback = false;
+    }
     if (!repository) {
       await connection.execAsync(PRAGMAS);
       await migrate(connection);
       repository = createRepository(connection);
     }
+    if (settingsForNewFile) {
+      await repository.settings.change(settingsForNewFile);
+      settingsForNewFile = undefined;
+    }
     return { connection, repository };
   }
 
-  return {
-    read: (job) => enqueue(async () => job((await connect()).repository)),
-    transaction: (job) =>
-      enqueue(async () => {
+  function run<T>(job: (repository: Repository, connection: Connection) => Promise<T>) {
+    return enqueue(async () => {
+      try {
         const connected = await connect();
-        return inTransaction(connected.connection, () => job(connected.repository));
+        return await job(connected.repository, connected.connection);
+      } catch (error) {
+        // If the job's own rollback failed too, the next job would see its half-done writes.
+        needsRollback = true;
+        if (isDamageError(error)) damageListeners.forEach((listener) => listener());
+        throw error;
+      }
+    });
+  }
+
+  return {
+    read: (job) => run((repository) => job(repository)),
+    transaction: (job) =>
+      run((repository, connection) => inTransaction(connection, () => job(repository))),
+
+    onDamage(listener) {
+      damageListeners.add(listener);
+      return () => damageListeners.delete(listener);
+    },
+
+    replaceFile: (setAside, settings) =>
+      enqueue(async () => {
+        const closing = connection;
+        connection = undefined;
+        repository = undefined;
+        await closing?.closeAsync();
+        await setAside();
+        settingsForNewFile = settings;
       }),
   };
 }

@@ -1,9 +1,10 @@
-import type { Records } from '@/domain/backup/backup';
+import type { Backup, Records } from '@/domain/backup/backup';
 import type { Template } from '@/domain/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { ZonedNow } from '@/domain/time/zone';
 
 import { selectValue, type Connection } from './connection';
+import { salvageEntries, unlessDamaged } from './damage';
 import { entryTable } from './entryTable';
 import { readLastEntries } from './lastEntries';
 import { recordTable, type Columns } from './table';
@@ -18,6 +19,11 @@ const TEMPLATE_COLUMNS: Columns<Template> = {
   updatedAt: true,
   deletedAt: true,
 };
+
+export interface Salvage extends Backup {
+  /** Whether every record could be read. */
+  isComplete: boolean;
+}
 
 export type Repository = ReturnType<typeof createRepository>;
 
@@ -40,6 +46,19 @@ export function createRepository(connection: Connection) {
         templates: await templates.all(),
         entries: await entries.all(),
         settings: await settings.read(),
+      };
+    },
+
+    /** All that can be read of a damaged file. It throws if the workplaces cannot be. */
+    async salvage(): Promise<Salvage> {
+      const readableTemplates = await unlessDamaged(templates.all());
+      const readable = await salvageEntries(connection);
+      return {
+        workplaces: await workplaces.all(),
+        templates: readableTemplates ?? [],
+        entries: readable.entries,
+        settings: (await unlessDamaged(settings.read())) ?? DEFAULT_SETTINGS,
+        isComplete: readable.isComplete && readableTemplates !== null,
       };
     },
 

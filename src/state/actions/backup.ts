@@ -23,12 +23,20 @@ export async function dismissBackupBanner(runtime: AppRuntime): Promise<void> {
 }
 
 /** Writes the file and reads it back, so that only one that can be restored is offered. */
-async function makeBackupFile(runtime: AppRuntime, backup: Backup): Promise<ExportedFile> {
+export async function makeBackupFile(
+  runtime: AppRuntime,
+  backup: Backup,
+  nameSuffix = '',
+): Promise<ExportedFile> {
   const { files } = runtime.services;
   const { t } = runtime.store.getState();
   const zonedNow = readZonedNow(runtime);
   const text = writeBackup(backup, zonedNow.now);
-  const file = await files.writeText(backupFileName(zonedNow), 'application/json', text);
+  const file = await files.writeText(
+    backupFileName(zonedNow, nameSuffix),
+    'application/json',
+    text,
+  );
 
   const readBack = readBackup(await files.read(file));
   if (readBack.ok) return file;

@@ -1,4 +1,5 @@
 import type { ExportedFile } from '@/lib/device/files';
+import { isDamageError } from '@/lib/storage/damage';
 
 import { waitForUser, type AppRuntime } from '../store/runtime';
 import { showError, showToast } from '../store/toast';
@@ -25,7 +26,10 @@ export async function exportFile(
     return await deliver(runtime, await make(), method);
   } catch (error) {
     runtime.services.logFailure(error);
-    showError(runtime, error instanceof ExportError ? error.message : t('common.notExported'));
+    // A damaged database gets a screen of its own.
+    if (!isDamageError(error)) {
+      showError(runtime, error instanceof ExportError ? error.message : t('common.notExported'));
+    }
     return 'failed';
   } finally {
     runtime.store.setState({ exporting: null });

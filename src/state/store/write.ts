@@ -1,5 +1,6 @@
 import type { WriteContext } from '@/domain/records';
 import { refuse, type Result } from '@/domain/result';
+import { isDamageError } from '@/lib/storage/damage';
 import type { Repository } from '@/lib/storage/repository';
 
 import { syncNotifications } from './notifications';
@@ -36,14 +37,17 @@ export async function write<Value, Refusal>(
     });
     void queryClient.invalidateQueries();
     store.setState(overview);
-    // Its button, such as Undo, was made for the data as it was before this write.
+    // A toast's button, such as Undo, was made for the data as it was before this write.
     hideToastWithAction(runtime);
     void syncNotifications(runtime);
     return result;
   } catch (error) {
     if (error instanceof Refused) return refuse(error.refusal as Refusal);
     services.logFailure(error);
-    showError(runtime, store.getState().t('common.notSaved'));
+    showError(
+      runtime,
+      store.getState().t(isDamageError(error) ? 'errors.damagedNotSaved' : 'common.notSaved'),
+    );
     return refuse({ kind: 'notSaved' });
   }
 }

@@ -16,6 +16,7 @@ export const en = {
   dismiss: 'Dismiss',
   share: 'Back up and share',
   tooLarge: 'No backup was made. Your data is over %{megabytes} MB, the limit for a backup.',
+  save: 'Back up to a folder',
 } as const;
 
 export const pl: Polish<typeof en> = {
@@ -35,4 +36,5 @@ export const pl: Polish<typeof en> = {
   share: 'Zrób kopię i udostępnij',
   tooLarge:
     'Nie utworzono kopii. Dane mają ponad %{megabytes} MB, czyli więcej, niż mieści kopia zapasowa.',
+  save: 'Zapisz kopię w folderze',
 };

@@ -69,3 +69,42 @@ it('finds running work that began weeks before a span', async () => {
     ),
   ).toEqual([running]);
 });
+
+describe('after a write and its rollback have both failed', () => {
+  const entry = anEntry({ start: '2026-10-05T07:30' });
+
+  async function halfWiped() {
+    const { database, sqlite } = await aPhone({ entries: [entry] });
+    sqlite.onStatement = (sql) => {
+      if (sql === 'COMMIT' || sql === 'ROLLBACK') throw new Error('disk I/O error');
+    };
+    await expect(database.transaction(({ wipeRecords }) => wipeRecords())).rejects.toThrow();
+    return { database, sqlite };
+  }
+
+  it('reads nothing while the rollback goes on failing', async () => {
+    const { database } = await halfWiped();
+
+    await expect(database.read(({ entries }) => entries.all())).rejects.toThrow('disk I/O error');
+  });
+
+  it('reads the data as it was once the rollback works', async () => {
+    const { database, sqlite } = await halfWiped();
+
+    sqlite.onStatement = undefined;
+
+    expect(await database.read(({ entries }) => entries.all())).toEqual([entry]);
+  });
+});
+
+it('gives a new file its settings even if it opens only on a second try', async () => {
+  const phone = await aPhone();
+  const { database } = phone;
+  const readSettings = () => database.read(({ settings }) => settings.read());
+  await database.replaceFile(() => phone.databaseFile.setAside(), { pinSet: true });
+  phone.sqlite.failNextWrite();
+
+  await expect(readSettings()).rejects.toThrow();
+
+  expect(await readSettings()).toMatchObject({ pinSet: true });
+});

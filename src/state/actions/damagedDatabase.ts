@@ -1,0 +1,68 @@
+import type { Settings } from '@/domain/settings';
+import { unlessDamaged } from '@/lib/storage/damage';
+import type { Salvage } from '@/lib/storage/repository';
+
+import { makeBackupFile } from './backup';
+import { confirm } from './confirm';
+import { exportFile, type ExportMethod } from './exporting';
+import { authenticate } from './pin';
+import { launch } from '../store/launch';
+import { tryOrLog, type AppRuntime } from '../store/runtime';
+import { showError } from '../store/toast';
+
+/** Backs up what could be read of a damaged database. */
+export async function exportSalvage(
+  runtime: AppRuntime,
+  salvage: Salvage,
+  method: ExportMethod,
+): Promise<void> {
+  if (!(await tryOrLog(runtime, () => mayExport(runtime)))) {
+    return showError(runtime, runtime.store.getState().t('errors.needsScreenLock'));
+  }
+  const nameSuffix = salvage.isComplete ? '' : '-incomplete';
+  await exportFile(runtime, method, () => makeBackupFile(runtime, salvage, nameSuffix));
+}
+
+/** Asks first. The guide then opens on a new database, to restore a backup or start empty. */
+export async function setDatabaseAside(runtime: AppRuntime): Promise<void> {
+  const { database, queryClient, services, store } = runtime;
+  const { t } = store.getState();
+  const isSure = await confirm(runtime, {
+    title: t('errors.setAsideTitle'),
+    message: t('errors.setAsideMessage'),
+    yes: t('errors.setAside'),
+    no: t('common.cancel'),
+    isDestructive: true,
+  });
+  if (!isSure) return;
+
+  // This closes every screen, so none is left holding the old file's records.
+  store.setState({ status: 'opening', sheet: null, toast: null, pendingScreen: null });
+  try {
+    const settings = await readSettingsToKeep(runtime);
+    const newName = `damaged-${services.clock.now()}.db`;
+    await database.replaceFile(() => services.databaseFile.setAside(newName), settings);
+  } catch (error) {
+    services.logFailure(error);
+    showError(runtime, t('errors.notSetAside'));
+  }
+  queryClient.clear();
+  await launch(runtime);
+}
+
+/** The PIN lock needs a database that opens. Without one, the phone's screen lock takes its place. */
+async function mayExport(runtime: AppRuntime): Promise<boolean> {
+  if (runtime.store.getState().status === 'ready') return true;
+  const { pinSet } = await readSettingsToKeep(runtime);
+  return !pinSet || (await authenticate(runtime)) === 'passed';
+}
+
+/** If the settings are damaged too, secure storage tells whether a PIN was set. */
+async function readSettingsToKeep(runtime: AppRuntime): Promise<Partial<Settings>> {
+  const stored = await unlessDamaged(runtime.database.read(({ settings }) => settings.read()));
+  if (stored) return { ...stored, lastBackupAt: null };
+
+  // Null means no PIN. Undefined means that secure storage failed, and there may be one.
+  const secret = await tryOrLog(runtime, () => runtime.services.pinVault.read());
+  return { pinSet: secret !== null };
+}
