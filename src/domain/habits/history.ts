@@ -66,3 +66,8 @@ export function recentlyFinished(
   const since = weeksAgo(HABIT_WEEKS, history);
   return history.recent.filter(isFinished).filter((entry) => entry.start >= since);
 }
+
+/** When the workplace's last entry started, or 0 if it has none. */
+export function lastUsedAt(workplaceId: string, { lastEntries }: History): Instant {
+  return lastEntries.get(workplaceId)?.times[0]?.start ?? 0;
+}

@@ -1,4 +1,4 @@
-import { weeksAgo, type History } from './history';
+import { lastUsedAt, weeksAgo, type History } from './history';
 import { likeEntries } from './likeEntries';
 import { templateOf } from './usualEnds';
 import { LIKELIEST_WEEKS, likeliestWorkplaces } from './usualStarts';
@@ -18,7 +18,8 @@ export interface WorkplaceShift extends Span {
 
 /**
  * The shifts that could start on a day, at one workplace or at all that are in use. The one that was
- * worked most often on that weekday comes first. Ties go to the likeliest workplace.
+ * worked most often on that weekday comes first. Ties go to the workplace that was used last, and
+ * then to the likeliest one.
  */
 export function likeliestShifts(
   day: Day,
@@ -41,13 +42,15 @@ export function likeliestShifts(
         onWeekdayLately: onWeekday.filter(({ start }) => start >= since).length,
         onWeekday: onWeekday.length,
         onAnyDay: worked.length,
+        lastUsedAt: lastUsedAt(shift.workplaceId, history),
       };
     })
     .sort(
       (a, b) =>
         b.onWeekdayLately - a.onWeekdayLately ||
         b.onWeekday - a.onWeekday ||
-        b.onAnyDay - a.onAnyDay,
+        b.onAnyDay - a.onAnyDay ||
+        b.lastUsedAt - a.lastUsedAt,
     )
     .map(({ shift }) => shift);
 }

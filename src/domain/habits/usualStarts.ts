@@ -1,4 +1,4 @@
-import { LAST_ENTRIES, weeksAgo, type History } from './history';
+import { LAST_ENTRIES, lastUsedAt, weeksAgo, type History } from './history';
 import { withoutDeleted, type Workplace } from '../records';
 import { mostFrequent } from '../statistics';
 import { startsAround, templatesAt } from '../templates';
@@ -50,7 +50,7 @@ export function usualStarts(workplaceId: string, history: History): Instant[] {
 
 /** The workplaces in use. The one where work is likeliest to start now comes first. */
 export function likeliestWorkplaces(history: History): Workplace[] {
-  const { now, lastEntries } = history;
+  const { now } = history;
   const since = weeksAgo(LIKELIEST_WEEKS, history);
 
   return withoutDeleted(history.workplaces)
@@ -62,7 +62,7 @@ export function likeliestWorkplaces(history: History): Workplace[] {
         onThisWeekday: like.filter((entry) => entry.isSameWeekday).length,
         onAnyDay: like.length,
         distanceToUsualStart: Math.min(Number.MAX_SAFE_INTEGER, ...distances),
-        lastUsedAt: lastEntries.get(workplace.id)?.times[0]?.start ?? 0,
+        lastUsedAt: lastUsedAt(workplace.id, history),
       };
     })
     .sort(

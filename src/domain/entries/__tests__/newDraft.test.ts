@@ -46,6 +46,13 @@ it('tells templates that start together apart by the lengths that were worked', 
   expect(timesOf(draft)).toBe('2026-11-05 08:00–08:00');
 });
 
+it('opens at the workplace that was used last when no habit decides', () => {
+  const entries = [aShift('2026-11-01T10:00', 3, CLINIC)];
+  const contents = { now: '2026-11-06T07:30', entries, templates: [WARD_DAY, AFTERNOON] };
+
+  expect(open({ day: THURSDAY }, contents).workplaceId).toBe(CLINIC.id);
+});
+
 it('passes over a template that would overlap', () => {
   const entries = [anEntry({ start: '2026-11-05T07:30', end: '2026-11-05T15:05' })];
 
