@@ -57,18 +57,18 @@ test('a double tap does not reach the next screen’s button', async ({ page }) 
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
-test('a double tap does not choose an option in the sheet that it opens', async ({ page }) => {
+test('a double tap does not press a button in the sheet that it opens', async ({ page }) => {
   await passGuide(page);
   await page.getByTestId('start').click();
-  const option = page.getByRole('dialog').getByRole('button', { name: 'Start Ward A now' });
-  await option.hover();
-  const { x, y } = await option.boundingBox();
+  const overStart = page.getByRole('dialog').getByRole('button', { name: 'Add a workplace' });
+  await overStart.hover();
+  const { x, y, width, height } = await overStart.boundingBox();
   await page.getByRole('button', { name: 'Close' }).click();
 
-  await page.mouse.dblclick(x + 20, y + 2, { delay: 60 });
+  await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 60 });
 
-  await expect(option).toBeVisible();
-  await expect(page.getByTestId('stop')).toHaveCount(0);
+  await expect(overStart).toBeVisible();
+  await expect(page.getByTestId('workplace-name')).toHaveCount(0);
 });
 
 test.describe('on a small Polish phone', () => {
