@@ -35,7 +35,7 @@
         font: 12px sans-serif;
       }
       #notifications span {
-        flex: 1 1 60%;
+        flex: 1 1 78%;
       }
     </style>
   </head>
