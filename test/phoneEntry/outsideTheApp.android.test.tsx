@@ -79,6 +79,16 @@ it('gives one answer when both the task and the listener deliver a Stop', async 
   expect(phone.notifications.titles).toEqual(['Stopped after 7 h 35 min']);
 });
 
+it('raises no alarm when Stop is pressed on the reminder too', async () => {
+  const { phone } = await onWard();
+  await killUntil(phone, '2026-10-23T15:40');
+
+  phone.responses.press('Ward A', 'Stop');
+  await pressInNotification(phone, 'Still working?', 'Stop');
+
+  expect(whatUserIsTold(phone)).toBe('Work has already stopped. Ward A, Fri 23 Oct 07:30–15:40');
+});
+
 it('says with a sound that the entry is much longer than usual', async () => {
   const { phone } = await onWard();
   await killUntil(phone, '2026-10-24T07:25');

@@ -49,8 +49,18 @@ export function describeStop(
   const isLate = lateStoppedEntries([entry], settings).length > 0;
   return {
     title: t('work.stopped', { duration: formatDuration(minutes) }),
-    body: isLate ? t('notifications.muchLonger') : `${name}, ${formatEntryTimes(t, entry, state)}`,
+    body: isLate ? t('notifications.muchLonger') : describeEntry(state, entry),
     needsAttention: isLate,
+  };
+}
+
+/** A killed app takes seconds to answer, so the user may also press Stop on the reminder. */
+export function alreadyStopped(state: StoreState): ActionResult {
+  const { t, latest } = state;
+  return {
+    title: t('notifications.alreadyStopped'),
+    body: latest ? describeEntry(state, latest) : t('notifications.outdated'),
+    needsAttention: false,
   };
 }
 
@@ -60,6 +70,10 @@ export function notStarted(t: Translate, reason: string): ActionResult {
 
 export function notStopped(t: Translate, reason: string): ActionResult {
   return { title: t('notifications.notStopped'), body: reason, needsAttention: true };
+}
+
+function describeEntry(state: StoreState, entry: Entry): string {
+  return `${workplaceOf(entry, state.workplaces).name}, ${formatEntryTimes(state.t, entry, state)}`;
 }
 
 function explainRefusal(state: StoreState, refusal: StopRefusal): string {

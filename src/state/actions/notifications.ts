@@ -7,7 +7,13 @@ import type {
   StartAction,
 } from '@/lib/device/notifier';
 
-import { describeStart, describeStop, notStarted, notStopped } from './notificationResults';
+import {
+  alreadyStopped,
+  describeStart,
+  describeStop,
+  notStarted,
+  notStopped,
+} from './notificationResults';
 import { saveStart, saveStop, thisMinute } from './work';
 import { showStartResult, showStopResult } from './workResults';
 import { ongoingKey, syncNotifications } from '../store/notifications';
@@ -44,9 +50,11 @@ async function runAction(runtime: AppRuntime, action: NotificationAction, presse
 }
 
 async function stop(runtime: AppRuntime, key: string, pressedAt: Instant): Promise<ActionResult> {
-  const { t, status, running } = runtime.store.getState();
+  const state = runtime.store.getState();
+  const { t, status, running } = state;
   if (status !== 'ready') return notStopped(t, t('common.notSaved'));
-  if (!running || key !== ongoingKey(running)) {
+  if (!running) return alsoAsToast(runtime, alreadyStopped(state));
+  if (key !== ongoingKey(running)) {
     return alsoAsToast(runtime, notStopped(t, t('notifications.outdated')));
   }
 
