@@ -1,19 +1,7 @@
-import {
-  aPhoneWith,
-  control,
-  killUntil,
-  leaveUntil,
-  openApp,
-  openAppWith,
-  pressInNotification,
-  tap,
-} from './user';
-import { anEntry, at } from '../builders';
+import { onWard, pressStop, running } from './onWard';
+import { aPhoneWith, control, killUntil, leaveUntil, openApp, tap } from './user';
+import { at } from '../builders';
 import { IMPORTANCE } from '../native/notifications';
-
-const running = anEntry({ start: '2026-10-23T07:30' });
-const contents = { entries: [running], settings: { remindStop: true } };
-const onWard = () => openAppWith('2026-10-23T08:00', contents);
 
 it('posts the running notification where the lock screen shows it, with no alert', async () => {
   const { phone } = await onWard();
@@ -61,7 +49,10 @@ it('shows off only the switches of a blocked channel', async () => {
 
 describe('after an update from 1.0.0 with work running', () => {
   async function justUpdated() {
-    const { phone, entries } = await aPhoneWith('2026-10-23T08:00', contents);
+    const { phone, entries } = await aPhoneWith('2026-10-23T08:00', {
+      entries: [running],
+      settings: { remindStop: true },
+    });
     const { notifications } = phone;
 
     notifications.channels.set('running', {
@@ -99,7 +90,7 @@ describe('after an update from 1.0.0 with work running', () => {
     const { phone, entries } = await justUpdated();
     await killUntil(phone, '2026-10-23T15:05');
 
-    await pressInNotification(phone, 'Ward A', 'Stop');
+    await pressStop(phone);
 
     expect(await entries()).toMatchObject([{ end: at('2026-10-23T15:05') }]);
     expect(phone.notifications.showing).toEqual([]);

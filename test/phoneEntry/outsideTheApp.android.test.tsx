@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { onWard, pressStop, running } from './onWard';
 import {
   enterPin,
   killUntil,
@@ -12,14 +13,6 @@ import {
   whatUserIsTold,
 } from './user';
 import { anEntry, aShift, at } from '../builders';
-
-const running = anEntry({ start: '2026-10-23T07:30' });
-const onWard = () =>
-  openAppWith('2026-10-23T07:30', {
-    entries: [running],
-    settings: { remindStop: true, remindBackup: false },
-  });
-const pressStop = (phone) => pressInNotification(phone, 'Ward A', 'Stop');
 
 describe('Stop in a killed app with a PIN', () => {
   async function killedWithPin() {

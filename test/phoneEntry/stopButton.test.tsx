@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { onWard, pressStop, running } from './onWard';
 import {
   aPhoneWith,
   control,
@@ -7,17 +8,11 @@ import {
   launchWithReplay,
   leaveUntil,
   openApp,
-  openAppWith,
   pressInNotification,
   setClock,
   tap,
 } from './user';
-import { anEntry, at } from '../builders';
-
-const running = anEntry({ start: '2026-10-23T07:30' });
-const onWard = () =>
-  openAppWith('2026-10-23T08:00', { entries: [running], settings: { remindStop: true } });
-const pressStop = (phone) => pressInNotification(phone, 'Ward A', 'Stop');
+import { at } from '../builders';
 
 it('has Home right on return, after a Stop while the app was in the background', async () => {
   const { phone } = await onWard();

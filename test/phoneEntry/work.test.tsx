@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { onWard, pressStop } from './onWard';
 import {
   control,
   editWardA,
@@ -8,18 +9,16 @@ import {
   killUntil,
   leaveUntil,
   openApp,
-  openAppWith,
   pressInNotification,
   tap,
 } from './user';
-import { anEntry } from '../builders';
 
 it('logs a ward day: the guide, Start, a killed app, and Stop from the notification', async () => {
   const phone = await installAndFinishGuide('2026-10-23T07:30');
   await tap('Start Ward A now');
 
   await killUntil(phone, '2026-10-23T15:05');
-  await pressInNotification(phone, 'Ward A', 'Stop');
+  await pressStop(phone);
   await openApp(phone);
 
   expect(screen.getByText('7 h 35 min / 320 h')).toBeOnTheScreen();
@@ -28,9 +27,6 @@ it('logs a ward day: the guide, Start, a killed app, and Stop from the notificat
 });
 
 describe('the running notification', () => {
-  const onWard = () =>
-    openAppWith('2026-10-23T08:00', { entries: [anEntry({ start: '2026-10-23T07:30' })] });
-
   it('says where and since when, with no sound', async () => {
     const { phone } = await onWard();
 

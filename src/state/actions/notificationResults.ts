@@ -5,9 +5,9 @@ import { minutesIn } from '@/domain/time/instant';
 import { lateStoppedEntries } from '@/domain/work/forgottenStop';
 import type { StartRequest } from '@/domain/work/starting';
 import type { ActionResult } from '@/lib/device/notifier';
-import { formatDayAndTime, formatEntryTimes, formatTime } from '@/lib/i18n/dates';
+import { formatDayAndTime, formatTime } from '@/lib/i18n/dates';
 import { formatDuration } from '@/lib/i18n/durations';
-import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
+import { explainEntryRefusal, nameEntry } from '@/lib/i18n/entryRefusals';
 import type { Translate } from '@/lib/i18n/translate';
 
 import type { WorkChange } from './undo';
@@ -49,7 +49,7 @@ export function describeStop(
   const isLate = lateStoppedEntries([entry], settings).length > 0;
   return {
     title: t('work.stopped', { duration: formatDuration(minutes) }),
-    body: isLate ? t('notifications.muchLonger') : describeEntry(state, entry),
+    body: isLate ? t('notifications.muchLonger') : nameEntry(t, entry, state),
     needsAttention: isLate,
   };
 }
@@ -59,7 +59,7 @@ export function alreadyStopped(state: StoreState): ActionResult {
   const { t, latest } = state;
   return {
     title: t('notifications.alreadyStopped'),
-    body: latest ? describeEntry(state, latest) : t('notifications.outdated'),
+    body: latest ? nameEntry(t, latest, state) : t('notifications.outdated'),
     needsAttention: false,
   };
 }
@@ -70,10 +70,6 @@ export function notStarted(t: Translate, reason: string): ActionResult {
 
 export function notStopped(t: Translate, reason: string): ActionResult {
   return { title: t('notifications.notStopped'), body: reason, needsAttention: true };
-}
-
-function describeEntry(state: StoreState, entry: Entry): string {
-  return `${workplaceOf(entry, state.workplaces).name}, ${formatEntryTimes(state.t, entry, state)}`;
 }
 
 function explainRefusal(state: StoreState, refusal: StopRefusal): string {
