@@ -34,7 +34,7 @@ async function shareReport() {
 it('saves a backup to a folder, and restores it after a reinstall', async () => {
   const phone = await logAWardDay();
   await openBackupScreen();
-  await tap('Save to a folder');
+  await tap(/to a folder$/);
 
   await phone.reinstallApp();
   await finishGuide(phone);
