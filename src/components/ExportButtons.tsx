@@ -1,10 +1,11 @@
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share2 from 'lucide-react-native/icons/share-2';
+import { Platform } from 'react-native';
 
 import type { ExportMethod } from '@/state/actions/exporting';
 import { useStoreState } from '@/state/hooks';
 
-import { Button } from './ui';
+import { Button, Text } from './ui';
 
 interface Props {
   saveLabel?: string;
@@ -17,6 +18,11 @@ export function ExportButtons({ saveLabel, shareLabel, onExport }: Props) {
   const { t, exporting } = useStoreState('t', 'exporting');
   return (
     <>
+      {Platform.OS === 'android' && (
+        <Text variant="caption" color="muted">
+          {t('common.whereToSave')}
+        </Text>
+      )}
       <Button
         variant="outline"
         icon={FolderDown}

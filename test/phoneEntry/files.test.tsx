@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   enter,
@@ -45,6 +46,14 @@ it('saves a backup to a folder, and restores it after a reinstall', async () => 
 
   expect(screen.getByText('7 h 35 min / 320 h')).toBeOnTheScreen();
   expect(phone.files.inUsersFolder).toEqual([expect.stringMatching(/^doba-.*\.json$/)]);
+});
+
+it('says where to save only on Android, whose folder picker refuses Downloads', async () => {
+  await installAndFinishGuide('2026-10-23T07:30');
+
+  await openBackupScreen();
+
+  expect(screen.queryByText(/^Save in Documents/) !== null).toBe(Platform.OS === 'android');
 });
 
 it('shares the month as an A4 PDF with its own name', async () => {

@@ -28,6 +28,7 @@ export const en = {
   fileSaved: 'Saved in the folder you chose',
   share: 'Share',
   saveToFolder: 'Save to a folder',
+  whereToSave: 'Save in Documents: Android blocks Downloads.',
   disclaimer:
     'Doba does not replace your employer’s records or billing documents. It is for personal checking only.',
   checkFields: 'Not saved yet. Check the marked fields.',
@@ -62,6 +63,7 @@ export const pl: Polish<typeof en> = {
   fileSaved: 'Zapisano w wybranym folderze',
   share: 'Udostępnij',
   saveToFolder: 'Zapisz w folderze',
+  whereToSave: 'Wybierz Dokumenty: Android blokuje Pobrane.',
   disclaimer:
     'Doba nie zastępuje ewidencji pracodawcy ani dokumentów rozliczeniowych. Służy wyłącznie do własnej kontroli.',
   checkFields: 'Jeszcze nie zapisano. Sprawdź zaznaczone pola.',
