@@ -124,7 +124,10 @@ test('asks before the page closes on unsaved changes', async ({ page }) => {
   const question = page.waitForEvent('dialog');
   await page.close({ runBeforeUnload: true });
 
-  expect((await question).type()).toBe('beforeunload');
+  const dialog = await question;
+  expect(dialog.type()).toBe('beforeunload');
+  // Closing the browser with the dialog still open fails now and then.
+  await dialog.dismiss();
 });
 
 test('shows running work as read-only', async ({ page }) => {

@@ -1,11 +1,12 @@
-import { radius, spacing, TOUCH_TARGET } from '@/theme';
+import { StyleSheet } from 'react-native';
 
+import { spacing, TOUCH_TARGET } from '@/theme';
+
+import { Chip } from './Chip';
 import { Dot } from './Dot';
 import { Field } from './Field';
 import { Row } from './layout';
 import { Text } from './Text';
-import { makeStyles } from './theme';
-import { Touchable } from './Touchable';
 
 export interface Option<Value> {
   value: Value;
@@ -22,7 +23,7 @@ interface Props<Value> {
   fill?: boolean;
 }
 
-/** Chips of which one is chosen. A thicker edge marks it, so that colour is not the only signal. */
+/** Chips of which one is chosen. */
 export function Choice<Value extends string | number | null>({
   label,
   options,
@@ -30,24 +31,22 @@ export function Choice<Value extends string | number | null>({
   onChange,
   fill,
 }: Props<Value>) {
-  const styles = useStyles();
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Touchable
+          <Chip
             key={String(option.value)}
-            role="radio"
-            aria-checked={isChosen}
+            isChosen={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, fill && styles.fill, isChosen && styles.chosen]}
+            style={[styles.chip, fill && styles.fill]}
           >
             {option.color !== undefined && <Dot color={option.color} />}
             <Text variant="label" color={isChosen ? 'primary' : 'text'}>
               {option.label}
             </Text>
-          </Touchable>
+          </Chip>
         );
       })}
     </Row>
@@ -66,7 +65,7 @@ export function ChoiceField<Value extends string | number | null>({
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -74,19 +73,6 @@ const useStyles = makeStyles((colors) => ({
     gap: spacing.sm,
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: radius.control,
-    backgroundColor: colors.card,
   },
   fill: { flex: 1 },
-  chosen: {
-    paddingHorizontal: spacing.md - 1,
-    paddingVertical: spacing.xs - 1,
-    borderWidth: 2,
-    borderColor: colors.primary,
-    backgroundColor: colors.tint,
-  },
-}));
+});
