@@ -24,7 +24,7 @@ describe('a backup', () => {
   it('holds every record, tombstones included', async () => {
     const phone = await openBackup(OCTOBER);
 
-    await tap('Save to a folder');
+    await tap('Back up to a folder');
 
     expect(JSON.parse(phone.files.saved[0].text)).toEqual({
       ...JSON.parse(OCTOBER_TEXT),
@@ -38,12 +38,12 @@ describe('a backup', () => {
     await enterPin(PIN);
     await goToBackup();
 
-    await tap('Save to a folder');
+    await tap('Back up to a folder');
 
     expect(phone.files.saved[0].text).not.toMatch(/pin|salt|hash/i);
   });
 
-  it.each(['Save to a folder', 'Back up and share'])(
+  it.each(['Back up to a folder', 'Back up and share'])(
     'counts after %s goes through',
     async (button) => {
       await openBackup();
@@ -54,7 +54,7 @@ describe('a backup', () => {
     },
   );
 
-  it.each(['Save to a folder', 'Back up and share'])(
+  it.each(['Back up to a folder', 'Back up and share'])(
     'does not count after %s is cancelled',
     async (button) => {
       const phone = await openBackup();
@@ -101,7 +101,7 @@ describe('the banner on Home', () => {
     await openApp(NOW, { entries: [own] });
 
     await tap('Back up');
-    await tap('Save to a folder');
+    await tap('Back up to a folder');
     await tap('Back');
 
     expect(banner()).toBeNull();

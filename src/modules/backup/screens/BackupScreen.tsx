@@ -24,6 +24,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
       header={<BackHeader title={t('backup.title')} />}
       footer={
         <ExportButtons
+          saveLabel={t('backup.save')}
           shareLabel={t('backup.share')}
           onExport={(method) => exportBackup(runtime, method)}
         />
