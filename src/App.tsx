@@ -9,6 +9,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DamageGate } from '@/components/DamageGate';
 import { DatabaseErrorScreen } from '@/components/DatabaseErrorScreen';
 import { LastTouchProvider } from '@/components/DoubleTapShield';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
@@ -70,7 +71,9 @@ function Content() {
       <LastTouchProvider>
         <TapPauseProvider>
           <PinGate>
-            <Navigation />
+            <DamageGate>
+              <Navigation />
+            </DamageGate>
           </PinGate>
         </TapPauseProvider>
       </LastTouchProvider>

@@ -71,6 +71,7 @@ export class FakePhone {
       flags: {
         isSet: async (flag) => this.flags.has(flag),
         set: async (flag) => void this.flags.add(flag),
+        clear: async (flag) => void this.flags.delete(flag),
       },
       haptics: { tick: async () => void (this.hapticTicks += 1) },
       locator: {

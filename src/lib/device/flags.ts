@@ -8,9 +8,11 @@ type Flag = 'onboardingDone' | `pinResetCancelled:${Instant}`;
 export interface Flags {
   isSet(flag: Flag): Promise<boolean>;
   set(flag: Flag): Promise<void>;
+  clear(flag: Flag): Promise<void>;
 }
 
 export const storedFlags: Flags = {
   isSet: async (flag) => (await AsyncStorage.getItem(flag)) === 'true',
   set: (flag) => AsyncStorage.setItem(flag, 'true'),
+  clear: (flag) => AsyncStorage.removeItem(flag),
 };

@@ -42,6 +42,7 @@ export async function setDatabaseAside(runtime: AppRuntime): Promise<void> {
     const settings = await readSettingsToKeep(runtime);
     const newName = `damaged-${services.clock.now()}.db`;
     await database.replaceFile(() => services.databaseFile.setAside(newName), settings);
+    await tryOrLog(runtime, () => services.flags.clear('onboardingDone'));
   } catch (error) {
     services.logFailure(error);
     showError(runtime, t('errors.notSetAside'));

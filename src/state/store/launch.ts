@@ -1,3 +1,4 @@
+import { isDamageError } from '@/lib/storage/damage';
 import { NewerDatabaseError } from '@/lib/storage/migrations';
 
 import { syncNotifications } from './notifications';
@@ -6,7 +7,8 @@ import { tryOrLog, type AppRuntime } from './runtime';
 import { applyPinSetting, resetPinIfDue } from '../actions/pin';
 import { changeSettings } from '../actions/settings';
 
-export type LaunchStatus = 'opening' | 'ready' | 'unreadable' | 'fromNewerVersion';
+export type LaunchFailure = 'unreadable' | 'damaged' | 'fromNewerVersion';
+export type LaunchStatus = 'opening' | 'ready' | LaunchFailure;
 
 /** Reads what the first screen needs. A database that will not open is left exactly as it is. */
 export async function launch(runtime: AppRuntime): Promise<void> {
@@ -24,9 +26,7 @@ export async function launch(runtime: AppRuntime): Promise<void> {
     });
   } catch (error) {
     services.logFailure(error);
-    store.setState({
-      status: error instanceof NewerDatabaseError ? 'fromNewerVersion' : 'unreadable',
-    });
+    store.setState({ status: failureOf(error) });
     return;
   }
 
@@ -40,4 +40,9 @@ export async function launch(runtime: AppRuntime): Promise<void> {
     isInFront && syncNotifications(runtime),
     tryOrLog(runtime, () => services.files.clearCache()),
   ]);
+}
+
+function failureOf(error: unknown): LaunchFailure {
+  if (error instanceof NewerDatabaseError) return 'fromNewerVersion';
+  return isDamageError(error) ? 'damaged' : 'unreadable';
 }
