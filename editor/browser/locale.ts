@@ -2,9 +2,10 @@ import { createContext } from 'react';
 
 import type { WriteContext } from '@/domain/records';
 import type { Zone } from '@/domain/time/zone';
-import { chooseLanguage, translators } from '@/lib/i18n/translate';
+import { chooseLanguage } from '@/lib/i18n/languages';
+import { createTranslate } from '@/lib/i18n/translate';
 
-export const t = translators[chooseLanguage(navigator.languages)];
+export const t = createTranslate(chooseLanguage(navigator.languages));
 
 export const computerZone: Zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 

@@ -8,7 +8,7 @@ export interface StoredRecord {
   deletedAt: Instant | null;
 }
 
-export interface EarlierRate {
+interface EarlierRate {
   /** The last month in which it held. */
   untilMonth: Month;
   hourlyRate: number | null;

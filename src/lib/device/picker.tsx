@@ -5,7 +5,7 @@ import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { asUtc, readUtc, type WallClock } from '@/domain/time/calendar';
 import { palettes, PRESSED_OPACITY, radius, TOUCH_TARGET, type Scheme } from '@/theme';
 
-import type { Language } from '../i18n/translate';
+import { LANGUAGES, type Language } from '../i18n/languages';
 
 export interface PickerProps {
   /** Whether it picks the day or the time. */
@@ -24,8 +24,6 @@ export interface PickerProps {
 }
 
 const MONDAY = 1;
-/** iOS takes its 24-hour clock from the locale. */
-const IOS_LOCALES = { en: 'en_GB', pl: 'pl_PL' };
 
 /**
  * In the phone's zone, a picker would move a missing 02:30 and guess at a repeated one. In UTC it
@@ -71,7 +69,7 @@ function IosPicker(props: PickerProps) {
         {...utcPickerProps(props)}
         display="compact"
         accessibilityLabel={props.label}
-        locale={IOS_LOCALES[props.language]}
+        locale={LANGUAGES[props.language].pickerLocale}
         themeVariant={props.scheme}
         accentColor={primary}
       />

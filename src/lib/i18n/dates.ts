@@ -1,6 +1,4 @@
 import { format } from 'date-fns/format';
-import { enUS } from 'date-fns/locale/en-US';
-import { pl } from 'date-fns/locale/pl';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Entry } from '@/domain/records';
@@ -9,9 +7,8 @@ import { daysApart, daysFromTo, firstDayOf, type Day, type Month } from '@/domai
 import type { Instant } from '@/domain/time/instant';
 import { dayAt, possibleInstants, wallClockAt, type Zone, type ZonedNow } from '@/domain/time/zone';
 
+import { LANGUAGES } from './languages';
 import type { Translate } from './translate';
-
-const LOCALES = { en: enUS, pl };
 
 const DAY_STYLES = {
   /** Sat */
@@ -32,7 +29,7 @@ const MONDAY_TO_SUNDAY = daysFromTo('2024-01-01', '2024-01-07');
 
 function formatAs(t: Translate, day: Day, pattern: string): string {
   // date-fns writes and reads the same local noon, so the engine's own zone cancels out.
-  return format(parseISO(`${day}T12:00`), pattern, { locale: LOCALES[t.language] });
+  return format(parseISO(`${day}T12:00`), pattern, { locale: LANGUAGES[t.language].dateLocale });
 }
 
 /** Polish writes days and months in lower case, except at the start of a heading. */

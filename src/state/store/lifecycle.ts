@@ -1,11 +1,13 @@
 import { wasAwayTooLong } from '@/domain/pin';
 import { MINUTE, type Instant } from '@/domain/time/instant';
 import { dayAt } from '@/domain/time/zone';
+import { chooseLanguage } from '@/lib/i18n/languages';
+import { createTranslate } from '@/lib/i18n/translate';
 
 import { launch } from './launch';
 import { syncNotifications } from './notifications';
 import { readOverview } from './overview';
-import { readLanguage, readZonedNow, tryOrLog, type AppRuntime } from './runtime';
+import { readZonedNow, tryOrLog, type AppRuntime } from './runtime';
 import { hideToastIfOverdue, showError } from './toast';
 import { handleNotificationResponse } from '../actions/notifications';
 import { coverAppSwitcher, resetPinIfDue } from '../actions/pin';
@@ -59,11 +61,12 @@ export function startLifecycle(runtime: AppRuntime): () => void {
 
 async function resume(runtime: AppRuntime, isLongAbsence: boolean): Promise<void> {
   hideToastIfOverdue(runtime);
-  runtime.store.setState(({ isLocked, settings }) => ({
+  const language = chooseLanguage(runtime.services.languageTags());
+  runtime.store.setState(({ isLocked, settings, t }) => ({
     isInFront: true,
     isLocked: isLocked || (settings.pinSet && isLongAbsence),
     phoneZone: runtime.services.clock.zone(),
-    t: readLanguage(runtime.services),
+    t: language === t.language ? t : createTranslate(language),
   }));
   const { status, isLocked, sheet } = runtime.store.getState();
   if (status !== 'ready') return;

@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ZonedNow } from '@/domain/time/zone';
 import type { Services } from '@/lib/device/services';
-import { chooseLanguage, translators, type Translate } from '@/lib/i18n/translate';
+import { chooseLanguage } from '@/lib/i18n/languages';
+import { createTranslate } from '@/lib/i18n/translate';
 import { createQueue, type Queue } from '@/lib/queue';
 import { createDatabase, type Database } from '@/lib/storage/database';
 
@@ -25,7 +26,7 @@ export function createRuntime(services: Services): AppRuntime {
     store: createStore(() => ({
       ...INITIAL_STATE,
       ...emptyOverview(services.clock),
-      t: readLanguage(services),
+      t: createTranslate(chooseLanguage(services.languageTags())),
     })),
     database: createDatabase(() => services.databaseFile.open()),
     queryClient: new QueryClient({
@@ -41,10 +42,6 @@ export function createRuntime(services: Services): AppRuntime {
 
 export function readZonedNow({ services, store }: AppRuntime): ZonedNow {
   return { now: services.clock.now(), zone: store.getState().zone };
-}
-
-export function readLanguage(services: Services): Translate {
-  return translators[chooseLanguage(services.languageTags())];
 }
 
 /** For work whose failure must not stop the caller. It is logged, and the result is undefined. */

@@ -1,10 +1,11 @@
 import { explainBackupRefusal } from '../backupRefusals';
 import { formatDay, formatMonth } from '../dates';
 import { formatDuration, formatShortDuration, speakDuration } from '../durations';
-import { topics } from '../texts';
-import { chooseLanguage, translators } from '../translate';
+import { chooseLanguage, LANGUAGES } from '../languages';
+import { createTranslate } from '../translate';
 
-const { en, pl } = translators;
+const en = createTranslate('en');
+const pl = createTranslate('pl');
 
 it.each([
   [0, '0 h'],
@@ -55,15 +56,20 @@ it('does not take a user’s text for a placeholder', () => {
   );
 });
 
-it.each(Object.keys(topics))('has the same placeholders in both languages for %s', (name) => {
-  const placeholders = (texts) =>
-    Object.entries(texts).map(([key, text]) => [
-      key,
-      new Set(JSON.stringify(text).match(/%\{\w+\}/g)),
-    ]);
+it.each(Object.keys(LANGUAGES.en.texts))(
+  'has the same placeholders in every language for %s',
+  (name) => {
+    const placeholders = (texts) =>
+      Object.entries(texts).map(([key, text]) => [
+        key,
+        new Set(JSON.stringify(text).match(/%\{\w+\}/g)),
+      ]);
 
-  expect(placeholders(topics[name].pl)).toEqual(placeholders(topics[name].en));
-});
+    for (const { texts } of Object.values(LANGUAGES)) {
+      expect(placeholders(texts[name])).toEqual(placeholders(LANGUAGES.en.texts[name]));
+    }
+  },
+);
 
 it('names the record, the field and the rule when a backup is refused', () => {
   const refusal = {

@@ -5,10 +5,10 @@ import { OCTOBER } from '@test/backups';
 import { anEntry, WARD } from '@test/builders';
 import { aReport } from '@test/reports';
 
-import { translators } from '../../i18n/translate';
+import { createTranslate } from '../../i18n/translate';
 import { reportAsCsv } from '../csv';
 
-const csvOf = (request) => reportAsCsv(translators.en, aReport(OCTOBER, request));
+const csvOf = (request) => reportAsCsv(createTranslate('en'), aReport(OCTOBER, request));
 const linesOf = (request) => parse(csvOf(request), { delimiter: ';' }).data;
 
 it('starts with a BOM', () => {
@@ -56,7 +56,7 @@ it('has 22 ward days add up to their total of 166,83 hours', () => {
   const entries = daysFromTo('2026-10-01', '2026-10-22').map((day) =>
     anEntry({ start: `${day}T07:30`, end: `${day}T15:05` }),
   );
-  const csv = reportAsCsv(translators.en, aReport({ workplaces: [WARD], entries }));
+  const csv = reportAsCsv(createTranslate('en'), aReport({ workplaces: [WARD], entries }));
 
   const rows = parse(csv, { delimiter: ';' }).data.filter(([date]) => date.startsWith('2026-10-'));
   const sum = rows.reduce((hours, row) => hours + Number(row[5].replace(',', '.')), 0);
@@ -87,5 +87,7 @@ it('marks running work', () => {
   const entries = [{ ...OCTOBER.entries[1], end: null }];
   const report = aReport({ ...OCTOBER, entries }, { now: '2026-10-05T10:00' });
 
-  expect(reportAsCsv(translators.en, report)).toContain('07:30;10:00;150;2,5000;live;running');
+  expect(reportAsCsv(createTranslate('en'), report)).toContain(
+    '07:30;10:00;150;2,5000;live;running',
+  );
 });

@@ -3,10 +3,10 @@ import { OCTOBER } from '@test/backups';
 import { aShift, aWorkplace } from '@test/builders';
 import { aReport } from '@test/reports';
 
-import { translators } from '../../i18n/translate';
+import { createTranslate } from '../../i18n/translate';
 import { reportAsHtml } from '../html';
 
-const htmlOf = (request) => reportAsHtml(translators.en, aReport(OCTOBER, request));
+const htmlOf = (request) => reportAsHtml(createTranslate('en'), aReport(OCTOBER, request));
 const rowsOf = (request) =>
   htmlOf(request)
     .split('</tr>')
@@ -47,7 +47,7 @@ it('ends with the disclaimer', () => {
 });
 
 it('writes złoty as zł in Polish', () => {
-  expect(reportAsHtml(translators.pl, aReport(OCTOBER))).toContain('150,50 zł');
+  expect(reportAsHtml(createTranslate('pl'), aReport(OCTOBER))).toContain('150,50 zł');
 });
 
 it('marks a deleted workplace wherever it names it', () => {
@@ -64,7 +64,7 @@ describe('the days’ tables, one for each page', () => {
     const entries = daysFromTo('2026-10-01', lastDay).map((day, index) =>
       aShift(`${day}T08:00`, 8, workplaces[index % workplaces.length]),
     );
-    const html = reportAsHtml(translators.en, aReport({ workplaces, entries }));
+    const html = reportAsHtml(createTranslate('en'), aReport({ workplaces, entries }));
     const [, ...tables] = html.split('<table class="days"><thead>');
     return tables.map((table) => table.match(/08:00/g).length);
   }
