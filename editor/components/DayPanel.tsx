@@ -6,6 +6,7 @@ import { isRunning, withoutDeleted, workplaceOf, type Entry } from '@/domain/rec
 import { clockChangeIn } from '@/domain/time/zone';
 import { capitalize, formatDay, formatEntryTimes } from '@/lib/i18n/dates';
 import { formatDuration, labelClockChange } from '@/lib/i18n/durations';
+import { nameWorkplace } from '@/lib/i18n/names';
 
 import { t, writeContext, ZoneContext } from '../browser/locale';
 import { deleteEntry, type CopyProps } from '../workingCopy';
@@ -75,13 +76,18 @@ function EntryItem({
   onDelete,
 }: ItemProps) {
   const zone = use(ZoneContext);
-  const { name, color } = workplaceOf(entry, workplaces);
+  const workplace = workplaceOf(entry, workplaces);
+  const name = nameWorkplace(t, workplace);
   const whole = minutesWorked(entry, exportedAt);
   const clockChange = clockChangeIn(workedSpan(entry, exportedAt), zone);
   const times = formatEntryTimes(t, entry, { now: exportedAt, zone });
 
   return (
-    <article className="entry" aria-label={`${name}, ${times}`} style={{ borderColor: color }}>
+    <article
+      className="entry"
+      aria-label={`${name}, ${times}`}
+      style={{ borderColor: workplace.color }}
+    >
       <div className="row">
         <strong className="fill">{name}</strong>
         <strong>{formatDuration(minutes)}</strong>

@@ -7,7 +7,7 @@ export const en = {
     contents:
       'The file holds your workplaces, entries, notes and profile. Your PIN and the switches for notifications and workplace recognition are left out. Anyone who has the file can read it.',
     sentTitle: 'Did you save or send it?',
-    sentMessage: 'Doba cannot tell what happened in the share sheet.',
+    sentMessage: 'Doba cannot tell whether the file was sent.',
     sentYes: 'Yes',
     sentNo: 'No',
     due: 'You have not backed up this month.',
@@ -175,7 +175,7 @@ export const en = {
   fields: {
     required: 'Fill in this field.',
     ambiguousNumber:
-      'The separator could mean thousands or a fraction. Write it like 1200 or 1.20.',
+      'The comma or point could mean thousands or a fraction. Write it like 1200 or 1.20.',
     notCoordinates: 'Enter the latitude and then the longitude, like 52.2297, 21.0122.',
     someText: 'It must be text of 1 to %{max} characters.',
     text: 'It must be text of at most %{max} characters.',
@@ -399,7 +399,7 @@ export const en = {
     mergeHint:
       'Adds the backup to what is on this phone. The newer version of an entry wins, and deleted entries do not come back.',
     replaceHint:
-      'Wipes this phone’s data and loads the backup with its settings. Your PIN and switches stay.',
+      'Deletes this phone’s data and loads the backup with its settings. Your PIN and switches stay.',
     confirmMerge: 'Merge with this phone',
     confirmReplace: 'Replace this phone’s data',
     onlyOnPhone: {
@@ -473,8 +473,7 @@ export const en = {
     dayAfterNext: 'Two days later',
     add: 'Add other hours',
     label: 'Template name',
-    done: 'Done',
-    hint: 'Each ticked one is a template, for backdating a late Start and filling in an entry.',
+    hint: 'Ticked hours become templates. Doba offers them when you tap Start or Stop late.',
     day12: '12 h day',
     night12: '12 h night',
     title: 'Your usual hours there',

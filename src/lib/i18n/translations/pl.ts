@@ -9,7 +9,7 @@ export const pl: Translations<'one' | 'few' | 'many'> = {
     contents:
       'Plik zawiera miejsca pracy, wpisy, notatki i Twoje dane. Nie ma w nim PIN-u ani przełączników powiadomień i rozpoznawania miejsca pracy. Może go odczytać każdy, kto go ma.',
     sentTitle: 'Czy plik został zapisany lub wysłany?',
-    sentMessage: 'Doba nie wie, co stało się w oknie udostępniania.',
+    sentMessage: 'Doba nie wie, czy plik został wysłany.',
     sentYes: 'Tak',
     sentNo: 'Nie',
     due: 'W tym miesiącu nie ma jeszcze kopii zapasowej.',
@@ -123,7 +123,7 @@ export const pl: Translations<'one' | 'few' | 'many'> = {
     all: 'Wszystkie',
     noneAtWorkplace: 'Brak wpisów w tym miejscu pracy',
     live: 'na bieżąco',
-    manual: 'ręcznie',
+    manual: 'ręczny',
     edited: 'edytowany',
     add: 'Dodaj wpis',
     edit: 'Edytuj wpis',
@@ -169,7 +169,7 @@ export const pl: Translations<'one' | 'few' | 'many'> = {
     newFile: 'Zacznij z nowym plikiem',
     newFileText:
       'Uszkodzony plik zostanie w telefonie, ale Doba przestanie go używać. Potem możesz przywrócić kopię lub zacząć od zera.',
-    setAside: 'Odłóż plik',
+    setAside: 'Odłóż uszkodzony plik',
     setAsideTitle: 'Odłożyć uszkodzony plik?',
     setAsideMessage:
       'Doba będzie pusta, a wpisy da się odzyskać tylko z kopii zapasowej. Jeśli masz PIN, zostanie zachowany.',
@@ -180,7 +180,7 @@ export const pl: Translations<'one' | 'few' | 'many'> = {
   fields: {
     required: 'Wypełnij to pole.',
     ambiguousNumber:
-      'Separator może oznaczać tysiące albo ułamek. Wpisz na przykład 1200 albo 1,20.',
+      'Przecinek lub kropka może oznaczać tysiące albo ułamek. Wpisz na przykład 1200 albo 1,20.',
     notCoordinates: 'Wpisz szerokość, a potem długość geograficzną, na przykład 52.2297, 21.0122.',
     someText: 'Tekst musi mieć od 1 do %{max} znaków.',
     text: 'Tekst może mieć do %{max} znaków.',
@@ -489,8 +489,7 @@ export const pl: Translations<'one' | 'few' | 'many'> = {
     dayAfterNext: 'Dwa dni później',
     add: 'Dodaj inne godziny',
     label: 'Nazwa szablonu',
-    done: 'Gotowe',
-    hint: 'Zaznaczone godziny to szablony. Pozwalają zacząć od wcześniejszej godziny i szybko wypełnić wpis.',
+    hint: 'Zaznaczone godziny to szablony. Doba podpowie je, gdy dotkniesz Start lub Stop za późno.',
     day12: 'Dzień 12 h',
     night12: 'Noc 12 h',
     title: 'Twoje stałe godziny pracy',
