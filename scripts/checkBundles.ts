@@ -12,7 +12,7 @@ interface ExportMetadata {
   fileMetadata: Record<Platform, { bundle: string }>;
 }
 
-const MAX_BYTECODE_BYTES = 3_500_000;
+const MAX_BYTECODE_BYTES = 3_200_000;
 
 /** React Native ships its Hermes compiler for macOS, Windows and x64 Linux. */
 const canCompile = process.platform !== 'linux' || process.arch === 'x64';
