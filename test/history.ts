@@ -1,6 +1,6 @@
 import type { Records } from '@/domain/backup/backup';
 import { timelineOf } from '@/domain/entries/timeline';
-import type { LastEntries } from '@/domain/habits/history';
+import { historyOf } from '@/domain/habits/history';
 import type { Entry } from '@/domain/records';
 import { shiftOn } from '@/domain/templates';
 import { addDays, weekdayOf } from '@/domain/time/calendar';
@@ -9,10 +9,10 @@ import type { StartFacts } from '@/domain/work/startOptions';
 
 import {
   anEntry,
-  at,
   aTemplate,
   aWorkplace,
   CLINIC,
+  inWarsawAt,
   NIGHT_DUTY,
   WARD,
   WARD_DAY,
@@ -60,21 +60,7 @@ export function historyAt(
   now: string,
   { entries = [], ...facts }: Partial<StartFacts & Records> = {},
 ): StartFacts {
-  const recent = timelineOf(entries);
-  const lastEntries = new Map<string, LastEntries>();
-  for (const { workplaceId } of recent) {
-    const times = recent.filter((entry) => entry.workplaceId === workplaceId).reverse();
-    lastEntries.set(workplaceId, { times, weekdayStarts: times.map(({ start }) => start) });
-  }
-  return {
-    now: at(now),
-    zone: WARSAW,
-    phoneZone: WARSAW,
-    workplaces: [WARD, CLINIC],
-    templates: [WARD_DAY],
-    recent,
-    lastEntries,
-    latest: recent.at(-1) ?? null,
-    ...facts,
-  };
+  const records = { workplaces: [WARD, CLINIC], templates: [WARD_DAY], entries };
+  const history = historyOf(records, inWarsawAt(now));
+  return { ...history, phoneZone: WARSAW, latest: timelineOf(entries).at(-1) ?? null, ...facts };
 }

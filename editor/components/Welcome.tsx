@@ -1,10 +1,7 @@
-import { use } from 'react';
-
 import { FileButton } from './controls';
-import { t, ZoneContext } from '../browser/locale';
+import { t } from '../browser/locale';
 
 export function Welcome({ onPick }: { onPick: (file: File | undefined) => void }) {
-  const zone = use(ZoneContext);
   return (
     <section className="card welcome">
       <h2>{t('editor.welcome')}</h2>

@@ -1,11 +1,11 @@
 import {
   createContext,
   use,
-  useLayoutEffect,
+  useCallback,
+  useEffect,
   useRef,
   useState,
   type ReactNode,
-  type RefObject,
 } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
@@ -19,11 +19,12 @@ interface Point {
   y: number;
 }
 
-const LastTouchContext = createContext<RefObject<Point | null>>({ current: null });
+const LastTouchContext = createContext<() => Point | null>(() => null);
 
 /** Remembers where the screen was last touched. */
 export function LastTouchProvider({ children }: { children: ReactNode }) {
   const lastTouch = useRef<Point>(null);
+  const getLastTouch = useCallback(() => lastTouch.current, []);
 
   function remember({ nativeEvent }: GestureResponderEvent) {
     lastTouch.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
@@ -32,7 +33,7 @@ export function LastTouchProvider({ children }: { children: ReactNode }) {
   }
 
   return (
-    <LastTouchContext value={lastTouch}>
+    <LastTouchContext value={getLastTouch}>
       <View onStartShouldSetResponderCapture={remember} style={styles.fill}>
         {children}
       </View>
@@ -45,16 +46,17 @@ export function LastTouchProvider({ children }: { children: ReactNode }) {
  * that a double tap cannot press what is there now. The rest takes taps and scrolls at once.
  */
 export function DoubleTapShield() {
-  const lastTouch = use(LastTouchContext);
-  const isCovered = useIsCovered();
-  const [spot, setSpot] = useState<Point | null>(null);
+  return useIsCovered() ? null : <Shield />;
+}
 
-  useLayoutEffect(() => {
-    if (isCovered) return;
-    setSpot(lastTouch.current);
+function Shield() {
+  const getLastTouch = use(LastTouchContext);
+  const [spot, setSpot] = useState(getLastTouch);
+
+  useEffect(() => {
     const timer = setTimeout(() => setSpot(null), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, [isCovered, lastTouch]);
+  }, []);
 
   return (
     spot && <View collapsable={false} style={[styles.shield, { left: spot.x, top: spot.y }]} />
