@@ -17,7 +17,7 @@ export interface WorkingCopy {
 }
 
 /** The props of a component that shows and changes the working copy. */
-export interface CopyProps {
+export interface WorkingCopyProps {
   copy: WorkingCopy;
   onChange: (copy: WorkingCopy) => void;
 }
@@ -67,7 +67,7 @@ export function saveProfile({ backup, json }: WorkingCopy, profile: Profile): Wo
   };
 }
 
-export function textOf({ json }: WorkingCopy): string {
+export function toJsonText({ json }: WorkingCopy): string {
   return writeJson(json);
 }
 

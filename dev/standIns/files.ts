@@ -1,6 +1,6 @@
 import type { ExportedFile, Files } from '@/lib/device/files';
 
-function keep(name: string, mimeType: string, text: string): Promise<ExportedFile> {
+function createBlobFile(name: string, mimeType: string, text: string): Promise<ExportedFile> {
   return Promise.resolve({
     name,
     mimeType,
@@ -15,9 +15,9 @@ function download({ uri, name }: ExportedFile): Promise<void> {
 }
 
 export const browserFiles: Files = {
-  writeText: keep,
+  writeText: createBlobFile,
   // A page cannot make a PDF, so the preview hands over the HTML that the phone would print.
-  writePdf: (name, html) => keep(`${name}.html`, 'text/html', html),
+  writePdf: (name, html) => createBlobFile(`${name}.html`, 'text/html', html),
   read: async ({ uri }) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   share: download,
   withdrawShared: () => Promise.resolve(),

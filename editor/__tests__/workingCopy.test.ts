@@ -5,7 +5,7 @@ import { aBackupText, OCTOBER, OCTOBER_TEXT } from '@test/backups';
 import { anEntry, at, inWarsawAt, newId } from '@test/builders';
 import { launchAt } from '@test/story';
 
-import { deleteEntry, openCopy, saveEntry, textOf } from '../workingCopy';
+import { deleteEntry, openCopy, saveEntry, toJsonText } from '../workingCopy';
 
 const PRESENT = inWarsawAt('2026-11-03T12:00');
 const BOUNDARY = at('2026-10-07T15:30');
@@ -18,7 +18,7 @@ it('lets untouched records out exactly as they came in', () => {
   Object.assign(json.entries[0], { startUtc: '2026-09-30T20:00:30+02:00', mood: 'tired' });
   const copy = open(JSON.stringify(json));
 
-  const saved = JSON.parse(textOf(deleteEntry(copy, copy.backup.entries[1], PRESENT.now)));
+  const saved = JSON.parse(toJsonText(deleteEntry(copy, copy.backup.entries[1], PRESENT.now)));
 
   expect(saved).toEqual({
     ...json,
@@ -78,7 +78,7 @@ it.each([0, 10])(
     corrected = saveEntry(corrected, { ...day, end: BOUNDARY }, day, computer).value;
     corrected = saveEntry(corrected, added, undefined, computer).value;
     corrected = deleteEntry(corrected, monday, computer.now);
-    await restoreBackup(runtime, readBackup(Buffer.from(textOf(corrected))).value, 'merge');
+    await restoreBackup(runtime, readBackup(Buffer.from(toJsonText(corrected))).value, 'merge');
 
     const expected = [
       { id: day.id, end: BOUNDARY },

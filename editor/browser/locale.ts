@@ -1,6 +1,5 @@
 import { createContext } from 'react';
 
-import type { WriteContext } from '@/domain/records';
 import type { Zone } from '@/domain/time/zone';
 import { chooseLanguage } from '@/lib/i18n/languages';
 import { createTranslate } from '@/lib/i18n/translate';
@@ -11,7 +10,3 @@ export const computerZone: Zone = Intl.DateTimeFormat().resolvedOptions().timeZo
 
 /** The zone that the open backup counts its days in. */
 export const ZoneContext = createContext(computerZone);
-
-export function writeContext(): WriteContext {
-  return { now: Date.now(), newId: () => crypto.randomUUID() };
-}

@@ -8,15 +8,16 @@ import { capitalize, formatDay, formatEntryTimes } from '@/lib/i18n/dates';
 import { formatDuration, labelClockChange } from '@/lib/i18n/durations';
 import { nameWorkplace } from '@/lib/i18n/names';
 
-import { t, writeContext, ZoneContext } from '../browser/locale';
-import { deleteEntry, type CopyProps } from '../workingCopy';
+import { t, ZoneContext } from '../browser/locale';
+import { deleteEntry, type WorkingCopyProps } from '../workingCopy';
 import { EntryDialog } from './EntryDialog';
+import { writeContext } from '../browser/writeContext';
 
 export function DayPanel({
   count: { day, minutes, segments },
   copy,
   onChange,
-}: CopyProps & { count: DayCount }) {
+}: WorkingCopyProps & { count: DayCount }) {
   const { backup } = copy;
   const [editing, setEditing] = useState<{ entry?: Entry }>();
   const hasWorkplace = withoutDeleted(backup.workplaces).length > 0;
@@ -92,9 +93,7 @@ function EntryItem({
         <strong className="fill">{name}</strong>
         <strong>{formatDuration(minutes)}</strong>
         {minutes < whole && (
-          <span className="muted">
-            {t('calendar.shareOf', { duration: formatDuration(whole) })}
-          </span>
+          <span className="muted">{t('calendar.outOf', { duration: formatDuration(whole) })}</span>
         )}
       </div>
       <p className="muted">

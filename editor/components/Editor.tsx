@@ -6,8 +6,8 @@ import { explainBackupRefusal } from '@/lib/i18n/backupRefusals';
 
 import { computerZone, t, ZoneContext } from '../browser/locale';
 import { downloadJson } from '../browser/output';
-import { useDiscardGuard } from '../browser/unsaved';
-import { openCopy, textOf, type WorkingCopy } from '../workingCopy';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { openCopy, toJsonText, type WorkingCopy } from '../workingCopy';
 import { FileButton, Notice } from './controls';
 import { Welcome } from './Welcome';
 import { Workspace } from './Workspace';
@@ -41,9 +41,12 @@ export function Editor() {
     });
   }
 
-  function save(saved: OpenFile) {
-    downloadJson(saved.name.replace(/(-edited)?(\.json)?$/i, '-edited.json'), textOf(saved.copy));
-    setFile({ ...saved, lastSaved: saved.copy, wasDownloaded: true });
+  function save(openFile: OpenFile) {
+    downloadJson(
+      openFile.name.replace(/(-edited)?(\.json)?$/i, '-edited.json'),
+      toJsonText(openFile.copy),
+    );
+    setFile({ ...openFile, lastSaved: openFile.copy, wasDownloaded: true });
   }
 
   function drop(event: DragEvent) {

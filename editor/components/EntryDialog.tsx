@@ -13,16 +13,17 @@ import { explainClockChange, formatDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 import { describeHours } from '@/lib/i18n/names';
 
-import { t, writeContext, ZoneContext } from '../browser/locale';
-import { useDiscardGuard } from '../browser/unsaved';
-import { saveEntry, type CopyProps } from '../workingCopy';
+import { t, ZoneContext } from '../browser/locale';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { saveEntry, type WorkingCopyProps } from '../workingCopy';
 import { Notice } from './controls';
 import { EdgeInputs } from './EdgeInputs';
 import { FormDialog } from './FormDialog';
-import { useEntryDraft } from './useEntryDraft';
 import { WorkplaceSelect } from './WorkplaceSelect';
+import { writeContext } from '../browser/writeContext';
+import { useEntryDraft } from '../hooks/useEntryDraft';
 
-interface Props extends CopyProps {
+interface Props extends WorkingCopyProps {
   /** Left out for a new entry. */
   entry?: Entry;
   /** The day on which a new entry starts. */
@@ -39,11 +40,12 @@ export function EntryDialog({ entry, day, copy, onChange, onClose }: Props) {
   const { now } = context;
   // A new key resets the time inputs, so that a template also replaces half-typed text.
   const [inputsKey, setInputsKey] = useState(0);
-  // The trial save goes through the whole file, so typing does not wait for it.
-  const tried = useDeferredValue(fields);
-  const trial = useMemo(
-    () => (tried.ok ? saveEntry(copy, tried.value, entry, context) : tried),
-    [context, copy, entry, tried],
+  // The dry run goes through the whole file, so typing does not wait for it.
+  const deferredFields = useDeferredValue(fields);
+  const dryRun = useMemo(
+    () =>
+      deferredFields.ok ? saveEntry(copy, deferredFields.value, entry, context) : deferredFields,
+    [context, copy, entry, deferredFields],
   );
 
   function fillFrom(template: Template) {
@@ -54,7 +56,7 @@ export function EntryDialog({ entry, day, copy, onChange, onClose }: Props) {
   function save() {
     const current = writeContext();
     const saved = fields.ok ? saveEntry(copy, fields.value, entry, current) : fields;
-    // With the same context, the trial shows the same refusal.
+    // Repeats the dry run at the current time, so that the dialog shows this refusal.
     if (!saved.ok) return setContext(current);
     onChange(saved.value);
     onClose();
@@ -99,10 +101,10 @@ export function EntryDialog({ entry, day, copy, onChange, onClose }: Props) {
           />
         )}
       </Fragment>
-      {!trial.ok && (
+      {!dryRun.ok && (
         <Notice
           variant="danger"
-          text={explainEntryRefusal(t, trial.refusal, { now, zone, workplaces })}
+          text={explainEntryRefusal(t, dryRun.refusal, { now, zone, workplaces })}
         />
       )}
       {fields.ok && <TimeNotices fields={fields.value} now={now} />}

@@ -26,11 +26,11 @@ export function FormDialog({ title, submitLabel, onSubmit, onCancel, children }:
     <dialog
       ref={dialog}
       aria-labelledby={titleId}
-      onKeyDown={(event) => event.key === 'Escape' && takeOver(event, onCancel)}
-      onCancel={(event) => takeOver(event, onCancel)}
-      onDrop={takeOver}
+      onKeyDown={(event) => event.key === 'Escape' && consumeEvent(event, onCancel)}
+      onCancel={(event) => consumeEvent(event, onCancel)}
+      onDrop={consumeEvent}
     >
-      <form onSubmit={(event) => takeOver(event, onSubmit)}>
+      <form onSubmit={(event) => consumeEvent(event, onSubmit)}>
         <h2 id={titleId}>{title}</h2>
         {children}
         <div className="row end">
@@ -45,7 +45,7 @@ export function FormDialog({ title, submitLabel, onSubmit, onCancel, children }:
 }
 
 /** Keeps the event from the browser and from the page behind the dialog. */
-function takeOver(event: SyntheticEvent, action?: () => void): void {
+function consumeEvent(event: SyntheticEvent, action?: () => void): void {
   event.preventDefault();
   event.stopPropagation();
   action?.();

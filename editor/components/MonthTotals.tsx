@@ -7,11 +7,11 @@ import { formatDuration } from '@/lib/i18n/durations';
 import { nameWorkplace } from '@/lib/i18n/names';
 
 import { t } from '../browser/locale';
-import type { CopyProps } from '../workingCopy';
+import type { WorkingCopyProps } from '../workingCopy';
 import { Dot } from './controls';
 import { ReportDialog } from './ReportDialog';
 
-interface Props extends CopyProps {
+interface Props extends WorkingCopyProps {
   count: MonthCount;
   /** False while the month's entries overlap, because the report would count hours twice. */
   canReport: boolean;

@@ -13,11 +13,12 @@ import { formatMonth } from '@/lib/i18n/dates';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
 import { reportAsHtml } from '@/lib/report/html';
 
-import { t, writeContext, ZoneContext } from '../browser/locale';
+import { t, ZoneContext } from '../browser/locale';
 import { printHtml } from '../browser/output';
-import { saveProfile, type CopyProps } from '../workingCopy';
+import { saveProfile, type WorkingCopyProps } from '../workingCopy';
 import { FormDialog } from './FormDialog';
 import { WorkplaceSelect } from './WorkplaceSelect';
+import { writeContext } from '../browser/writeContext';
 
 const ALL = '';
 const PROFILE_FIELDS = ['fullName', 'licenseNo'] as const;
@@ -27,7 +28,7 @@ export function ReportDialog({
   copy,
   onChange,
   onClose,
-}: CopyProps & { month: Month; onClose: () => void }) {
+}: WorkingCopyProps & { month: Month; onClose: () => void }) {
   const zone = use(ZoneContext);
   const { backup } = copy;
   const [scope, setScope] = useState(ALL);

@@ -8,17 +8,18 @@ import { withoutDeleted, type Entry } from '@/domain/records';
 import { dayOfMonth, monthOf, type Day, type Month } from '@/domain/time/calendar';
 import { overlaps } from '@/domain/time/instant';
 import { dayAt, monthAt, spanOfMonth, type Zone } from '@/domain/time/zone';
-import { explainEntryRefusal, nameEntry } from '@/lib/i18n/entryRefusals';
+import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 import { limitWarning } from '@/lib/i18n/limit';
+import { nameEntry } from '@/lib/i18n/names';
 
 import { t, ZoneContext } from '../browser/locale';
-import { blockingEntries, type CopyProps } from '../workingCopy';
+import { blockingEntries, type WorkingCopyProps } from '../workingCopy';
 import { Calendar } from './Calendar';
 import { Notice } from './controls';
 import { DayPanel } from './DayPanel';
 import { MonthTotals } from './MonthTotals';
 
-export function Workspace({ copy, onChange }: CopyProps) {
+export function Workspace({ copy, onChange }: WorkingCopyProps) {
   const zone = use(ZoneContext);
   const { backup } = copy;
   const [day, setDay] = useState(() => lastDayWorked(backup, zone));

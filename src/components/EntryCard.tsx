@@ -41,7 +41,7 @@ export const EntryCard = memo(function EntryCard({ entry, workplace, minutesOnDa
             <Duration minutes={minutesOnDay ?? minutes} />
             {minutesOnDay !== undefined && minutesOnDay < minutes && (
               <Text variant="small" color="muted">
-                {t('calendar.shareOf', { duration: formatDuration(minutes) })}
+                {t('calendar.outOf', { duration: formatDuration(minutes) })}
               </Text>
             )}
           </Row>

@@ -2,12 +2,12 @@ import { View } from 'react-native';
 
 import type { Workplace } from '@/domain/records';
 import { speakDuration } from '@/lib/i18n/durations';
+import { nameWorkplaceOrAll } from '@/lib/i18n/names';
 import { useStoreState } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { Duration } from './Duration';
 import { Dot, makeStyles, Row, RowGroup, Text, Touchable } from './ui';
-import { nameFilter } from './WorkplaceFilter';
 
 interface Total {
   minutes: number;
@@ -60,7 +60,7 @@ interface RowProps extends Total {
 function TotalRow({ workplace, minutes, detail, isChosen, onPress }: RowProps) {
   const { t } = useStoreState('t');
   const styles = useStyles();
-  const name = nameFilter(t, workplace);
+  const name = nameWorkplaceOrAll(t, workplace);
   const color = isChosen ? 'primary' : 'text';
 
   return (

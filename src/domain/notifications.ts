@@ -6,7 +6,7 @@ import { startReminders, type ReminderFacts, type StartReminder } from './startR
 import { floorToMinute, MINUTE, type Instant } from './time/instant';
 
 /** How long work may run past its usual length before the stop reminder. */
-const OVERRUN = 30 * MINUTE;
+const STOP_REMINDER_DELAY = 30 * MINUTE;
 
 export interface NotificationFacts extends ReminderFacts {
   settings: Settings;
@@ -42,5 +42,7 @@ export function planNotifications(facts: NotificationFacts): NotificationPlan {
 function stopReminders(running: Entry, facts: NotificationFacts): Reminder[] {
   const length = usualLength(running, facts);
   if (length === undefined) return [];
-  return [{ kind: 'stop', at: floorToMinute(running.start + length + OVERRUN), running }];
+  return [
+    { kind: 'stop', at: floorToMinute(running.start + length + STOP_REMINDER_DELAY), running },
+  ];
 }

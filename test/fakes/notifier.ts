@@ -1,5 +1,4 @@
 import type {
-  ActionResult,
   Channel,
   NotificationAccess,
   NotificationContent,
@@ -7,6 +6,7 @@ import type {
   Notifier,
   OngoingEntry,
   ResponseListener,
+  ResultNotification,
 } from '@/lib/device/notifier';
 
 export class FakeNotifier implements Notifier {
@@ -16,7 +16,7 @@ export class FakeNotifier implements Notifier {
   blocked: Channel[] = [];
   ongoing: OngoingEntry | null = null;
   reminders = new Map<string, NotificationContent & { at: number }>();
-  result: ActionResult | null = null;
+  result: ResultNotification | null = null;
   hasOpenedSettings = false;
   private listener?: ResponseListener;
   private launchResponse?: NotificationResponse;
@@ -69,7 +69,7 @@ export class FakeNotifier implements Notifier {
     this.ongoing = null;
   }
 
-  async showResult(result: ActionResult) {
+  async showResult(result: ResultNotification) {
     this.result = result;
   }
 

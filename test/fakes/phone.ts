@@ -105,7 +105,7 @@ export class FakePhone {
     this.presenceListeners.forEach((listener) => listener(isInFront));
   }
 
-  /** The database, reached past the app. */
+  /** Direct access to the database, bypassing the app. */
   get database() {
     return createDatabase(async () => this.sqlite.connection);
   }

@@ -121,19 +121,22 @@ it.each([
     (sqlite) => sqlite.failNextRead(),
     /Could not save/,
   ],
-])('leaves the work running after a Stop %s, and says so', async (_, time, spoil, reason) => {
-  const { phone, entries } = await onWard();
-  await killUntil(phone, time);
-  spoil(phone.sqlite);
+])(
+  'leaves the work running after a Stop %s, and says so',
+  async (_, time, causeFailure, reason) => {
+    const { phone, entries } = await onWard();
+    await killUntil(phone, time);
+    causeFailure(phone.sqlite);
 
-  await pressStop(phone);
+    await pressStop(phone);
 
-  expect(await entries()).toEqual([running]);
-  expect(phone.notifications.titles).toEqual(
-    expect.arrayContaining(['Ward A', 'Work was not stopped']),
-  );
-  expect(whatUserIsTold(phone)).toMatch(reason);
-});
+    expect(await entries()).toEqual([running]);
+    expect(phone.notifications.titles).toEqual(
+      expect.arrayContaining(['Ward A', 'Work was not stopped']),
+    );
+    expect(whatUserIsTold(phone)).toMatch(reason);
+  },
+);
 
 it('removes a reminder whose button was refused, because the button is spent', async () => {
   const { phone } = await onWard();

@@ -20,7 +20,7 @@ export function useEditor<Draft>(
   const task = useAsyncTask();
   const [initial] = useState(initialDraft);
   const [draft, setDraft] = useState(initial);
-  const isFinished = useRef(false);
+  const hasSaved = useRef(false);
 
   useLayoutEffect(() => hideUnrelatedToast(runtime), [runtime]);
 
@@ -32,20 +32,20 @@ export function useEditor<Draft>(
       no: t('common.keepEditing'),
       isDestructive: true,
     };
-    if (isFinished.current || (await confirm(runtime, question))) navigation.dispatch(data.action);
+    if (hasSaved.current || (await confirm(runtime, question))) navigation.dispatch(data.action);
   });
 
   /** Saves or deletes, once, and closes the screen if that worked. */
-  function finish(work: () => Promise<boolean>): Promise<void> {
+  function saveAndClose(work: () => Promise<boolean>): Promise<void> {
     return task.run(async () => {
-      if (isFinished.current) return;
+      if (hasSaved.current) return;
       // An error from an earlier try no longer applies.
       hideToast(runtime);
       if (!(await work())) return;
-      isFinished.current = true;
+      hasSaved.current = true;
       if (navigation.isFocused()) navigation.goBack();
     });
   }
 
-  return { draft, setDraft, finish };
+  return { draft, setDraft, saveAndClose };
 }

@@ -57,7 +57,7 @@ export function TemplateList({ form: { templates }, onChange }: Omit<FormPartPro
                 onToggleOpen={() => setOpenIndex(isOpen ? null : index)}
               />
               {isOpen && (
-                <TemplateFields template={template} onChange={(changed) => edit(index, changed)} />
+                <TemplateEditor template={template} onChange={(changed) => edit(index, changed)} />
               )}
             </View>
           );
@@ -68,7 +68,7 @@ export function TemplateList({ form: { templates }, onChange }: Omit<FormPartPro
   );
 }
 
-function TemplateFields({
+function TemplateEditor({
   template,
   onChange,
 }: {

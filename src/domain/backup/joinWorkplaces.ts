@@ -21,8 +21,8 @@ export interface Duplicate {
 
 /** Pairs each workplace that only the phone has with one of its name that only the file has. */
 export function findDuplicates(phone: Workplace[], file: Workplace[]): Duplicate[] {
-  const onlyInFile = missingFrom(phone, file);
-  return missingFrom(file, phone).flatMap((own) => {
+  const onlyInFile = onlyIn(file, phone);
+  return onlyIn(phone, file).flatMap((own) => {
     const inFile = onlyInFile.find(({ name }) => isSameName(name, own.name));
     return inFile ? [{ own, inFile }] : [];
   });
@@ -33,7 +33,10 @@ export function joinWorkplaces({ own, inFile }: Duplicate, merged: Records, now:
   const move = { workplaceId: inFile.id };
   const fileTemplates = templatesAt(inFile.id, merged.templates);
   return {
-    workplaces: [filledFrom(own, inFile, now), tombstone({ ...own, lat: null, lon: null }, now)],
+    workplaces: [
+      withMissingDetailsFrom(own, inFile, now),
+      tombstone({ ...own, lat: null, lon: null }, now),
+    ],
     templates: templatesAt(own.id, merged.templates).map((template) =>
       fileTemplates.some((other) => hasSameHours(template, other))
         ? tombstone(template, now)
@@ -46,7 +49,7 @@ export function joinWorkplaces({ own, inFile }: Duplicate, merged: Records, now:
 }
 
 /** The workplaces in use that `others` lacks. They are sorted, so that their order decides nothing. */
-function missingFrom(others: Workplace[], workplaces: Workplace[]): Workplace[] {
+function onlyIn(workplaces: Workplace[], others: Workplace[]): Workplace[] {
   const othersById = byId(others);
   return withoutDeleted(workplaces)
     .filter(({ id }) => !othersById.has(id))
@@ -54,7 +57,7 @@ function missingFrom(others: Workplace[], workplaces: Workplace[]): Workplace[] 
 }
 
 /** The file's workplace, with the phone's rates or location where it has none of its own. */
-function filledFrom(own: Workplace, inFile: Workplace, now: Instant): Workplace {
+function withMissingDetailsFrom(own: Workplace, inFile: Workplace, now: Instant): Workplace {
   const { hourlyRate, earlierRates } = [inFile, own].find(hasEverHadRate) ?? inFile;
   const { lat, lon, radiusM } = [inFile, own].find(({ lat }) => lat !== null) ?? inFile;
   return updateIfChanged(inFile, { hourlyRate, earlierRates, lat, lon, radiusM }, now);

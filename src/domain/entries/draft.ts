@@ -23,7 +23,7 @@ export interface EntryDraft {
   note: string;
   /** False while a new entry has the hours that the app suggested. */
   areHoursChosen: boolean;
-  /** What places the end. Null once the user has picked its date, and while the work runs. */
+  /** Used to work out the end's date. Null once the user has picked one, and while the work runs. */
   endHints: EndHints | null;
   /** The end as it is stored. Null for a new entry, and once the user has changed the end. */
   storedEnd: PickedTime | null;
@@ -34,7 +34,7 @@ export function pickedAt(instant: Instant, zone: Zone): PickedTime {
 }
 
 /** Unlike `resolveTime`, this guesses at a missing or repeated time and never refuses. */
-export function instantOf(picked: PickedTime, zone: Zone): Instant {
+export function guessInstant(picked: PickedTime, zone: Zone): Instant {
   return picked.instant ?? wallClockToInstant(picked, zone);
 }
 
@@ -118,13 +118,13 @@ export function invalidEdge(
     case 'repeatedHour':
       return refusal.edge;
     case 'startInFuture':
-    case 'startTooEarly':
+    case 'startBeforeEarliestYear':
       return 'start';
     case 'endNotAfterStart':
     case 'tooLong':
       return draft.end ? 'end' : 'start';
     case 'overlap':
-      return draft.end && refusal.other.start > instantOf(draft.start, zone) ? 'end' : 'start';
+      return draft.end && refusal.other.start > guessInstant(draft.start, zone) ? 'end' : 'start';
     case 'noteTooLong':
     case 'alreadyDeleted':
       return null;

@@ -1,5 +1,12 @@
 import { shiftOn, type TemplateHours } from '../templates';
-import { endHintsOf, instantOf, pickedAt, repick, type EntryDraft, type PickedTime } from './draft';
+import {
+  endHintsOf,
+  guessInstant,
+  pickedAt,
+  repick,
+  type EntryDraft,
+  type PickedTime,
+} from './draft';
 import { daysToEnd, withoutStoredEnd, type EndHints } from './endDay';
 import { addDays, asUtc } from '../time/calendar';
 import type { Instant } from '../time/instant';
@@ -47,6 +54,11 @@ export function matchesTemplate(draft: EntryDraft, hours: TemplateHours, zone: Z
   return filled.start.time === draft.start.time && endOf(filled) === endOf(draft);
 }
 
+/**
+ * Gives the end its date after a time has changed. A stored 22:00–06:00 whose start moves to the
+ * day before takes its end along. A stored Monday 23:30 – Tuesday 08:00 whose start is corrected
+ * to Tuesday 00:30 keeps its end, because that is where an end at 08:00 would go anyway.
+ */
 function placeEnd(draft: EntryDraft, zone: Zone): EntryDraft {
   const { start, end, endHints, storedEnd } = draft;
   if (!end || !endHints) return draft;
@@ -55,14 +67,13 @@ function placeEnd(draft: EntryDraft, zone: Zone): EntryDraft {
   const dayFrom = (hints: EndHints) =>
     addDays(start.day, daysToEnd(times, hints, canEndOnSameDay(start, end, zone)));
   const day = dayFrom(endHints);
-  // A start that is corrected from 23:30 to 00:30 has a new date, but the same end.
-  const keepsStoredEnd =
-    storedEnd && [day, dayFrom(withoutStoredEnd(endHints))].includes(storedEnd.day);
+  const dayIfEndWereNew = dayFrom(withoutStoredEnd(endHints));
+  const keepsStoredEnd = storedEnd && [day, dayIfEndWereNew].includes(storedEnd.day);
   return { ...draft, end: keepsStoredEnd ? storedEnd : repick(end, { day }) };
 }
 
 /** When the clocks go back, 02:10 winter time comes after 02:40 summer time. */
 function canEndOnSameDay(start: PickedTime, { time }: PickedTime, zone: Zone): boolean {
   const ends = possibleInstants({ day: start.day, time }, zone);
-  return time > start.time || ends.some((end) => end > instantOf(start, zone));
+  return time > start.time || ends.some((end) => end > guessInstant(start, zone));
 }

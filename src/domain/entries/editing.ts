@@ -53,7 +53,7 @@ export function checkLength({ start, end }: Span): EntryRefusal | null {
 
 function checkTimes({ start, end }: EntryFields, now: Instant): EntryRefusal | null {
   if (start > now) return { kind: 'startInFuture' };
-  if (start < Date.UTC(LIMITS.earliestYear, 0)) return { kind: 'startTooEarly' };
+  if (start < Date.UTC(LIMITS.earliestYear, 0)) return { kind: 'startBeforeEarliestYear' };
   if (end !== null) return checkLength({ start, end });
   return floorToMinute(now) - start > LONGEST_ENTRY ? { kind: 'tooLong' } : null;
 }

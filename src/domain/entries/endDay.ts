@@ -4,7 +4,7 @@ import type { ClockTime } from '../time/calendar';
 
 const MINUTES_PER_DAY = 24 * 60;
 /** A length within this many minutes of the expected one is a correction of the same shift. */
-const SIMILAR_LENGTH = 120;
+const LENGTH_TOLERANCE_MINUTES = 120;
 
 export interface ClockTimes {
   from: ClockTime;
@@ -40,7 +40,7 @@ export function withoutStoredEnd(hints: EndHints): EndHints {
 function daysKeepingLength({ from, to }: ClockTimes, minutes: number): number | null {
   const missing = minutes - (minuteOfDay(to) - minuteOfDay(from));
   const days = Math.round(missing / MINUTES_PER_DAY);
-  return Math.abs(missing - days * MINUTES_PER_DAY) <= SIMILAR_LENGTH ? days : null;
+  return Math.abs(missing - days * MINUTES_PER_DAY) <= LENGTH_TOLERANCE_MINUTES ? days : null;
 }
 
 function minuteOfDay(time: ClockTime): number {

@@ -8,7 +8,7 @@ export type EntryRefusal =
   | { kind: 'endNotAfterStart' }
   | { kind: 'tooLong' }
   | { kind: 'startInFuture' }
-  | { kind: 'startTooEarly' }
+  | { kind: 'startBeforeEarliestYear' }
   | { kind: 'noteTooLong'; length: number }
   | { kind: 'alreadyDeleted' }
   | { kind: 'missingHour'; edge: EntryEdge; clock: WallClock }

@@ -86,7 +86,7 @@ export function writeCoordinates({ lat, lon }: Position): string {
   return [lat, lon].map((degrees) => Number(degrees.toFixed(6))).join(', ');
 }
 
-/** `defaultLabel` names the templates that the user has not. */
+/** `defaultLabel` labels the templates that were left unnamed. */
 export function readWorkplaceForm(
   form: WorkplaceForm,
   takenNames: string[],

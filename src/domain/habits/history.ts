@@ -12,7 +12,7 @@ import { dayAt, startOfDay, type ZonedNow } from '../time/zone';
 
 export const HABIT_WEEKS = 8;
 /** How many of a workplace's last entries a suggested start or a median length is drawn from. */
-export const LAST_ENTRIES = 20;
+export const LAST_ENTRIES_COUNT = 20;
 
 /** What habits are worked out from. Its size does not grow with the years. */
 export interface History extends ZonedNow {
@@ -26,7 +26,7 @@ export interface History extends ZonedNow {
 
 /** A workplace's last entries, however long ago they were. Both lists are newest first. */
 export interface LastEntries {
-  /** At least 20 finished ones, if it has that many, besides any one that is being judged. */
+  /** Enough entries for `usualLength` to find 20 finished ones. */
   times: Pick<Entry, 'start' | 'end'>[];
   /** At least the last 20 starts on today's weekday, and the last 20 on yesterday's. */
   weekdayStarts: Instant[];
@@ -46,7 +46,7 @@ export function historyOf(
   for (const id of new Set(timeline.map((entry) => entry.workplaceId))) {
     const own = timeline.filter((entry) => entry.workplaceId === id);
     // On average, this many hold 20 for each weekday.
-    const times = own.slice(-7 * LAST_ENTRIES).reverse();
+    const times = own.slice(-7 * LAST_ENTRIES_COUNT).reverse();
     lastEntries.set(id, { times, weekdayStarts: times.map(({ start }) => start) });
   }
   const since = weeksAgo(HABIT_WEEKS, { now, zone });

@@ -1,5 +1,5 @@
 import type { Entry, Template } from '../records';
-import { LAST_ENTRIES, type History } from './history';
+import { LAST_ENTRIES_COUNT, type History } from './history';
 import { median } from '../statistics';
 import { shiftOn, startsAround, templatesAt, type Shift } from '../templates';
 import { likeEntries } from './likeEntries';
@@ -47,7 +47,7 @@ export function usualLength(entry: EntryStart, history: History): number | undef
   const lastLengths = (history.lastEntries.get(entry.workplaceId)?.times ?? []).flatMap(
     ({ start, end }) => (end === null || start === entry.start ? [] : [end - start]),
   );
-  return median(lastLengths.slice(0, LAST_ENTRIES));
+  return median(lastLengths.slice(0, LAST_ENTRIES_COUNT));
 }
 
 /** Until when such work usually runs: the usual end that is nearest to its usual length. */

@@ -1,4 +1,4 @@
-import { LAST_ENTRIES, lastUsedAt, weeksAgo, type History } from './history';
+import { LAST_ENTRIES_COUNT, lastUsedAt, weeksAgo, type History } from './history';
 import { withoutDeleted, type Workplace } from '../records';
 import { mostFrequent } from '../statistics';
 import { startsAround, templatesAt } from '../templates';
@@ -32,7 +32,7 @@ export function suggestedStarts(
     const timeOfDay = mostFrequent(
       starts
         .filter((start) => weekdayAt(start, zone) === weekday)
-        .slice(0, LAST_ENTRIES)
+        .slice(0, LAST_ENTRIES_COUNT)
         .map((start) => timeOfDayAt(start, zone)),
     );
     if (timeOfDay === undefined) return [];

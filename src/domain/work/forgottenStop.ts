@@ -3,24 +3,21 @@ import { resolveTime, type PickedTime } from '../entries/draft';
 import type { EntryRefusal } from '../entries/refusal';
 import { recentlyFinished, type History } from '../habits/history';
 import {
-  likeLengths,
   likeliestEnd,
   templateOf,
   usualEnds,
   usualLength,
   type EntryStart,
 } from '../habits/usualEnds';
-import { isFinished, withoutDeleted, type Entry, type FinishedEntry } from '../records';
+import { withoutDeleted, type Entry, type FinishedEntry } from '../records';
 import { refuse, type Result } from '../result';
-import type { Settings } from '../settings';
 import { mostFrequent } from '../statistics';
 import { shiftOn, templatesAt, type Shift } from '../templates';
-import { DAY, floorToMinute, HOUR, MINUTE, type Instant, type Span } from '../time/instant';
+import { DAY, floorToMinute, MINUTE, type Instant, type Span } from '../time/instant';
 import { dayAt, type Zone } from '../time/zone';
 
-const FAR_TOO_LATE = 4 * HOUR;
 /** Work that starts this soon after other work has followed it directly. */
-const HANDOVER = 30 * MINUTE;
+const MAX_HANDOVER_GAP = 30 * MINUTE;
 
 /** The times for "Ended at 15:05?": the usual ends that the entry has run past, earliest first. */
 export function passedEnds(entry: Entry, history: History): Instant[] {
@@ -59,30 +56,9 @@ function entriesAfterWorkAt(workplaceId: string, history: History): FinishedEntr
   return entries
     .filter((entry, index) => {
       const before = entries[index - 1];
-      return before?.workplaceId === workplaceId && entry.start - before.end <= HANDOVER;
+      return before?.workplaceId === workplaceId && entry.start - before.end <= MAX_HANDOVER_GAP;
     })
     .reverse();
-}
-
-/** More than four hours past both its usual length and its last usual end, and like no other entry. */
-export function isMuchLongerThanUsual(entry: FinishedEntry, history: History): boolean {
-  const length = entry.end - entry.start;
-  const usual = usualLength(entry, history);
-  return (
-    usual !== undefined &&
-    length > usual + FAR_TOO_LATE &&
-    usualEnds(entry, history).every((end) => entry.end > end + FAR_TOO_LATE) &&
-    likeLengths(entry, history).every((like) => Math.abs(like - length) > HOUR)
-  );
-}
-
-/** The entries that still have the times of a late Stop, earliest first. Correcting one drops it. */
-export function lateStoppedEntries(recent: Entry[], { lateStops }: Settings): FinishedEntry[] {
-  return recent
-    .filter(isFinished)
-    .filter((entry) =>
-      lateStops.some(({ start, end }) => start === entry.start && end === entry.end),
-    );
 }
 
 /** The time that a picker for the end of running work opens on. It is never in the future. */

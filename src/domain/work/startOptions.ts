@@ -5,9 +5,9 @@ import { isRunning, type Entry } from '../records';
 import { floorToMinute, HOUR, nearestTo, type Instant } from '../time/instant';
 import { clocksDiffer, type Zone, type ZonedNow } from '../time/zone';
 
-/** How far back a start or an offered end may lie and still be recorded as live. */
+/** How far back Start offers a time, and how old an offered end may be for the entry to stay live. */
 export const BACKDATE_LIMIT = 12 * HOUR;
-const RECENT = 2 * HOUR;
+const ONE_TAP_WINDOW = 2 * HOUR;
 
 export interface StartFacts extends History {
   phoneZone: Zone;
@@ -29,7 +29,7 @@ export function earlierStarts(workplaceId: string, facts: StartFacts): Instant[]
 export function oneTapStart(workplaceId: string, facts: StartFacts): Instant | undefined {
   const offered = (starts: Instant[]) =>
     freeStarts(
-      starts.filter((start) => isInLast(RECENT, start, facts)),
+      starts.filter((start) => isInLast(ONE_TAP_WINDOW, start, facts)),
       facts,
     );
   const [suggested] = offered(suggestedStarts(workplaceId, facts));
@@ -47,13 +47,13 @@ function switchTimes(workplaceId: string, running: Entry, facts: StartFacts): In
   return starts.filter(
     (start) =>
       start > running.start &&
-      (isInLast(RECENT, start, facts) || ends.some((end) => Math.abs(start - end) <= HOUR)),
+      (isInLast(ONE_TAP_WINDOW, start, facts) || ends.some((end) => Math.abs(start - end) <= HOUR)),
   );
 }
 
 /** Drops the times that would overlap. If the last entry ran up to an hour past one, its end is offered. */
 function freeStarts(starts: Instant[], facts: StartFacts): Instant[] {
-  // Starting takes the phone's zone, in which these would be other times.
+  // Abroad, offer only "now": Start switches to the phone's zone, which would shift these times.
   if (clocksDiffer(facts)) return [];
 
   const lastEnd = facts.latest?.end ?? -Infinity;

@@ -9,7 +9,7 @@ export interface StartRequest {
 }
 
 /** A backdated start is still recorded live. */
-export function beginWork(
+export function newRunningEntry(
   request: StartRequest,
   context: WriteContext,
 ): Result<Entry, { kind: 'startInFuture' }> {

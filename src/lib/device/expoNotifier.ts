@@ -3,7 +3,7 @@ import { Linking, Platform } from 'react-native';
 
 import { buttonsFor, createButtons, listenForResponses } from './notificationButtons';
 import { blockedChannels, CHANNEL_IDS, createChannels } from './notificationChannels';
-import type { ActionResult, Notifier, OngoingEntry } from './notifier';
+import type { Notifier, OngoingEntry, ResultNotification } from './notifier';
 
 const { DATE, TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
 
@@ -128,7 +128,7 @@ async function showOnIos(entry: OngoingEntry): Promise<void> {
   if (!isShowing) await postRunning(entry, null);
 }
 
-async function showResult({ title, body, needsAttention }: ActionResult): Promise<void> {
+async function showResult({ title, body, needsAttention }: ResultNotification): Promise<void> {
   // On iOS every button opens the app, which shows the result itself.
   if (Platform.OS !== 'android') return;
   await Notifications.scheduleNotificationAsync({

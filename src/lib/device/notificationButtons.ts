@@ -7,13 +7,18 @@ import * as v from 'valibot';
 
 import type { StartReminder } from '@/domain/startReminders';
 
-import type { Button, NotificationAction, NotificationResponse, StopTarget } from './notifier';
+import type {
+  NotificationAction,
+  NotificationButton,
+  NotificationResponse,
+  StopTarget,
+} from './notifier';
 import { createQueue } from '../queue';
 
 type LogFailure = (error: unknown) => void;
 
 const BUTTON_TASK = 'notification-button';
-const CATEGORIES: Record<string, Button[]> = {
+const CATEGORIES: Record<string, NotificationButton[]> = {
   running: ['stop'],
   start: ['startNow', 'startFrom'],
 };
@@ -36,7 +41,7 @@ export function buttonsFor(target: StopTarget | StartReminder) {
 }
 
 export async function createButtons(
-  titles: Record<Button, string>,
+  titles: Record<NotificationButton, string>,
   logFailure: LogFailure,
 ): Promise<void> {
   // Without the task, a killed app runs no JavaScript unless the button opens it.

@@ -7,11 +7,11 @@ export type NotificationAccess = 'granted' | 'askable' | 'blocked';
 /** Android lets the user block each of these separately. */
 export type Channel = 'running' | 'reminders' | 'results';
 
-export type Button = 'stop' | 'startNow' | 'startFrom';
+export type NotificationButton = 'stop' | 'startNow' | 'startFrom';
 
 export interface NotifierLabels {
   channels: Record<Channel, string>;
-  buttons: Record<Button, string>;
+  buttons: Record<NotificationButton, string>;
 }
 
 export interface NotificationText {
@@ -28,7 +28,7 @@ export interface NotificationContent extends NotificationText {
   target?: StopTarget | StartReminder;
 }
 
-export interface ActionResult extends NotificationText {
+export interface ResultNotification extends NotificationText {
   /** Makes a sound, because the user may already have put the phone away. */
   needsAttention: boolean;
 }
@@ -57,7 +57,7 @@ export interface Notifier {
   showOngoing(entry: OngoingEntry): Promise<void>;
   clearOngoing(): Promise<void>;
   /** Says what came of a button that was pressed outside the app. Replaces the previous result. */
-  showResult(result: ActionResult): Promise<void>;
+  showResult(result: ResultNotification): Promise<void>;
   clearResult(): Promise<void>;
   /**
    * Reports one response at a time, including the one that launched the app. An action is reported

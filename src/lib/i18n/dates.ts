@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Entry } from '@/domain/records';
+import type { Settings } from '@/domain/settings';
 import { asFromTo, type TemplateHours } from '@/domain/templates';
 import { daysApart, daysFromTo, firstDayOf, type Day, type Month } from '@/domain/time/calendar';
 import type { Instant } from '@/domain/time/instant';
@@ -111,4 +112,9 @@ export function nameZone(t: Translate, zone: Zone): string {
 export function formatHours(hours: TemplateHours): string {
   const { from, to } = asFromTo(hours);
   return `${from}–${to}`;
+}
+
+export function describeLastBackup(t: Translate, { lastBackupAt }: Settings, zone: Zone): string {
+  if (lastBackupAt === null) return t('backup.never');
+  return t('backup.last', { date: formatDay(t, dayAt(lastBackupAt, zone), 'date') });
 }

@@ -1,19 +1,9 @@
 import type { EntryRefusal } from '@/domain/entries/refusal';
 import { LIMITS } from '@/domain/limits';
-import { workplaceOf, type Entry, type Workplace } from '@/domain/records';
-import type { ZonedNow } from '@/domain/time/zone';
 
-import { formatEntryTimes, formatNearDay } from './dates';
+import { formatNearDay } from './dates';
+import { nameEntry, type EntryContext } from './names';
 import type { Translate } from './translate';
-
-interface EntryContext extends ZonedNow {
-  workplaces: Workplace[];
-}
-
-/** "Ward A, Wed 21 Oct 07:30–15:05" */
-export function nameEntry(t: Translate, entry: Entry, context: EntryContext): string {
-  return `${workplaceOf(entry, context.workplaces).name}, ${formatEntryTimes(t, entry, context)}`;
-}
 
 export function explainEntryRefusal(
   t: Translate,
@@ -25,8 +15,8 @@ export function explainEntryRefusal(
       return t('refusals.overlap', { entry: nameEntry(t, refusal.other, context) });
     case 'tooLong':
       return t('refusals.tooLong', { hours: LIMITS.entryHours });
-    case 'startTooEarly':
-      return t('refusals.startTooEarly', { year: LIMITS.earliestYear });
+    case 'startBeforeEarliestYear':
+      return t('refusals.startBeforeEarliestYear', { year: LIMITS.earliestYear });
     case 'noteTooLong':
       return t('refusals.noteTooLong', { length: refusal.length, max: LIMITS.noteLength });
     case 'missingHour':

@@ -2,7 +2,7 @@ import type { Report, ReportRow, ReportTotal } from '@/domain/report';
 import { timeAt, type Zone } from '@/domain/time/zone';
 
 import { labelClockChange } from '../i18n/durations';
-import { nameWorkplace } from '../i18n/names';
+import { nameWorkplace, nameWorkplaceOrAll } from '../i18n/names';
 import type { Translate } from '../i18n/translate';
 
 // The wording that the PDF and the CSV share.
@@ -19,10 +19,7 @@ export function headerDetails(
     [t('profile.fullName'), report.profile.fullName],
     [t('profile.licenseNo'), report.profile.licenseNo],
     [t('report.month'), dates.month],
-    [
-      t('entries.workplace'),
-      report.workplace ? nameWorkplace(t, report.workplace) : t('common.allWorkplaces'),
-    ],
+    [t('entries.workplace'), nameWorkplaceOrAll(t, report.workplace)],
     [t('report.zone'), report.zone],
     [t('report.madeAt'), `${dates.madeOn} ${timeAt(report.madeAt, report.zone)}`],
   ];

@@ -57,7 +57,7 @@ export function createDatabase(open: () => Promise<Connection>): Database {
         const connected = await connect();
         return await job(connected.repository, connected.connection);
       } catch (error) {
-        // If the job's own rollback failed too, the next job would see its half-done writes.
+        // Roll back before the next job, in case this job's rollback failed.
         needsRollback = true;
         if (isDamageError(error)) damageListeners.forEach((listener) => listener());
         throw error;

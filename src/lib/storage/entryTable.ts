@@ -44,7 +44,7 @@ export function entryTable(connection: Connection) {
         ]);
   }
 
-  /** Earliest first. Entries never overlap, so only one that starts before the span can reach in. */
+  /** Earliest first. Of the entries that start before the span, only the last can reach into it. */
   function during({ start, end }: Span, limit = NO_LIMIT): Promise<Entry[]> {
     const lastStartBefore =
       'SELECT MAX(start) FROM entries WHERE deletedAt IS NULL AND start <= ?1';
@@ -69,7 +69,8 @@ export function entryTable(connection: Connection) {
     /** Saves the entries, unless one of them would overlap other work. */
     async save(entries: Entry[]): Promise<Result<Entry[], EntryRefusal>> {
       for (const entry of withoutDeleted(entries)) {
-        // One more than are being replaced is enough to find an entry that stays.
+        // Read one more row than is saved: if all the others are old versions of these entries, that one
+        // is the overlap.
         const stored = await during(blockedSpan(entry), entries.length + 1);
         const other = findOverlap(entry, withRecords(stored, entries));
         if (other) return refuse({ kind: 'overlap', other });

@@ -1,4 +1,4 @@
-import { LAST_ENTRIES, type LastEntries } from '@/domain/habits/history';
+import { LAST_ENTRIES_COUNT, type LastEntries } from '@/domain/habits/history';
 import { addDays } from '@/domain/time/calendar';
 import { HOUR, type Instant } from '@/domain/time/instant';
 import { dayAt, startOfDay, type ZonedNow } from '@/domain/time/zone';
@@ -7,11 +7,11 @@ import type { Connection } from './connection';
 
 const HOURS_PER_WEEK = 168;
 
-// Two more than are needed, because one may be running and one may be the entry being judged.
+// Two extra rows, because `usualLength` skips the running entry and the one it is asked about.
 const TIMES = `
   SELECT json_group_array(json_object('start', start, 'end', "end") ORDER BY start DESC) FROM (
     SELECT start, "end" FROM entries WHERE deletedAt IS NULL AND workplaceId = workplaces.id
-    ORDER BY start DESC LIMIT ${LAST_ENTRIES + 2}
+    ORDER BY start DESC LIMIT ${LAST_ENTRIES_COUNT + 2}
   )`;
 
 // The last starts in each of the given hours of the week.
@@ -20,7 +20,7 @@ const WEEKDAY_STARTS = `
   WHERE entries.rowid IN (
     SELECT rowid FROM entries INDEXED BY entriesByHour
     WHERE deletedAt IS NULL AND workplaceId = workplaces.id AND hourOfWeek = hour.value
-    ORDER BY start DESC LIMIT ${LAST_ENTRIES}
+    ORDER BY start DESC LIMIT ${LAST_ENTRIES_COUNT}
   )`;
 
 /** Reads all workplaces in one statement, because on a phone each one is a trip to native code. */
@@ -42,7 +42,7 @@ export async function readLastEntries(
   return byWorkplace;
 }
 
-/** The index knows UTC hours, which a local day covers an hour earlier in summer than in winter. */
+/** The UTC hours of the week that cover the two days, and one more at each end for summer time. */
 function hoursOfYesterdayAndToday({ now, zone }: ZonedNow): number[] {
   const today = dayAt(now, zone);
   const first = Math.floor(startOfDay(addDays(today, -1), zone) / HOUR) - 1;

@@ -128,9 +128,9 @@ it.each([
         jest.spyOn(notifier, method).mockRejectedValue(new SimulatedFailure('No')),
       ),
   ],
-])('starts and stops work with notifications %s', async (_, spoil) => {
+])('starts and stops work with notifications %s', async (_, causeFailure) => {
   const phone = await aPhone();
-  spoil(phone.notifier);
+  causeFailure(phone.notifier);
   const { runtime } = await launchOn(phone, '2026-10-05T07:30');
 
   await startWork(runtime, WARD.id);

@@ -8,7 +8,7 @@ import { launchAt, wait } from '@test/story';
 
 import { deleteEntry, saveEntry } from '../actions/entries';
 import { requestStop, startWork, stopWork, switchWork } from '../actions/work';
-import { ongoingKey } from '../store/notifications';
+import { stopKey } from '../store/notifications';
 
 const ago = (hours) => floorToMinute(Date.now()) - hours * HOUR;
 
@@ -50,7 +50,7 @@ it('keeps entries apart and the notification true through any run of actions and
         const entries = await story.phone.entries();
         const { ongoing } = story.phone.notifier;
         expect(entries.filter((entry) => findOverlap(entry, entries))).toEqual([]);
-        expect(entries.filter(isRunning).map(ongoingKey)).toEqual(ongoing ? [ongoing.key] : []);
+        expect(entries.filter(isRunning).map(stopKey)).toEqual(ongoing ? [ongoing.key] : []);
       }
       expect(logFailure).not.toHaveBeenCalled();
       story.kill();

@@ -2,12 +2,13 @@ import { LIMITS } from '@/domain/limits';
 import { workplaceOf, type Entry } from '@/domain/records';
 import type { Result } from '@/domain/result';
 import { minutesIn } from '@/domain/time/instant';
-import { lateStoppedEntries } from '@/domain/work/forgottenStop';
+import { lateStoppedEntries } from '@/domain/work/lateStop';
 import type { StartRequest } from '@/domain/work/starting';
-import type { ActionResult } from '@/lib/device/notifier';
+import type { ResultNotification } from '@/lib/device/notifier';
 import { formatDayAndTime, formatTime } from '@/lib/i18n/dates';
 import { formatDuration } from '@/lib/i18n/durations';
-import { explainEntryRefusal, nameEntry } from '@/lib/i18n/entryRefusals';
+import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
+import { nameEntry } from '@/lib/i18n/names';
 import type { Translate } from '@/lib/i18n/translate';
 
 import type { WorkChange } from './undo';
@@ -17,11 +18,11 @@ import type { StoreState } from '../store/state';
 // The notification that answers a Start or Stop pressed outside the app.
 
 /** Null when the running notification appears, because that is the answer. */
-export function describeStart(
+export function startResultNotification(
   state: StoreState,
   request: StartRequest,
   result: Result<WorkChange, WorkRefusal>,
-): ActionResult | null {
+): ResultNotification | null {
   const { t, settings, blockedChannels, workplaces, zone } = state;
   if (!result.ok) return notStarted(t, explainRefusal(state, result.refusal));
   if (settings.notifyRunning && !blockedChannels.includes('running')) return null;
@@ -33,11 +34,11 @@ export function describeStart(
   };
 }
 
-export function describeStop(
+export function stopResultNotification(
   state: StoreState,
   request: StopRequest,
   result: Result<WorkChange<Entry>, StopRefusal>,
-): ActionResult {
+): ResultNotification {
   const { t, settings, workplaces } = state;
   if (!result.ok) return notStopped(t, explainRefusal(state, result.refusal));
 
@@ -55,7 +56,7 @@ export function describeStop(
 }
 
 /** A killed app takes seconds to answer, so the user may also press Stop on the reminder. */
-export function alreadyStopped(state: StoreState): ActionResult {
+export function alreadyStopped(state: StoreState): ResultNotification {
   const { t, latest } = state;
   return {
     title: t('notifications.alreadyStopped'),
@@ -64,11 +65,11 @@ export function alreadyStopped(state: StoreState): ActionResult {
   };
 }
 
-export function notStarted(t: Translate, reason: string): ActionResult {
+export function notStarted(t: Translate, reason: string): ResultNotification {
   return { title: t('notifications.notStarted'), body: reason, needsAttention: true };
 }
 
-export function notStopped(t: Translate, reason: string): ActionResult {
+export function notStopped(t: Translate, reason: string): ResultNotification {
   return { title: t('notifications.notStopped'), body: reason, needsAttention: true };
 }
 

@@ -1,22 +1,22 @@
 import { whyCannotStart } from '@/domain/startReminders';
 import type { Instant } from '@/domain/time/instant';
 import type {
-  ActionResult,
   NotificationAction,
   NotificationResponse,
+  ResultNotification,
   StartAction,
 } from '@/lib/device/notifier';
 
 import {
   alreadyStopped,
-  describeStart,
-  describeStop,
   notStarted,
   notStopped,
+  startResultNotification,
+  stopResultNotification,
 } from './notificationResults';
 import { saveStart, saveStop, thisMinute } from './work';
 import { showStartResult, showStopResult } from './workResults';
-import { ongoingKey, syncNotifications } from '../store/notifications';
+import { stopKey, syncNotifications } from '../store/notifications';
 import { requestScreen } from '../store/pendingScreen';
 import { tryOrLog, waitUntil, type AppRuntime } from '../store/runtime';
 import { showToast } from '../store/toast';
@@ -49,43 +49,47 @@ async function runAction(runtime: AppRuntime, action: NotificationAction, presse
   await tryOrLog(runtime, () => (result ? notifier.showResult(result) : notifier.clearResult()));
 }
 
-async function stop(runtime: AppRuntime, key: string, pressedAt: Instant): Promise<ActionResult> {
+async function stop(
+  runtime: AppRuntime,
+  key: string,
+  pressedAt: Instant,
+): Promise<ResultNotification> {
   const state = runtime.store.getState();
   const { t, status, running } = state;
   if (status !== 'ready') return notStopped(t, t('common.notSaved'));
-  if (!running) return alsoAsToast(runtime, alreadyStopped(state));
-  if (key !== ongoingKey(running)) {
-    return alsoAsToast(runtime, notStopped(t, t('notifications.outdated')));
+  if (!running) return showResultToast(runtime, alreadyStopped(state));
+  if (key !== stopKey(running)) {
+    return showResultToast(runtime, notStopped(t, t('notifications.outdated')));
   }
 
   const request = { entryId: running.id, end: pressedAt, askedAt: pressedAt };
   const result = await saveStop(runtime, request);
   showStopResult(runtime, request, result);
-  return describeStop(runtime.store.getState(), request, result);
+  return stopResultNotification(runtime.store.getState(), request, result);
 }
 
 async function start(
   runtime: AppRuntime,
   action: StartAction,
   pressedAt: Instant,
-): Promise<ActionResult | null> {
+): Promise<ResultNotification | null> {
   const state = runtime.store.getState();
   const { t } = state;
   if (state.status !== 'ready') return notStarted(t, t('common.notSaved'));
   const reason = whyCannotStart(action, { ...state, now: pressedAt });
-  if (reason) return alsoAsToast(runtime, notStarted(t, t(`notifications.${reason}`)));
+  if (reason) return showResultToast(runtime, notStarted(t, t(`notifications.${reason}`)));
 
   const { kind, workplaceId, at } = action;
   const request = { workplaceId, start: kind === 'startFrom' ? at : pressedAt };
   const result = await saveStart(runtime, request);
   showStartResult(runtime, request, result);
-  // This finds out whether the running notification is blocked, on which the answer depends.
+  // Refreshes `blockedChannels`, which the result depends on.
   await syncNotifications(runtime);
-  return describeStart(runtime.store.getState(), request, result);
+  return startResultNotification(runtime.store.getState(), request, result);
 }
 
 /** For when the button has opened the app. */
-function alsoAsToast(runtime: AppRuntime, result: ActionResult): ActionResult {
+function showResultToast(runtime: AppRuntime, result: ResultNotification): ResultNotification {
   showToast(runtime, { text: `${result.title}. ${result.body}` });
   return result;
 }

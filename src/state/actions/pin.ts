@@ -102,7 +102,7 @@ export async function resetPinIfDue(runtime: AppRuntime): Promise<void> {
   }
 }
 
-export async function coverAppSwitcher(runtime: AppRuntime): Promise<void> {
+export async function syncAppSwitcherPreview(runtime: AppRuntime): Promise<void> {
   const { pinSet } = runtime.store.getState().settings;
   await tryOrLog(runtime, () => runtime.services.appSwitcher.setPreviewHidden(pinSet));
 }
@@ -112,7 +112,7 @@ export async function applyPinSetting(runtime: AppRuntime): Promise<void> {
   if (!runtime.store.getState().settings.pinSet) {
     await tryOrLog(runtime, () => runtime.services.pinVault.clear());
   }
-  await coverAppSwitcher(runtime);
+  await syncAppSwitcherPreview(runtime);
 }
 
 /** Secure storage can fail silently, so the old PIN is put back if the new one cannot be read. */

@@ -3,8 +3,8 @@ import { isRunning, type Entry } from '@/domain/records';
 import { accept, refuse } from '@/domain/result';
 import { floorToMinute, type Instant } from '@/domain/time/instant';
 import { endWork, type EndQuestion, type EndRequest } from '@/domain/work/ending';
-import { isMuchLongerThanUsual, lateStoppedEntries } from '@/domain/work/forgottenStop';
-import { beginWork, type StartRequest } from '@/domain/work/starting';
+import { isMuchLongerThanUsual, lateStoppedEntries } from '@/domain/work/lateStop';
+import { newRunningEntry, type StartRequest } from '@/domain/work/starting';
 
 import type { WorkChange } from './undo';
 import { showStartResult, showStopResult } from './workResults';
@@ -35,7 +35,7 @@ export async function startWork(
 export function saveStart(runtime: AppRuntime, request: StartRequest) {
   const { zone } = runtime.store.getState();
   return write<WorkChange, WorkRefusal>(runtime, async (repository, context) => {
-    const entry = beginWork(request, context);
+    const entry = newRunningEntry(request, context);
     if (!entry.ok) return entry;
 
     await repository.settings.change({ zone: runtime.services.clock.zone() });
@@ -89,7 +89,7 @@ export function saveStop(runtime: AppRuntime, request: StopRequest) {
     }
 
     if (request.next) {
-      const next = beginWork(request.next, context);
+      const next = newRunningEntry(request.next, context);
       if (!next.ok) return next;
       entries.push(next.value);
       await repository.settings.change({ zone: runtime.services.clock.zone() });

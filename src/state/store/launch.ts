@@ -35,8 +35,8 @@ export async function launch(runtime: AppRuntime): Promise<void> {
   await Promise.all([
     resetPinIfDue(runtime),
     applyPinSetting(runtime),
-    // A launch in the background is for a pressed button, whose handler syncs. Posting now could
-    // leave the running notification behind, because Android may remove it before it is posted.
+    // In the background, the button's handler syncs instead. Syncing here could post the running
+    // notification again just after Stop removes it.
     isInFront && syncNotifications(runtime),
     tryOrLog(runtime, () => services.files.clearCache()),
   ]);

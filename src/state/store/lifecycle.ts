@@ -10,7 +10,7 @@ import { readOverview } from './overview';
 import { readZonedNow, tryOrLog, type AppRuntime } from './runtime';
 import { hideToastIfOverdue, showError } from './toast';
 import { handleNotificationResponse } from '../actions/notifications';
-import { coverAppSwitcher, resetPinIfDue } from '../actions/pin';
+import { resetPinIfDue, syncAppSwitcherPreview } from '../actions/pin';
 import { closeSheet } from '../actions/sheets';
 
 /**
@@ -41,7 +41,7 @@ export function startLifecycle(runtime: AppRuntime): () => void {
 
   function onReturn() {
     tickOnTheMinute();
-    void resume(runtime, leftAt !== null && wasAwayTooLong(leftAt, clock.now()));
+    void returnToApp(runtime, leftAt !== null && wasAwayTooLong(leftAt, clock.now()));
     leftAt = null;
   }
 
@@ -59,7 +59,7 @@ export function startLifecycle(runtime: AppRuntime): () => void {
   };
 }
 
-async function resume(runtime: AppRuntime, isLongAbsence: boolean): Promise<void> {
+async function returnToApp(runtime: AppRuntime, isLongAbsence: boolean): Promise<void> {
   hideToastIfOverdue(runtime);
   const language = chooseLanguage(runtime.services.languageTags());
   runtime.store.setState(({ isLocked, settings, t }) => ({
@@ -75,7 +75,7 @@ async function resume(runtime: AppRuntime, isLongAbsence: boolean): Promise<void
   if (isLongAbsence && sheet?.kind !== 'finish') closeSheet(runtime);
   // A share sheet that was left open stays above the lock.
   if (isLocked) void tryOrLog(runtime, () => runtime.services.files.withdrawShared());
-  await Promise.all([updateClock(runtime), coverAppSwitcher(runtime)]);
+  await Promise.all([updateClock(runtime), syncAppSwitcherPreview(runtime)]);
   await syncNotifications(runtime);
 }
 

@@ -42,7 +42,7 @@ export async function requestNotificationAccess(runtime: AppRuntime): Promise<vo
 }
 
 /** Names one state of one entry, so that an old Stop action cannot end work that Undo reopened. */
-export function ongoingKey({ id, updatedAt }: Entry): string {
+export function stopKey({ id, updatedAt }: Entry): string {
   return `${id}@${updatedAt}`;
 }
 
@@ -74,7 +74,7 @@ async function readAccess({ services, store }: AppRuntime): Promise<Notification
 function applyOngoing({ services, store }: AppRuntime, entry: Entry | null): Promise<void> {
   if (!entry) return services.notifier.clearOngoing();
   return services.notifier.showOngoing({
-    key: ongoingKey(entry),
+    key: stopKey(entry),
     ...runningText(entry, store.getState()),
   });
 }
@@ -105,7 +105,7 @@ function runningText(entry: Entry, state: StoreState): NotificationText {
 /** A stop reminder's id holds its key, so that one whose Stop no longer works gets removed. */
 function reminderId(reminder: Reminder): string {
   const id = `${reminder.kind}-${reminder.at}`;
-  return reminder.kind === 'stop' ? `${id}-${ongoingKey(reminder.running)}` : id;
+  return reminder.kind === 'stop' ? `${id}-${stopKey(reminder.running)}` : id;
 }
 
 function reminderContent(reminder: Reminder, state: StoreState): NotificationContent {
@@ -121,7 +121,7 @@ function reminderContent(reminder: Reminder, state: StoreState): NotificationCon
     case 'stop': {
       const { title: workplace, body: since } = runningText(reminder.running, state);
       const body = t('notifications.stopBody', { workplace, since });
-      return { title, body, target: { key: ongoingKey(reminder.running) } };
+      return { title, body, target: { key: stopKey(reminder.running) } };
     }
     case 'backup':
       return { title, body: t('notifications.backupBody') };

@@ -59,7 +59,9 @@ it('stamps a change later than the last one even on a slow clock', () => {
 });
 
 it('refuses a year that a backup could not hold', () => {
-  expect(add('0026-10-05T08:00Z', '0026-10-05T16:00Z').refusal).toEqual({ kind: 'startTooEarly' });
+  expect(add('0026-10-05T08:00Z', '0026-10-05T16:00Z').refusal).toEqual({
+    kind: 'startBeforeEarliestYear',
+  });
 });
 
 it('refuses to edit a deleted entry', () => {

@@ -48,7 +48,7 @@ export const en = {
     tab: 'Calendar',
     today: 'today',
     noWorkOnDay: 'No entries on this day',
-    shareOf: 'of %{duration}',
+    outOf: 'of %{duration}',
     futureDay: 'You can add an entry here once this day has begun.',
   },
 
@@ -363,7 +363,7 @@ export const en = {
     alreadyDeleted: 'This entry has been deleted.',
     missingHour: '%{time} does not exist on %{day}: the clocks go forward that night.',
     repeatedHour: '%{time} happens twice on %{day}. Choose summer or winter time.',
-    startTooEarly: 'The start cannot be before the year %{year}.',
+    startBeforeEarliestYear: 'The start cannot be before the year %{year}.',
     noteTooLong: 'The note is too long. Shorten it from %{length} to %{max} characters.',
   },
 

@@ -51,7 +51,7 @@ export const pl: Translations<'one' | 'few' | 'many'> = {
     tab: 'Kalendarz',
     today: 'dzisiaj',
     noWorkOnDay: 'Brak wpisów w tym dniu',
-    shareOf: 'z %{duration}',
+    outOf: 'z %{duration}',
     futureDay: 'Wpis dodasz tu dopiero wtedy, gdy ten dzień się zacznie.',
   },
 
@@ -374,7 +374,7 @@ export const pl: Translations<'one' | 'few' | 'many'> = {
     alreadyDeleted: 'Ten wpis został usunięty.',
     missingHour: 'Godzina %{time} nie istnieje (%{day}): tej nocy zegary przestawia się do przodu.',
     repeatedHour: 'Godzina %{time} występuje dwa razy (%{day}). Wybierz czas letni albo zimowy.',
-    startTooEarly: 'Początek nie może być przed rokiem %{year}.',
+    startBeforeEarliestYear: 'Początek nie może być przed rokiem %{year}.',
     noteTooLong: 'Notatka jest za długa. Skróć ją z %{length} do %{max} znaków.',
   },
 

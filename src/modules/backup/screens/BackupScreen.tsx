@@ -5,7 +5,7 @@ import { BackHeader } from '@/components/Header';
 import { useBackupPicker } from '@/components/hooks/useBackupPicker';
 import { Screen } from '@/components/Screen';
 import { Button, Card, ErrorNotice, Text } from '@/components/ui';
-import { describeLastBackup } from '@/lib/i18n/names';
+import { describeLastBackup } from '@/lib/i18n/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { exportBackup } from '@/state/actions/backup';
 import { setRestore } from '@/state/actions/restore';

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 
 import { MonthHeader } from '@/components/Header';
 import { useMonthInView } from '@/components/hooks/useMonthInView';
+import { useWorkplaceFilter } from '@/components/hooks/useWorkplaceFilter';
 import { LimitBanner } from '@/components/LimitBanner';
 import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/ui';
-import { nameFilter, useWorkplaceFilter } from '@/components/WorkplaceFilter';
 import { WorkplaceTotals } from '@/components/WorkplaceTotals';
 import { countMonth, entriesAt } from '@/domain/counting';
 import { workplaceOf } from '@/domain/records';
 import { monthAt, spanOfMonth } from '@/domain/time/zone';
 import { formatDuration } from '@/lib/i18n/durations';
+import { nameWorkplaceOrAll } from '@/lib/i18n/names';
 import { useStoreState, useZonedNow } from '@/state/hooks';
 import { useEntriesDuring } from '@/state/queries';
 
@@ -36,7 +37,13 @@ export function CalendarTab() {
   return (
     <Screen
       key={workplace?.id}
-      header={<MonthHeader overline={nameFilter(t, workplace)} month={month} onChange={setMonth} />}
+      header={
+        <MonthHeader
+          overline={nameWorkplaceOrAll(t, workplace)}
+          month={month}
+          onChange={setMonth}
+        />
+      }
     >
       <QueryError query={query} />
       {count && <LimitBanner minutes={count.minutes} isMonthOver={month < thisMonth} />}
@@ -53,7 +60,7 @@ export function CalendarTab() {
       )}
       {count && (
         <WorkplaceTotals
-          sum={{ minutes: count.minutes, detail: t('calendar.shareOf', { duration: limit }) }}
+          sum={{ minutes: count.minutes, detail: t('calendar.outOf', { duration: limit }) }}
           totals={count.workplaceTotals.map((total) => ({
             workplace: workplaceOf(total, workplaces),
             minutes: total.minutes,

@@ -28,7 +28,7 @@ export function useEntryForm(params: StackRoutes['Entry']) {
   // The draft holds wall-clock times, so it keeps its zone if the app's zone changes.
   const [zone] = useState(history.zone);
   const aroundFirstDay = useEntriesAround(params.entry ? undefined : params.day);
-  const { draft, setDraft, finish } = useEditor(() => {
+  const { draft, setDraft, saveAndClose } = useEditor(() => {
     if (params.proposed) return draftOf(params.proposed, zone);
     if (params.entry) return draftOf(params.entry, zone);
     return newDraft(params, history, aroundFirstDay.entries.map(blockedSpan));
@@ -75,6 +75,6 @@ export function useEntryForm(params: StackRoutes['Entry']) {
     change,
     changeWorkplace,
     save,
-    finish,
+    saveAndClose,
   };
 }

@@ -25,7 +25,7 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
   const runtime = useRuntime();
   const { t, workplaces } = useStoreState('t', 'workplaces');
   const form = useEntryForm(params);
-  const { draft, zone, fields, change, finish } = form;
+  const { draft, zone, fields, change, saveAndClose } = form;
   const workplace = workplaceOf(draft, workplaces);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const screen = useRef<ScreenHandle>(null);
@@ -52,7 +52,7 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
         <Screen
           ref={screen}
           header={<BackHeader title={t(entry ? 'entries.edit' : 'entries.add')} />}
-          footer={<EntryFooter fields={fields} onSave={() => finish(save)} />}
+          footer={<EntryFooter fields={fields} onSave={() => saveAndClose(save)} />}
         >
           <Column gap="md">
             <SelectField
@@ -88,7 +88,7 @@ export function EntryEditor({ route: { params } }: ScreenProps<'Entry'>) {
               variant="plainDanger"
               icon={Trash}
               label={t('entries.delete')}
-              onPress={() => finish(() => remove(entry.id))}
+              onPress={() => saveAndClose(() => remove(entry.id))}
             />
           )}
         </Screen>

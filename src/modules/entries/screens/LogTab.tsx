@@ -3,13 +3,15 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { TabHeader } from '@/components/Header';
 import { useAddEntry } from '@/components/hooks/useAddEntry';
+import { useWorkplaceFilter } from '@/components/hooks/useWorkplaceFilter';
 import { ScreenFrame } from '@/components/Screen';
 import { IconButton } from '@/components/ui';
-import { nameFilter, useWorkplaceFilter, WorkplaceFilter } from '@/components/WorkplaceFilter';
+import { nameWorkplaceOrAll } from '@/lib/i18n/names';
 import { useStoreState } from '@/state/hooks';
 import { spacing } from '@/theme';
 
 import { LogList } from '../components/LogList';
+import { WorkplaceFilter } from '../components/WorkplaceFilter';
 
 export function LogTab() {
   const { t } = useStoreState('t');
@@ -17,7 +19,7 @@ export function LogTab() {
   const add = useAddEntry({ workplaceId: workplace?.id });
 
   const header = (
-    <TabHeader overline={nameFilter(t, workplace)} title={t('entries.log')}>
+    <TabHeader overline={nameWorkplaceOrAll(t, workplace)} title={t('entries.log')}>
       <IconButton testID="add-entry" icon={Plus} {...add} />
     </TabHeader>
   );

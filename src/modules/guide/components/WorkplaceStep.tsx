@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { Button, ChoiceField, Text } from '@/components/ui';
-import { workplaceOption } from '@/components/WorkplaceFilter';
 import { NameAndColorFields } from '@/components/workplaceForm/NameAndColorFields';
 import { TemplateList } from '@/components/workplaceForm/TemplateList';
+import { workplaceOption } from '@/components/workplaceOption';
 import { useStoreState } from '@/state/hooks';
 
 import type { GuideForm } from '../hooks/useGuideForm';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useSaveWorkplace } from '@/components/hooks/useSaveWorkplace';
-import { initialForm } from '@/components/workplaceForm/presets';
+import { initialForm } from '@/components/workplaceForm/initialForm';
 import type { WorkplaceForm } from '@/domain/forms/workplaceForm';
 import { withoutDeleted } from '@/domain/records';
 import { useStoreState } from '@/state/hooks';

@@ -11,9 +11,9 @@ import { oneTapStart } from '@/domain/work/startOptions';
 import { useHistory, useStoreState } from '@/state/hooks';
 import { spacing } from '@/theme';
 
-import { OptionButton } from './OptionButton';
+import { StartOptionButton } from './StartOptionButton';
 
-const MOST_ROWS = 3;
+const MAX_ROWS = 3;
 /** Rough widths in pixels: of a letter, a row's margins, its buttons, and the icon that each has if there is room. */
 const WIDTH = { letter: 7.5, margins: 82, now: 64, from: 104, icon: 20 };
 
@@ -30,7 +30,7 @@ export function OneTapRows({ maxHeight }: { maxHeight: number }) {
   const [heights, setHeights] = useState<Record<string, number>>({});
 
   const rows = likeliestWorkplaces(history)
-    .slice(0, MOST_ROWS)
+    .slice(0, MAX_ROWS)
     .map((workplace) => ({ workplace, from: oneTapStart(workplace.id, history) }));
   const icon = rows.every((row) => fitsBesideButtons(row, width / fontScale - 2 * WIDTH.icon))
     ? Play
@@ -57,9 +57,14 @@ export function OneTapRows({ maxHeight }: { maxHeight: number }) {
             <WorkplaceName workplace={workplace} variant="label" />
             <Row wrap={isStacked} style={styles.buttons}>
               {from !== undefined && (
-                <OptionButton action="start" workplace={workplace} from={from} icon={icon} />
+                <StartOptionButton action="start" workplace={workplace} from={from} icon={icon} />
               )}
-              <OptionButton testID="start-now" action="start" workplace={workplace} icon={icon} />
+              <StartOptionButton
+                testID="start-now"
+                action="start"
+                workplace={workplace}
+                icon={icon}
+              />
             </Row>
           </Row>
         ))}
@@ -68,7 +73,7 @@ export function OneTapRows({ maxHeight }: { maxHeight: number }) {
   );
 }
 
-/** On three lines, with no word broken. A name is never cut, because two wards may differ only at its end. */
+/** Whether the name fits beside the buttons on three lines, with no word broken. */
 function fitsBesideButtons({ workplace: { name }, from }: OneTap, screenWidth: number): boolean {
   const room = screenWidth - WIDTH.margins - WIDTH.now - (from === undefined ? 0 : WIDTH.from);
   const lettersPerLine = room / WIDTH.letter;

@@ -8,7 +8,7 @@ import { recogniseWorkplace, type Recognition } from '@/state/actions/location';
 import { useRuntime, useStoreState } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
 
-import { SuggestedCard } from './OptionsCard';
+import { SuggestedCard } from './StartOptionsCard';
 
 const HEIGHT = 100;
 

@@ -56,13 +56,13 @@ export function RunningCard({ entry }: { entry: Entry }) {
 }
 
 /** Past a week the names of the days would repeat, and the Calendar shows them better. */
-const MOST_DAYS = 7;
+const MAX_DAYS = 7;
 
 function DayTotals({ entry }: { entry: Entry }) {
   const { t } = useStoreState('t');
   const styles = useStyles();
   const days = countEntry(entry, useZonedNow());
-  if (days.length < 2 || days.length > MOST_DAYS) return null;
+  if (days.length < 2 || days.length > MAX_DAYS) return null;
 
   return (
     <SplitRow style={styles.days}>

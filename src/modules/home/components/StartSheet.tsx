@@ -8,11 +8,11 @@ import { likeliestWorkplaces } from '@/domain/habits/usualStarts';
 import { closeSheet } from '@/state/actions/sheets';
 import { useHistory, useRuntime, useStoreState } from '@/state/hooks';
 
-import type { StartAction } from './OptionButton';
-import { OptionsCard } from './OptionsCard';
 import { RecognitionSlot } from './RecognitionSlot';
+import type { StartOrSwitch } from './StartOptionButton';
+import { StartOptionsCard } from './StartOptionsCard';
 
-export function StartSheet({ action }: { action: StartAction }) {
+export function StartSheet({ action }: { action: StartOrSwitch }) {
   const runtime = useRuntime();
   const { t, settings } = useStoreState('t', 'settings');
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export function StartSheet({ action }: { action: StartAction }) {
     >
       {action === 'start' && settings.locationEnabled && <RecognitionSlot />}
       {workplaces.map((workplace) => (
-        <OptionsCard key={workplace.id} action={action} workplace={workplace} />
+        <StartOptionsCard key={workplace.id} action={action} workplace={workplace} />
       ))}
       <Button
         variant="plain"

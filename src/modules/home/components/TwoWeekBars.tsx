@@ -14,7 +14,7 @@ const TALLEST_BAR = 56;
 /** With the days' numbers and the space above. */
 export const CHART_HEIGHT = TALLEST_BAR + 36;
 /** Keeps a first short shift from filling the whole height. */
-const LEAST_FULL_MINUTES = 12 * 60;
+const MIN_SCALE_MINUTES = 12 * 60;
 
 export function TwoWeekBars() {
   const { t, recent, workplaces } = useStoreState('t', 'recent', 'workplaces');
@@ -23,7 +23,7 @@ export function TwoWeekBars() {
 
   const today = dayAt(zonedNow.now, zonedNow.zone);
   const days = countDays(recent, daysFromTo(addDays(today, -DAYS_BEFORE_TODAY), today), zonedNow);
-  const fullMinutes = Math.max(LEAST_FULL_MINUTES, ...days.map(({ minutes }) => minutes));
+  const fullMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map(({ minutes }) => minutes));
 
   return (
     <View

@@ -11,7 +11,7 @@ import { countMonth } from '@/domain/counting';
 import { isFinished } from '@/domain/records';
 import { dayAt, monthAt } from '@/domain/time/zone';
 import { canResume } from '@/domain/work/ending';
-import { lateStoppedEntries } from '@/domain/work/forgottenStop';
+import { lateStoppedEntries } from '@/domain/work/lateStop';
 import { formatDay } from '@/lib/i18n/dates';
 import { useHistory, useStoreState } from '@/state/hooks';
 

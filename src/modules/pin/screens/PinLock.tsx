@@ -16,7 +16,7 @@ export function PinLock() {
   const { t } = useStoreState('t');
   const [showsForgotPin, setShowsForgotPin] = useState(false);
 
-  // The screens beneath must get neither the back button nor the keyboard.
+  // Keep the back button from the screens beneath, and close their keyboard.
   useBackButton(() => (showsForgotPin ? setShowsForgotPin(false) : leaveApp(runtime)));
   useEffect(() => Keyboard.dismiss(), []);
 

@@ -12,12 +12,12 @@ import { useRuntime, useStoreState } from '@/state/hooks';
 export function LimitEditor() {
   const runtime = useRuntime();
   const { t, settings } = useStoreState('t', 'settings');
-  const { draft, setDraft, finish } = useEditor(() => String(settings.monthlyLimitH));
+  const { draft, setDraft, saveAndClose } = useEditor(() => String(settings.monthlyLimitH));
   const [hasTried, setHasTried] = useState(false);
   const hours = readNumber('monthlyLimitH', draft);
 
   const save = () =>
-    finish(async () => {
+    saveAndClose(async () => {
       setHasTried(true);
       return hours.ok && (await changeSettings(runtime, { monthlyLimitH: hours.value })).ok;
     });

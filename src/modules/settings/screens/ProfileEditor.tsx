@@ -15,7 +15,7 @@ export function ProfileEditor({ route }: ScreenProps<'Profile'>) {
   const { thenExport } = route.params;
   const runtime = useRuntime();
   const { t, settings } = useStoreState('t', 'settings');
-  const { draft, setDraft, finish } = useEditor(() => profileOf(settings));
+  const { draft, setDraft, saveAndClose } = useEditor(() => profileOf(settings));
   const [hasTried, setHasTried] = useState(false);
   const profile = readProfileForm(draft, { required: thenExport !== undefined });
   const problems = hasTried && !profile.ok ? profile.refusal : {};
@@ -34,7 +34,7 @@ export function ProfileEditor({ route }: ScreenProps<'Profile'>) {
         <Button
           testID="save"
           label={t(thenExport ? 'profile.saveAndExport' : 'common.save')}
-          onPress={() => finish(save)}
+          onPress={() => saveAndClose(save)}
         />
       }
     >

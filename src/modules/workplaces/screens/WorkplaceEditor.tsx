@@ -5,8 +5,8 @@ import { useEditor } from '@/components/hooks/useEditor';
 import { useSaveWorkplace } from '@/components/hooks/useSaveWorkplace';
 import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui';
+import { initialForm } from '@/components/workplaceForm/initialForm';
 import { NameAndColorFields } from '@/components/workplaceForm/NameAndColorFields';
-import { initialForm } from '@/components/workplaceForm/presets';
 import type { WorkplaceForm } from '@/domain/forms/workplaceForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { deleteWorkplace } from '@/state/actions/workplaces';
@@ -24,7 +24,7 @@ export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
   const {
     draft: form,
     setDraft,
-    finish,
+    saveAndClose,
   } = useEditor(() => initialForm(t, stored, { workplaces, templates }));
   const { problems, save } = useSaveWorkplace(stored, form);
   const onChange = (changes: Partial<WorkplaceForm>) =>
@@ -39,7 +39,7 @@ export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
         <Button
           testID="save"
           label={t('common.save')}
-          onPress={() => finish(async () => (await save()) !== null)}
+          onPress={() => saveAndClose(async () => (await save()) !== null)}
         />
       }
     >
@@ -53,7 +53,7 @@ export function WorkplaceEditor({ route }: ScreenProps<'Workplace'>) {
           variant="plainDanger"
           icon={Trash}
           label={t('workplaces.delete')}
-          onPress={() => finish(() => deleteWorkplace(runtime, workplaceId))}
+          onPress={() => saveAndClose(() => deleteWorkplace(runtime, workplaceId))}
         />
       )}
     </Screen>

@@ -10,10 +10,10 @@ import { WorkButton } from './WorkButton';
 
 const ACTIONS = { start: startWork, switch: switchWork };
 
-export type StartAction = keyof typeof ACTIONS;
+export type StartOrSwitch = keyof typeof ACTIONS;
 
 interface Props {
-  action: StartAction;
+  action: StartOrSwitch;
   workplace: Workplace;
   /** Left out for "now". */
   from?: Instant;
@@ -21,7 +21,7 @@ interface Props {
   testID?: string;
 }
 
-export function OptionButton({ action, workplace, from, ...button }: Props) {
+export function StartOptionButton({ action, workplace, from, ...button }: Props) {
   const runtime = useRuntime();
   const { t } = useStoreState('t');
   const option = describeStart(t, from, useZonedNow());

@@ -8,21 +8,21 @@ import { earlierStarts } from '@/domain/work/startOptions';
 import { useHistory, useStoreState } from '@/state/hooks';
 import { radius, spacing, textScale } from '@/theme';
 
-import { OptionButton, type StartAction } from './OptionButton';
+import { StartOptionButton, type StartOrSwitch } from './StartOptionButton';
 
 interface Props {
-  action: StartAction;
+  action: StartOrSwitch;
   workplace: Workplace;
 }
 
-export function OptionsCard({ action, workplace }: Props) {
+export function StartOptionsCard({ action, workplace }: Props) {
   const styles = useStyles();
   return (
     <Column style={styles.card}>
       <Row>
         <WorkplaceName workplace={workplace} />
       </Row>
-      <OptionButtons action={action} workplace={workplace} />
+      <StartOptionButtons action={action} workplace={workplace} />
     </Column>
   );
 }
@@ -46,19 +46,19 @@ export function SuggestedCard({ workplace }: { workplace: Workplace }) {
         </Text>
       </Row>
       <ScrollView horizontal style={styles.line}>
-        <OptionButtons action="start" workplace={workplace} />
+        <StartOptionButtons action="start" workplace={workplace} />
       </ScrollView>
     </Column>
   );
 }
 
-function OptionButtons({ action, workplace }: Props) {
+function StartOptionButtons({ action, workplace }: Props) {
   const starts = earlierStarts(workplace.id, useHistory());
   return (
     <Row wrap>
-      <OptionButton action={action} workplace={workplace} />
+      <StartOptionButton action={action} workplace={workplace} />
       {starts.map((start) => (
-        <OptionButton key={start} action={action} workplace={workplace} from={start} />
+        <StartOptionButton key={start} action={action} workplace={workplace} from={start} />
       ))}
     </Row>
   );

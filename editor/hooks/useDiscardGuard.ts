@@ -1,8 +1,11 @@
 import { useEffect } from 'react';
 
-import { t } from './locale';
+import { t } from '../browser/locale';
 
-/** Asks before the page closes on unsaved changes. The result asks the same before other exits. */
+/**
+ * Has the browser ask before the page closes with changes. Returns a function that asks too, and
+ * is true if the changes may be discarded.
+ */
 export function useDiscardGuard(hasChanges: boolean): () => boolean {
   useEffect(() => {
     if (!hasChanges) return;
