@@ -39,12 +39,7 @@ async function printAs(page, fullName) {
 
 test.beforeEach(({ page }) => page.goto(EDITOR));
 
-test('saves a moved boundary, a deletion and a new entry, with no network request', async ({
-  page,
-}) => {
-  const requests = [];
-  page.on('request', (request) => requests.push(request.url()));
-  await page.reload();
+test('saves a moved boundary, a deletion and a new entry', async ({ page }) => {
   await open(page);
 
   await click(page, /Wednesday 7 October/);
@@ -64,6 +59,17 @@ test('saves a moved boundary, a deletion and a new entry, with no network reques
     { id: OCTOBER.entries[4].id, startUtc: '2026-10-07T13:30:00.000Z' },
     { startUtc: '2026-10-12T05:30:00.000Z', endUtc: '2026-10-12T13:05:00.000Z', origin: 'manual' },
   ]);
+});
+
+test('makes no network request', async ({ page }) => {
+  const requests = [];
+  page.on('request', (request) => requests.push(request.url()));
+
+  await page.reload();
+  await open(page);
+  await deleteMonday(page);
+  await click(page, 'Save backup');
+
   expect(requests).toEqual([EDITOR]);
 });
 

@@ -10,9 +10,9 @@ export async function wait(milliseconds = 0) {
   await jest.advanceTimersByTimeAsync(milliseconds);
 }
 
-/** Lets a double tap's moment pass, and then jumps. */
+/** Lets pending work finish, and then jumps. */
 export async function setClock(time: string) {
-  await wait(1000);
+  await wait();
   jest.setSystemTime(at(time));
 }
 

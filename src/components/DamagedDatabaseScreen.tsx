@@ -38,7 +38,7 @@ export function DamagedDatabaseScreen({ onClose }: { onClose?: () => void }) {
           <ExportButtons
             saveLabel={t('backup.save')}
             shareLabel={t('backup.share')}
-            onExport={(method) => run(() => exportSalvage(runtime, salvage, method))}
+            onExport={(method) => exportSalvage(runtime, salvage, method)}
           />
         </Card>
       )}

@@ -27,12 +27,14 @@ export function ExportButtons({ saveLabel, shareLabel, onExport }: Props) {
         variant="outline"
         icon={FolderDown}
         label={saveLabel ?? t('common.saveToFolder')}
+        disabled={exporting !== null}
         isBusy={exporting === 'save'}
         onPress={() => onExport('save')}
       />
       <Button
         icon={Share2}
         label={shareLabel ?? t('common.share')}
+        disabled={exporting !== null}
         isBusy={exporting === 'share'}
         onPress={() => onExport('share')}
       />

@@ -12,7 +12,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRuntime, useStoreState } from '@/state/hooks';
-import { hideSuccessToast } from '@/state/store/toast';
+import { hideToastOnNewScreen } from '@/state/store/toast';
 import { spacing } from '@/theme';
 
 import { DoubleTapShield } from './DoubleTapShield';
@@ -41,7 +41,7 @@ export function ScreenFrame({ header, footer, children }: Props) {
   };
 
   useLayoutEffect(() => {
-    if (!hasTabBar) hideSuccessToast(runtime);
+    if (!hasTabBar) hideToastOnNewScreen(runtime);
   }, [hasTabBar, runtime]);
 
   return (

@@ -7,6 +7,7 @@ import {
   type Workplace,
   type WriteContext,
 } from './records';
+import type { Instant } from './time/instant';
 
 export type WorkplaceFields = Omit<Workplace, keyof StoredRecord | 'createdAt' | 'earlierRates'>;
 
@@ -24,6 +25,11 @@ export function addWorkplace(fields: WorkplaceFields, { now, newId }: WriteConte
     updatedAt: now,
     deletedAt: null,
   };
+}
+
+/** Deleting a workplace clears its location. */
+export function tombstoneWorkplace(workplace: Workplace, now: Instant): Workplace {
+  return tombstone({ ...workplace, lat: null, lon: null }, now);
 }
 
 /** Letter case and spacing make no difference. */

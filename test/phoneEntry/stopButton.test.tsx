@@ -14,17 +14,27 @@ import {
 } from './user';
 import { at } from '../builders';
 
-it('has Home right on return, after a Stop while the app was in the background', async () => {
-  const { phone } = await onWard();
-  await leaveUntil(phone, '2026-10-23T15:05');
-  await pressStop(phone);
+describe('on return after a Stop in the background', () => {
+  async function stopAndReturn() {
+    const { phone } = await onWard();
+    await leaveUntil(phone, '2026-10-23T15:05');
+    await pressStop(phone);
+    await leaveUntil(phone, '2026-10-23T20:00');
+    await openApp(phone);
+  }
 
-  await leaveUntil(phone, '2026-10-23T20:00');
-  await openApp(phone);
+  it('Home is right', async () => {
+    await stopAndReturn();
 
-  expect(screen.getByText('7 h 35 min / 320 h')).toBeOnTheScreen();
-  expect(control('Start')).toBeEnabled();
-  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+    expect(screen.getByText('7 h 35 min / 320 h')).toBeOnTheScreen();
+    expect(control('Start')).toBeEnabled();
+  });
+
+  it('there is no Undo', async () => {
+    await stopAndReturn();
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
 });
 
 it('stops once, at the first time, however often the press is delivered', async () => {

@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { confirm } from '@/state/actions/confirm';
 import { useRuntime, useStoreState } from '@/state/hooks';
-import { hideToast, hideUnrelatedToast } from '@/state/store/toast';
+import { hideToast } from '@/state/store/toast';
 
 import { useAsyncTask } from './useAsyncTask';
 
@@ -21,8 +21,6 @@ export function useEditor<Draft>(
   const [initial] = useState(initialDraft);
   const [draft, setDraft] = useState(initial);
   const hasSaved = useRef(false);
-
-  useLayoutEffect(() => hideUnrelatedToast(runtime), [runtime]);
 
   usePreventRemove(differs(draft, initial), async ({ data }) => {
     const question = {

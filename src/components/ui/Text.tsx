@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { fontFamily, fontSize, textScale, type ColorName } from '@/theme';
 
@@ -50,7 +50,6 @@ const variants = StyleSheet.create({
   display: { fontFamily: bold, fontSize: fontSize.xxxl, letterSpacing: -0.5 },
   title: { fontFamily: bold, fontSize: fontSize.xxl },
   heading: { fontFamily: bold, fontSize: fontSize.xl },
-  subheading: { fontFamily: semibold, fontSize: fontSize.lg, lineHeight: 24 },
   strong: { fontFamily: semibold, fontSize: fontSize.md, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: fontSize.md, lineHeight: 22 },
   label: { fontFamily: semibold, fontSize: fontSize.sm, lineHeight: 20 },

@@ -9,7 +9,7 @@ import {
   type Workplace,
 } from '../records';
 import { templatesAt } from '../templates';
-import { isSameName } from '../workplaces';
+import { isSameName, tombstoneWorkplace } from '../workplaces';
 import type { Records } from './backup';
 import type { Instant } from '../time/instant';
 
@@ -33,10 +33,7 @@ export function joinWorkplaces({ own, inFile }: Duplicate, merged: Records, now:
   const move = { workplaceId: inFile.id };
   const fileTemplates = templatesAt(inFile.id, merged.templates);
   return {
-    workplaces: [
-      withMissingDetailsFrom(own, inFile, now),
-      tombstone({ ...own, lat: null, lon: null }, now),
-    ],
+    workplaces: [withMissingDetailsFrom(own, inFile, now), tombstoneWorkplace(own, now)],
     templates: templatesAt(own.id, merged.templates).map((template) =>
       fileTemplates.some((other) => hasSameHours(template, other))
         ? tombstone(template, now)

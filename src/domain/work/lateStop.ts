@@ -2,7 +2,7 @@ import type { History } from '../habits/history';
 import { likeLengths, usualEnds, usualLength } from '../habits/usualEnds';
 import { isFinished, type Entry, type FinishedEntry } from '../records';
 import type { Settings } from '../settings';
-import { HOUR } from '../time/instant';
+import { HOUR, type Span } from '../time/instant';
 
 const LATE_STOP_MARGIN = 4 * HOUR;
 
@@ -25,4 +25,12 @@ export function lateStoppedEntries(recent: Entry[], { lateStops }: Settings): Fi
     .filter((entry) =>
       lateStops.some(({ start, end }) => start === entry.start && end === entry.end),
     );
+}
+
+/** The setting's new value: the late Stops that are still unanswered, and this one. */
+export function lateStopsWith(stopped: Span, recent: Entry[], settings: Settings): Span[] {
+  return [...lateStoppedEntries(recent, settings), stopped].map(({ start, end }) => ({
+    start,
+    end,
+  }));
 }

@@ -1,15 +1,24 @@
+import type { Locale } from 'date-fns';
 import { enUS as englishDates } from 'date-fns/locale/en-US';
 import { pl as polishDates } from 'date-fns/locale/pl';
 import * as plurals from 'make-plural';
 
+import type { Translations } from './textTypes';
 import { en } from './translations/en';
 import { pl } from './translations/pl';
 
-/** The locale of iOS's pickers has to be one with a 24-hour clock. */
+interface LanguageSetup {
+  texts: Translations<'one'>;
+  pluralOf: (count: number) => string;
+  dateLocale: Locale;
+  /** For iOS's pickers. It has to be one with a 24-hour clock. */
+  pickerLocale: string;
+}
+
 export const LANGUAGES = {
   en: { texts: en, pluralOf: plurals.en, dateLocale: englishDates, pickerLocale: 'en_GB' },
   pl: { texts: pl, pluralOf: plurals.pl, dateLocale: polishDates, pickerLocale: 'pl_PL' },
-};
+} satisfies Record<string, LanguageSetup>;
 
 export type Language = keyof typeof LANGUAGES;
 

@@ -1,3 +1,4 @@
+import type { Entry } from '@/domain/records';
 import type { Instant, Span } from '@/domain/time/instant';
 import { dayAt, daysAgo, type ZonedNow } from '@/domain/time/zone';
 
@@ -41,4 +42,8 @@ export function askEndedAt(t: Translate, end: Instant, zonedNow: ZonedNow): stri
   const time = formatTime(t, end, zonedNow.zone);
   if (daysAgo(end, zonedNow) === 0) return t('work.endedAt', { time });
   return t('work.endedOn', { time, day: formatWeekday(t, dayAt(end, zonedNow.zone), zonedNow) });
+}
+
+export function explainClockSetBack(t: Translate, running: Entry, zonedNow: ZonedNow): string {
+  return t('work.clockSetBack', { time: formatDayAndTime(t, running.start, zonedNow) });
 }

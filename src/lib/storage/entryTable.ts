@@ -83,6 +83,10 @@ export function entryTable(connection: Connection) {
       return (await select('WHERE id = ?', [id]))[0] ?? null;
     },
 
+    async hasChanged({ id, updatedAt }: Entry): Promise<boolean> {
+      return (await select('WHERE id = ? AND updatedAt = ?', [id, updatedAt])).length === 0;
+    },
+
     /** A running entry is always the latest one. */
     async latest(): Promise<Entry | null> {
       return (await page({ before: AFTER_EVERYTHING, limit: 1 }, null))[0] ?? null;

@@ -1,7 +1,6 @@
 import type { Copies } from '@/domain/backup/changes';
 import type { SkippedEntry } from '@/domain/backup/restore';
 import { minutesWorked } from '@/domain/counting';
-import { toGrosze } from '@/domain/rates';
 import {
   isDeleted,
   workplaceOf,
@@ -10,9 +9,9 @@ import {
   type Workplace,
 } from '@/domain/records';
 import { dayAt, type ZonedNow } from '@/domain/time/zone';
-import { formatEntryTimes, formatMonth, formatNearDay } from '@/lib/i18n/dates';
+import { formatEntryTimes, formatNearDay } from '@/lib/i18n/dates';
 import { formatDuration } from '@/lib/i18n/durations';
-import { formatMoney } from '@/lib/i18n/money';
+import { describeEarlierRates, formatRate } from '@/lib/i18n/money';
 import { nameTemplate, nameWorkplace } from '@/lib/i18n/names';
 import type { Translate } from '@/lib/i18n/translate';
 
@@ -124,24 +123,17 @@ function describeEntry(entry: Entry, inTitle: Entry, context: WordingContext): D
 }
 
 function describeWorkplace(workplace: Workplace, { t }: WordingContext): Description {
-  const { name, color, hourlyRate, earlierRates, lat, lon, radiusM } = workplace;
+  const { name, color, hourlyRate, lat, lon, radiusM } = workplace;
   const none = t('restore.none');
-  const formatRate = (rate: number | null) =>
-    rate === null ? none : formatMoney(t, toGrosze(rate));
-  const earlier = earlierRates?.map((rate) =>
-    t('workplaces.earlierRate', {
-      month: formatMonth(t, rate.untilMonth),
-      amount: formatRate(rate.hourlyRate),
-    }),
-  );
+  const earlier = describeEarlierRates(t, workplace);
   return {
     color,
     title: name,
     fields: [
       { text: t('entries.workplace') },
       { label: t('workplaces.name'), text: name },
-      { label: t('restore.rate'), text: formatRate(hourlyRate) },
-      { label: t('restore.earlierRates'), text: earlier?.join(', ') || none },
+      { label: t('restore.rate'), text: formatRate(t, hourlyRate) },
+      { label: t('restore.earlierRates'), text: earlier.join(', ') || none },
       { label: t('workplaces.color'), text: color },
       { label: t('restore.location'), text: lat === null ? none : `${lat}, ${lon} (${radiusM} m)` },
     ],

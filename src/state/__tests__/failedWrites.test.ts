@@ -2,7 +2,7 @@ import { refuse } from '@/domain/result';
 import { aBackup, OCTOBER } from '@test/backups';
 import { anEntry, at, CLINIC, WARD } from '@test/builders';
 import { SimulatedFailure } from '@test/failures';
-import { launchAt, wait } from '@test/story';
+import { launchAt } from '@test/story';
 
 import { saveEntry } from '../actions/entries';
 import { restoreBackup } from '../actions/restore';
@@ -56,7 +56,6 @@ it('works on the next try after a failure', async () => {
   phone.sqlite.failNextWrite();
   await stopWork(runtime);
 
-  await wait(1000);
   await stopWork(runtime);
 
   expect(state().running).toBeNull();

@@ -16,7 +16,6 @@ const stopActionOn = (phone) => ({ kind: 'stop', key: phone.notifier.ongoing.key
 
 async function stopAndUndo(runtime) {
   await stopWork(runtime);
-  await wait(1000);
   await runtime.store.getState().toast.action.onPress();
 }
 

@@ -1,10 +1,11 @@
 import { minutesWorked } from '@/domain/counting';
 import { aBackup } from '@test/backups';
 import { anEntry, at, CLINIC, WARD } from '@test/builders';
-import { launchAt, setClock, wait } from '@test/story';
+import { launchAt, setClock } from '@test/story';
 
 import { saveEntry } from '../actions/entries';
 import { restoreBackup } from '../actions/restore';
+import { changeSettings } from '../actions/settings';
 import { requestStop, startWork, stopWork, switchWork } from '../actions/work';
 import { deleteWorkplace } from '../actions/workplaces';
 
@@ -12,7 +13,6 @@ const wardDay = anEntry({ start: '2026-10-05T07:30' });
 const onWardAt = (time) => launchAt(time, { entries: [wardDay] });
 
 async function undo({ state }) {
-  await wait(1000);
   await state().toast.action.onPress();
 }
 
@@ -61,7 +61,7 @@ describe('Stop', () => {
   });
 
   it('at an earlier time is undone back to the entry’s own origin', async () => {
-    const story = await onWardAt('2026-10-05T18:00');
+    const story = await onWardAt('2026-10-06T06:00');
     await stopWork(story.runtime, at('2026-10-05T15:05'));
 
     await undo(story);
@@ -73,6 +73,7 @@ describe('Stop', () => {
 
   it.each([
     ['an edit', (runtime) => saveEntry(runtime, { ...wardDay, note: 'Busy' }, wardDay)],
+    ['a changed setting', (runtime) => changeSettings(runtime, { theme: 'dark' })],
     ['a restore', (runtime) => restoreBackup(runtime, aBackup(), 'merge')],
     ['deleting the workplace', (runtime) => deleteWorkplace(runtime, WARD.id)],
   ])('loses its Undo to %s', async (_, write) => {
@@ -87,7 +88,6 @@ describe('Stop', () => {
   it('is not undone by a tap that was queued behind a later write', async () => {
     const { runtime, phone, state } = await onWardAt('2026-10-05T15:05');
     await stopWork(runtime);
-    await wait(1000);
 
     await Promise.all([
       saveEntry(runtime, { ...wardDay, note: 'Busy' }, wardDay),

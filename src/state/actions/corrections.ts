@@ -38,8 +38,7 @@ export async function confirmLateStop(runtime: AppRuntime, entry: Entry): Promis
 function saveCorrection(runtime: AppRuntime, entry: Entry, changes: Partial<Entry>) {
   const { zone } = runtime.store.getState();
   return write<WorkChange, WorkRefusal>(runtime, async (repository, { now }) => {
-    const stored = await repository.entries.byId(entry.id);
-    if (stored?.updatedAt !== entry.updatedAt) return refuse({ kind: 'outdated' });
+    if (await repository.entries.hasChanged(entry)) return refuse({ kind: 'outdated' });
 
     const saved = await repository.entries.save([updateRecord(entry, changes, now)]);
     return saved.ok ? accept({ before: entry, saved: saved.value, zone }) : saved;

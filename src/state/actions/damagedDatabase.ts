@@ -8,7 +8,7 @@ import { exportFile, type ExportMethod } from './exporting';
 import { authenticate } from './pin';
 import { launch } from '../store/launch';
 import { tryOrLog, type AppRuntime } from '../store/runtime';
-import { showError } from '../store/toast';
+import { showError, showToast } from '../store/toast';
 
 /** Backs up what could be read of a damaged database. */
 export async function exportSalvage(
@@ -45,7 +45,7 @@ export async function setDatabaseAside(runtime: AppRuntime): Promise<void> {
     await tryOrLog(runtime, () => services.flags.clear('onboardingDone'));
   } catch (error) {
     services.logFailure(error);
-    showError(runtime, t('errors.notSetAside'));
+    showToast(runtime, { text: t('errors.notSetAside'), isError: true, staysOnNextScreen: true });
   }
   queryClient.clear();
   await launch(runtime);

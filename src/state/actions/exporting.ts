@@ -12,15 +12,13 @@ type ExportOutcome = 'shared' | 'saved' | 'cancelled' | 'failed';
 /** A failure with a known cause. Its message is shown to the user. */
 export class ExportError extends Error {}
 
-/** Makes a file and hands it to the share sheet or the folder picker, one export at a time. */
+/** Makes a file and hands it to the share sheet or the folder picker. */
 export async function exportFile(
   runtime: AppRuntime,
   method: ExportMethod,
   make: () => Promise<ExportedFile>,
 ): Promise<ExportOutcome> {
-  const { t, exporting } = runtime.store.getState();
-  if (exporting) return 'cancelled';
-
+  const { t } = runtime.store.getState();
   runtime.store.setState({ exporting: method });
   try {
     return await deliver(runtime, await make(), method);

@@ -5,11 +5,12 @@ import { minutesIn } from '@/domain/time/instant';
 import { lateStoppedEntries } from '@/domain/work/lateStop';
 import type { StartRequest } from '@/domain/work/starting';
 import type { ResultNotification } from '@/lib/device/notifier';
-import { formatDayAndTime, formatTime } from '@/lib/i18n/dates';
+import { formatTime } from '@/lib/i18n/dates';
 import { formatDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
 import { nameEntry } from '@/lib/i18n/names';
 import type { Translate } from '@/lib/i18n/translate';
+import { explainClockSetBack } from '@/lib/i18n/work';
 
 import type { WorkChange } from './undo';
 import type { StopRefusal, StopRequest, WorkRefusal } from './work';
@@ -83,7 +84,7 @@ function explainRefusal(state: StoreState, refusal: StopRefusal): string {
     case 'whenFinished':
       return t('notifications.whenFinished', { hours: LIMITS.entryHours });
     case 'clockSetBack':
-      return t('work.clockSetBack', { time: formatDayAndTime(t, refusal.running.start, state) });
+      return explainClockSetBack(t, refusal.running, state);
     default:
       return explainEntryRefusal(t, refusal, state);
   }

@@ -22,8 +22,7 @@ export async function undoWork(
 ): Promise<void> {
   await write<Entry[], WorkRefusal>(runtime, async (repository, { now }) => {
     for (const entry of saved) {
-      const stored = await repository.entries.byId(entry.id);
-      if (stored?.updatedAt !== entry.updatedAt) return refuse({ kind: 'outdated' });
+      if (await repository.entries.hasChanged(entry)) return refuse({ kind: 'outdated' });
     }
     const undone = saved.map((entry) =>
       entry.id === before?.id ? updateRecord(entry, before, now) : tombstone(entry, now),

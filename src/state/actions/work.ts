@@ -3,7 +3,7 @@ import { isRunning, type Entry } from '@/domain/records';
 import { accept, refuse } from '@/domain/result';
 import { floorToMinute, type Instant } from '@/domain/time/instant';
 import { endWork, type EndQuestion, type EndRequest } from '@/domain/work/ending';
-import { isMuchLongerThanUsual, lateStoppedEntries } from '@/domain/work/lateStop';
+import { isMuchLongerThanUsual, lateStopsWith } from '@/domain/work/lateStop';
 import { newRunningEntry, type StartRequest } from '@/domain/work/starting';
 
 import type { WorkChange } from './undo';
@@ -82,9 +82,8 @@ export function saveStop(runtime: AppRuntime, request: StopRequest) {
 
     const stopped = { ...running, end: request.end };
     if (!request.isConfirmed && isMuchLongerThanUsual(stopped, state)) {
-      const late = [...lateStoppedEntries(state.recent, state.settings), stopped];
       await repository.settings.change({
-        lateStops: late.map(({ start, end }) => ({ start, end })),
+        lateStops: lateStopsWith(stopped, state.recent, state.settings),
       });
     }
 

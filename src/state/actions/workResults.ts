@@ -2,9 +2,10 @@ import type { Entry } from '@/domain/records';
 import type { Result } from '@/domain/result';
 import { minutesIn } from '@/domain/time/instant';
 import type { StartRequest } from '@/domain/work/starting';
-import { formatDayAndTime, formatTime } from '@/lib/i18n/dates';
+import { formatTime } from '@/lib/i18n/dates';
 import { formatUnbrokenDuration } from '@/lib/i18n/durations';
 import { explainEntryRefusal } from '@/lib/i18n/entryRefusals';
+import { explainClockSetBack } from '@/lib/i18n/work';
 
 import { closeSheet, openSheet } from './sheets';
 import { undoWork, type WorkChange } from './undo';
@@ -68,13 +69,15 @@ function showStopRefusal(runtime: AppRuntime, request: StopRequest, refusal: Sto
   const { t } = state;
   switch (refusal.kind) {
     case 'whenFinished':
+      requestScreen(runtime, { screen: 'Home' });
       return openSheet(runtime, { kind: 'finish', running: refusal.running, request });
     case 'clockSetBack':
       requestScreen(runtime, { screen: 'Entry', entry: refusal.running });
-      return showError(
-        runtime,
-        t('work.clockSetBack', { time: formatDayAndTime(t, refusal.running.start, state) }),
-      );
+      return showToast(runtime, {
+        text: explainClockSetBack(t, refusal.running, state),
+        isError: true,
+        staysOnNextScreen: true,
+      });
     default:
       return showRefusal(runtime, refusal);
   }

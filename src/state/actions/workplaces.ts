@@ -1,10 +1,10 @@
 import type { WorkplaceDetails } from '@/domain/forms/workplaceForm';
 import { changeRate } from '@/domain/rates';
-import { isRunning, tombstone, updateIfChanged, workplaceOf } from '@/domain/records';
+import { isRunning, updateIfChanged, workplaceOf } from '@/domain/records';
 import { accept, refuse } from '@/domain/result';
 import { templatesAt } from '@/domain/templates';
 import { monthAt } from '@/domain/time/zone';
-import { addWorkplace, updateTemplates } from '@/domain/workplaces';
+import { addWorkplace, tombstoneWorkplace, updateTemplates } from '@/domain/workplaces';
 
 import { confirmDeletion } from './confirm';
 import type { AppRuntime } from '../store/runtime';
@@ -37,7 +37,7 @@ export function saveWorkplace(
   });
 }
 
-/** Asks first. The workplace's entries stay, and go on counting under its name. Its location is cleared. */
+/** Asks first. The workplace's entries stay, and go on counting under its name. */
 export async function deleteWorkplace(runtime: AppRuntime, workplaceId: string): Promise<boolean> {
   const { t, running } = runtime.store.getState();
   if (running?.workplaceId === workplaceId) {
@@ -53,9 +53,7 @@ export async function deleteWorkplace(runtime: AppRuntime, workplaceId: string):
     }
 
     const workplace = workplaceOf({ workplaceId }, await repository.workplaces.all());
-    return accept(
-      await repository.workplaces.save([tombstone({ ...workplace, lat: null, lon: null }, now)]),
-    );
+    return accept(await repository.workplaces.save([tombstoneWorkplace(workplace, now)]));
   });
   return result.ok;
 }

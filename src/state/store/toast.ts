@@ -11,12 +11,12 @@ export interface Toast {
   text: string;
   isError?: boolean;
   action?: ToastAction;
+  /** For a toast that says why the next screen opens. */
+  staysOnNextScreen?: boolean;
 }
 
 export interface PostedToast extends Toast {
   postedAt: Instant;
-  /** It was posted together with a request to open an entry, and says why that opens. */
-  explainsEditor: boolean;
 }
 
 const TOAST_MS = 5000;
@@ -29,8 +29,8 @@ export function millisecondsLeft({ services }: AppRuntime, toast: PostedToast): 
 
 export function showToast(runtime: AppRuntime, toast: Toast): void {
   const postedAt = runtime.services.clock.now();
-  const explainsEditor = runtime.store.getState().pendingScreen?.screen === 'Entry';
-  runtime.store.setState({ toast: { ...toast, postedAt, explainsEditor } });
+
+  runtime.store.setState({ toast: { ...toast, postedAt } });
 }
 
 export function showError(runtime: AppRuntime, text: string): void {
@@ -46,14 +46,9 @@ export function hideToastWithAction(runtime: AppRuntime): void {
 }
 
 /** For a screen that has just opened. The lock is not one: a toast may wait behind it. */
-export function hideSuccessToast(runtime: AppRuntime): void {
+export function hideToastOnNewScreen(runtime: AppRuntime): void {
   const { toast, isLocked } = runtime.store.getState();
-  if (toast && !toast.isError && !isLocked) hideToast(runtime);
-}
-
-/** For a form that has just opened, where an earlier error would seem to be about the form. */
-export function hideUnrelatedToast(runtime: AppRuntime): void {
-  if (!runtime.store.getState().toast?.explainsEditor) hideToast(runtime);
+  if (toast && !toast.staysOnNextScreen && !isLocked) hideToast(runtime);
 }
 
 /** For a return to the app, because timers pause in the background. */

@@ -20,7 +20,7 @@ export function LogTab() {
 
   const header = (
     <TabHeader overline={nameWorkplaceOrAll(t, workplace)} title={t('entries.log')}>
-      <IconButton testID="add-entry" icon={Plus} {...add} />
+      <IconButton icon={Plus} {...add} />
     </TabHeader>
   );
 

@@ -19,7 +19,7 @@ it('cannot be skipped before a workplace exists', async () => {
   expect(screen.queryByRole('button', { name: 'Skip' })).toBeNull();
 });
 
-it('can be skipped once a workplace exists', async () => {
+it('leads to Home after Not now', async () => {
   await onStep(3);
 
   await tap('Not now');

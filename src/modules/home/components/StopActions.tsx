@@ -13,7 +13,6 @@ export function StopActions() {
   return (
     <>
       <WorkButton
-        testID="switch"
         variant="outline"
         size="small"
         icon={ArrowLeftRight}

@@ -23,11 +23,9 @@ import { RunningCard } from '../components/RunningCard';
 import { StartActions } from '../components/StartActions';
 import { StopActions } from '../components/StopActions';
 import { CHART_HEIGHT, TwoWeekBars } from '../components/TwoWeekBars';
-import { useHeight } from '../hooks/useHeight';
+import { useRoomForRows } from '../hooks/useRoomForRows';
 
-/** Start, the heading of the one-tap rows, and the space around them and above the cards. */
-const FIXED_HEIGHT = 146;
-/** On a lower screen there is less in view, so a late Stop comes first and the chart last. */
+/** Below this height, a late Stop goes above the month, and the chart goes last. */
 const TALL_SCREEN = 800;
 
 export function HomeTab() {
@@ -40,9 +38,7 @@ export function HomeTab() {
   const history = useHistory();
   const { latest, recent, now, zone } = history;
   const isTall = useWindowDimensions().height >= TALL_SCREEN;
-  const [screenHeight, measureScreen] = useHeight(Infinity);
-  const [headerHeight, measureHeader] = useHeight(0);
-  const [topCardsHeight, measureTopCards] = useHeight(0);
+  const room = useRoomForRows();
 
   const month = countMonth(recent, monthAt(now, zone), history);
   const lateStop = lateStoppedEntries(recent, settings).at(-1);
@@ -50,21 +46,20 @@ export function HomeTab() {
   const isResumable = lastEntry !== null && canResume(lastEntry, history);
   const needsBackup = !running && isBackupDue({ settings, firstStart }, history);
   const isChartOnTop = isTall && lastEntry !== null && !(lateStop || isResumable || needsBackup);
-  // The one-tap rows leave the top cards in view, apart from the chart.
-  const roomForRows =
-    screenHeight - headerHeight - FIXED_HEIGHT - topCardsHeight + (isChartOnTop ? CHART_HEIGHT : 0);
+  // The rows may cover the chart.
+  const roomForRows = room.height + (isChartOnTop ? CHART_HEIGHT : 0);
 
   return (
-    <Column fill onLayout={measureScreen}>
+    <Column fill onLayout={room.onScreenLayout}>
       <Screen
         header={
-          <View onLayout={measureHeader}>
+          <View onLayout={room.onHeaderLayout}>
             <HomeHeader />
           </View>
         }
         footer={running ? <StopActions /> : <StartActions roomForRows={roomForRows} />}
       >
-        <Column gap="lg" onLayout={measureTopCards}>
+        <Column gap="lg" onLayout={room.onTopCardsLayout}>
           {running && <RunningCard entry={running} />}
           {lateStop && !isTall && <LateStopCard entry={lateStop} />}
           <LimitBanner minutes={month.minutes} />

@@ -41,7 +41,9 @@ it('shows the earlier rate in the form', async () => {
 });
 
 it('can move a saved raise back a month', async () => {
-  const phone = await changeRateOn2November('Save', 'Ward A', 'October 2026');
+  const phone = await changeRateOn2November();
+
+  for (const name of ['Ward A', 'October 2026', 'Save']) await tap(name);
 
   expect(await earnings(phone)).toEqual([25_000, 2500]);
 });

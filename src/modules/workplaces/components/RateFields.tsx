@@ -1,12 +1,12 @@
 import { ChoiceField, TextField } from '@/components/ui';
 import type { FormPartProps } from '@/components/workplaceForm/NameAndColorFields';
 import { readRate } from '@/domain/forms/workplaceForm';
-import { hasEverHadRate, RATE_FROM_CHOICES, toGrosze, type Rates } from '@/domain/rates';
+import { hasEverHadRate, RATE_FROM_CHOICES, type Rates } from '@/domain/rates';
 import { addMonths } from '@/domain/time/calendar';
 import { monthAt } from '@/domain/time/zone';
 import { formatMonth } from '@/lib/i18n/dates';
 import { explainProblem } from '@/lib/i18n/fieldProblems';
-import { formatMoney } from '@/lib/i18n/money';
+import { describeEarlierRates } from '@/lib/i18n/money';
 import { useStoreState } from '@/state/hooks';
 
 interface Props extends FormPartProps {
@@ -22,12 +22,7 @@ export function RateFields({ form, problems, onChange, rates }: Props) {
     lastMonth: formatMonth(t, addMonths(thisMonth, -1)),
     allMonths: t('workplaces.allMonths'),
   };
-  const earlierRates = (rates?.earlierRates ?? []).map(({ untilMonth, hourlyRate }) =>
-    t('workplaces.earlierRate', {
-      month: formatMonth(t, untilMonth),
-      amount: formatMoney(t, toGrosze(hourlyRate)),
-    }),
-  );
+  const earlierRates = rates ? describeEarlierRates(t, rates) : [];
   const typed = readRate(form.rate);
   const isChanged =
     rates && hasEverHadRate(rates) && (!typed.ok || typed.value !== rates.hourlyRate);
