@@ -31,9 +31,8 @@ export async function handleNotificationResponse(
 ): Promise<void> {
   const pressedAt = thisMinute(runtime);
   await waitUntil(runtime, ({ status }) => status !== 'opening');
-  requestScreen(runtime, { screen: 'Home' });
-
-  if (response.kind !== 'tap') await runAction(runtime, response, pressedAt);
+  if (response.kind === 'tap') requestScreen(runtime, { screen: 'Home' });
+  else await runAction(runtime, response, pressedAt);
   // Also after a tap, because iOS removes a notification that is tapped.
   await syncNotifications(runtime);
 }
@@ -90,6 +89,6 @@ async function start(
 
 /** For when the button has opened the app. */
 function showResultToast(runtime: AppRuntime, result: ResultNotification): ResultNotification {
-  showToast(runtime, { text: `${result.title}. ${result.body}` });
+  showToast(runtime, { text: `${result.title}. ${result.body}`, isError: result.needsAttention });
   return result;
 }

@@ -52,6 +52,8 @@ it('goes on past a further workplace that was left empty', async () => {
   await withNameTyped('Ward A');
 
   await tap('Add another workplace');
+  enter('Name', 'I');
+  enter('Name', '');
   await tap('Continue');
 
   expect(screen.getByText('Step 3 of 3')).toBeOnTheScreen();

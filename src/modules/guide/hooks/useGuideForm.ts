@@ -26,9 +26,9 @@ export function useGuideForm() {
     setTyped(null);
   }
 
-  /** Returns whether the user may go on. Once a workplace exists, an untouched form needs no saving. */
+  /** Returns whether the user may go on. A further workplace that has no name is left out. */
   async function save(): Promise<boolean> {
-    if (typed === null && added.length > 0) return true;
+    if (added.length > 0 && !stored && form.name.trim() === '') return true;
     const saved = await saving.save();
     if (saved) open(saved.id);
     return saved !== null;

@@ -1,0 +1,31 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { SECOND } from '@/domain/time/instant';
+import { anEntry, at, WARD } from '@test/builders';
+import { aPhoneWithPin, PIN } from '@test/pin';
+import { enter, enterPin, field, openApp, openAppOn, tap, wait } from '@test/screens';
+
+it('says after a slow unlock that a Start was refused', async () => {
+  const phone = await openAppOn(await aPhoneWithPin(), '2026-10-06T07:30');
+  const yesterday = { workplaceId: WARD.id, at: at('2026-10-05T07:30') };
+  act(() => phone.notifier.respond({ kind: 'startNow', ...yesterday }));
+
+  await wait(20 * SECOND);
+  await enterPin(PIN);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Work was not started/);
+});
+
+it('leaves a half-filled form open when Stop is pressed', async () => {
+  const phone = await openApp('2026-10-05T15:05', {
+    entries: [anEntry({ start: '2026-10-05T07:30' })],
+  });
+  await tap('Settings');
+  await tap('Profile');
+  enter('Full name', 'Test');
+
+  act(() => phone.notifier.respond({ kind: 'stop', key: phone.notifier.ongoing.key }));
+  await wait();
+
+  expect(field('Full name')).toHaveDisplayValue('Test');
+});
