@@ -1,4 +1,4 @@
-import type { Instant, Span } from './time/instant';
+import type { Instant } from './time/instant';
 import type { Zone } from './time/zone';
 
 export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
@@ -18,8 +18,8 @@ export interface Settings {
   locationEnabled: boolean;
   lastBackupAt: Instant | null;
   backupBannerDismissedAt: Instant | null;
-  /** The times of entries that were stopped far too late, and that the user has not confirmed. */
-  lateStops: Span[];
+  /** The ends of entries that were stopped far too late, until the user confirms them. */
+  lateStops: Instant[];
   /** The PIN's salt and hash live in secure storage, never here. */
   pinSet: boolean;
   pinWrongTries: number;

@@ -1,8 +1,7 @@
 import type { History } from '../habits/history';
 import { likeLengths, usualEnds, usualLength } from '../habits/usualEnds';
 import { isFinished, type Entry, type FinishedEntry } from '../records';
-import type { Settings } from '../settings';
-import { HOUR, type Span } from '../time/instant';
+import { HOUR, type Instant } from '../time/instant';
 
 const LATE_STOP_MARGIN = 4 * HOUR;
 
@@ -18,19 +17,12 @@ export function isMuchLongerThanUsual(entry: FinishedEntry, history: History): b
   );
 }
 
-/** The entries that still have the times of a late Stop, earliest first. Correcting one drops it. */
-export function lateStoppedEntries(recent: Entry[], { lateStops }: Settings): FinishedEntry[] {
-  return recent
+/** The entries that have one of these ends and are much longer than usual, earliest first. */
+export function lateStoppedEntries(ends: Instant[], history: History): FinishedEntry[] {
+  const isInDoubt = ({ end }: Entry) => end !== null && ends.includes(end);
+  // They do not count as habits, or one forgotten weekend would make the next look usual.
+  const others = { ...history, recent: history.recent.filter((entry) => !isInDoubt(entry)) };
+  return history.recent
     .filter(isFinished)
-    .filter((entry) =>
-      lateStops.some(({ start, end }) => start === entry.start && end === entry.end),
-    );
-}
-
-/** The setting's new value: the late Stops that are still unanswered, and this one. */
-export function lateStopsWith(stopped: Span, recent: Entry[], settings: Settings): Span[] {
-  return [...lateStoppedEntries(recent, settings), stopped].map(({ start, end }) => ({
-    start,
-    end,
-  }));
+    .filter((entry) => isInDoubt(entry) && isMuchLongerThanUsual(entry, others));
 }

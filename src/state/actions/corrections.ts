@@ -32,7 +32,7 @@ export async function correctLateStop(
 /** The user says that the entry really was that long. */
 export async function confirmLateStop(runtime: AppRuntime, entry: Entry): Promise<void> {
   const { lateStops } = runtime.store.getState().settings;
-  await changeSettings(runtime, { lateStops: lateStops.filter(({ end }) => end !== entry.end) });
+  await changeSettings(runtime, { lateStops: lateStops.filter((end) => end !== entry.end) });
 }
 
 function saveCorrection(runtime: AppRuntime, entry: Entry, changes: Partial<Entry>) {

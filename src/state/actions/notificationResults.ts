@@ -1,8 +1,7 @@
 import { LIMITS } from '@/domain/limits';
-import { workplaceOf, type Entry } from '@/domain/records';
+import { isFinished, workplaceOf, type Entry, type FinishedEntry } from '@/domain/records';
 import type { Result } from '@/domain/result';
 import { minutesIn } from '@/domain/time/instant';
-import { lateStoppedEntries } from '@/domain/work/lateStop';
 import type { StartRequest } from '@/domain/work/starting';
 import type { ResultNotification } from '@/lib/device/notifier';
 import { formatTime } from '@/lib/i18n/dates';
@@ -40,7 +39,7 @@ export function stopResultNotification(
   request: StopRequest,
   result: Result<WorkChange<Entry>, StopRefusal>,
 ): ResultNotification {
-  const { t, settings, workplaces } = state;
+  const { t, workplaces } = state;
   if (!result.ok) return notStopped(t, explainRefusal(state, result.refusal));
 
   const entry = { ...result.value.before, end: request.end };
@@ -48,21 +47,26 @@ export function stopResultNotification(
   const minutes = minutesIn(entry);
   if (minutes === 0) return { title: name, body: t('work.nothingKept'), needsAttention: false };
 
-  const isLate = lateStoppedEntries([entry], settings).length > 0;
   return {
     title: t('work.stopped', { duration: formatDuration(minutes) }),
-    body: isLate ? t('notifications.muchLonger') : nameEntry(t, entry, state),
-    needsAttention: isLate,
+    ...describeStopped(state, entry),
   };
 }
 
 /** A killed app takes seconds to answer, so the user may also press Stop on the reminder. */
 export function alreadyStopped(state: StoreState): ResultNotification {
   const { t, latest } = state;
+  const title = t('notifications.alreadyStopped');
+  if (latest && isFinished(latest)) return { title, ...describeStopped(state, latest) };
+  return { title, body: t('notifications.outdated'), needsAttention: false };
+}
+
+function describeStopped(state: StoreState, entry: FinishedEntry) {
+  const { t, settings } = state;
+  const isLate = settings.lateStops.includes(entry.end);
   return {
-    title: t('notifications.alreadyStopped'),
-    body: latest ? nameEntry(t, latest, state) : t('notifications.outdated'),
-    needsAttention: false,
+    body: isLate ? t('notifications.muchLonger') : nameEntry(t, entry, state),
+    needsAttention: isLate,
   };
 }
 

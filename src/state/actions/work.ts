@@ -1,13 +1,15 @@
 import type { EntryRefusal } from '@/domain/entries/refusal';
-import { isRunning, type Entry } from '@/domain/records';
+import { isRunning, withRecords, type Entry, type FinishedEntry } from '@/domain/records';
 import { accept, refuse } from '@/domain/result';
 import { floorToMinute, type Instant } from '@/domain/time/instant';
 import { endWork, type EndQuestion, type EndRequest } from '@/domain/work/ending';
-import { isMuchLongerThanUsual, lateStopsWith } from '@/domain/work/lateStop';
+import { lateStoppedEntries } from '@/domain/work/lateStop';
 import { newRunningEntry, type StartRequest } from '@/domain/work/starting';
+import type { Repository } from '@/lib/storage/repository';
 
 import type { WorkChange } from './undo';
 import { showStartResult, showStopResult } from './workResults';
+import type { Overview } from '../store/overview';
 import type { AppRuntime } from '../store/runtime';
 import { write, type NotSaved } from '../store/write';
 
@@ -80,11 +82,8 @@ export function saveStop(runtime: AppRuntime, request: StopRequest) {
     if (!ended.ok) return ended;
     const entries = ended.value;
 
-    const stopped = { ...running, end: request.end };
-    if (!request.isConfirmed && isMuchLongerThanUsual(stopped, state)) {
-      await repository.settings.change({
-        lateStops: lateStopsWith(stopped, state.recent, state.settings),
-      });
+    if (!request.isConfirmed) {
+      await rememberIfLate(repository, { ...running, end: request.end }, state);
     }
 
     if (request.next) {
@@ -97,6 +96,19 @@ export function saveStop(runtime: AppRuntime, request: StopRequest) {
     const saved = await repository.entries.save(entries);
     return saved.ok ? accept({ before: running, saved: saved.value, zone: state.zone }) : saved;
   });
+}
+
+/** Home then asks about the entry. */
+async function rememberIfLate(
+  repository: Repository,
+  stopped: FinishedEntry,
+  overview: Overview,
+): Promise<void> {
+  const history = { ...overview, recent: withRecords<Entry>(overview.recent, [stopped]) };
+  const late = lateStoppedEntries([...overview.settings.lateStops, stopped.end], history);
+  if (late.includes(stopped)) {
+    await repository.settings.change({ lateStops: late.map(({ end }) => end) });
+  }
 }
 
 export function thisMinute(runtime: AppRuntime): Instant {

@@ -62,6 +62,26 @@ it('drops the warning when the entry is corrected in the editor', async () => {
   expect(warning()).toBeNull();
 });
 
+it('keeps the warning when only the start is corrected', async () => {
+  await onMondayAfter('Stop', /Fri 07:30 – Mon 07:25/);
+
+  enter('Start time', '07:40');
+  await tap('Save');
+
+  expect(warning()).toBeOnTheScreen();
+});
+
+it('warns about a second forgotten weekend while the first is unanswered', async () => {
+  const phone = await onMondayAfter('Stop');
+  await leaveUntil(phone, '2026-10-30T07:30');
+  await tap('Start Ward A now');
+
+  await leaveUntil(phone, '2026-11-02T07:20');
+  await tap('Stop');
+
+  expect(control('Ended at 15:05 on Fri?')).toBeOnTheScreen();
+});
+
 it('warns again when the correction is undone', async () => {
   await onMondayAfter('Stop', 'Ended at 15:05 on Fri?', 'Undo');
 

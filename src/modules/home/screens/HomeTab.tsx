@@ -41,7 +41,7 @@ export function HomeTab() {
   const room = useRoomForRows();
 
   const month = countMonth(recent, monthAt(now, zone), history);
-  const lateStop = lateStoppedEntries(recent, settings).at(-1);
+  const lateStop = lateStoppedEntries(settings.lateStops, history).at(-1);
   const lastEntry = latest && isFinished(latest) && latest.id !== lateStop?.id ? latest : null;
   const isResumable = lastEntry !== null && canResume(lastEntry, history);
   const needsBackup = !running && isBackupDue({ settings, firstStart }, history);
