@@ -53,6 +53,18 @@ describe('in Bangkok', () => {
     });
   });
 
+  it.each([[['Stop']], [['Edit entry', 'Delete entry']]])(
+    'a Start that is discarded by %j leaves Warsaw’s zone',
+    async (taps) => {
+      const phone = await flyTo('Asia/Bangkok');
+      await tap('Start Ward A now');
+
+      for (const name of taps) await tap(name);
+
+      expect(await zoneOn(phone)).toBe(WARSAW);
+    },
+  );
+
   it('one tap takes the phone’s zone', async () => {
     await flyTo('Asia/Bangkok');
 

@@ -1,6 +1,6 @@
 import { clocksDiffer } from '@/domain/time/zone';
 import { nameZone } from '@/lib/i18n/dates';
-import { switchToPhoneZone } from '@/state/actions/settings';
+import { switchToPhoneZone } from '@/state/actions/zone';
 import { useRuntime, useStoreState } from '@/state/hooks';
 import { spacing } from '@/theme';
 

@@ -11,6 +11,8 @@ export interface Settings {
   licenseNo: string | null;
   /** Days are counted in this zone: the phone's when work last started. Null until the first launch. */
   zone: Zone | null;
+  /** The zone comes back to this if the running work is discarded. */
+  zoneBeforeStart: Zone | null;
   notifyRunning: boolean;
   remindStart: boolean;
   remindStop: boolean;
@@ -33,6 +35,7 @@ export const DEFAULT_SETTINGS: Settings = {
   fullName: null,
   licenseNo: null,
   zone: null,
+  zoneBeforeStart: null,
   notifyRunning: true,
   remindStart: false,
   remindStop: false,

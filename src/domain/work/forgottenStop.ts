@@ -13,8 +13,9 @@ import { withoutDeleted, type Entry, type FinishedEntry } from '../records';
 import { refuse, type Result } from '../result';
 import { mostFrequent } from '../statistics';
 import { shiftOn, templatesAt, type Shift } from '../templates';
+import type { StartFacts } from './startOptions';
 import { DAY, floorToMinute, MINUTE, type Instant, type Span } from '../time/instant';
-import { dayAt, type Zone } from '../time/zone';
+import { clocksDiffer, dayAt, type Zone } from '../time/zone';
 
 /** Work that starts this soon after other work has followed it directly. */
 const MAX_HANDOVER_GAP = 30 * MINUTE;
@@ -26,7 +27,9 @@ export function passedEnds(entry: Entry, history: History): Instant[] {
 }
 
 /** The shift for "Night duty from 15:05?", which may have followed the running work unrecorded. */
-export function likelyNextShift(running: Entry, history: History): Shift | undefined {
+export function likelyNextShift(running: Entry, history: StartFacts): Shift | undefined {
+  if (clocksDiffer(history)) return undefined;
+
   const { workplaces, zone } = history;
   const ends = passedEnds(running, history);
   const shifts = withoutDeleted(workplaces)

@@ -1,5 +1,11 @@
 import type { EntryRefusal } from '@/domain/entries/refusal';
-import { isRunning, withRecords, type Entry, type FinishedEntry } from '@/domain/records';
+import {
+  isDeleted,
+  isRunning,
+  withRecords,
+  type Entry,
+  type FinishedEntry,
+} from '@/domain/records';
 import { accept, refuse } from '@/domain/result';
 import { floorToMinute, type Instant } from '@/domain/time/instant';
 import { endWork, type EndQuestion, type EndRequest } from '@/domain/work/ending';
@@ -9,6 +15,7 @@ import type { Repository } from '@/lib/storage/repository';
 
 import type { WorkChange } from './undo';
 import { showStartResult, showStopResult } from './workResults';
+import { restoreZoneBeforeStart, takePhoneZone } from './zone';
 import type { Overview } from '../store/overview';
 import type { AppRuntime } from '../store/runtime';
 import { write, type NotSaved } from '../store/write';
@@ -40,7 +47,7 @@ export function saveStart(runtime: AppRuntime, request: StartRequest) {
     const entry = newRunningEntry(request, context);
     if (!entry.ok) return entry;
 
-    await repository.settings.change({ zone: runtime.services.clock.zone() });
+    await takePhoneZone(runtime, repository);
     const saved = await repository.entries.save([entry.value]);
     return saved.ok ? accept({ before: null, saved: saved.value, zone }) : saved;
   });
@@ -90,7 +97,9 @@ export function saveStop(runtime: AppRuntime, request: StopRequest) {
       const next = newRunningEntry(request.next, context);
       if (!next.ok) return next;
       entries.push(next.value);
-      await repository.settings.change({ zone: runtime.services.clock.zone() });
+      await takePhoneZone(runtime, repository);
+    } else if (entries.every(isDeleted)) {
+      await restoreZoneBeforeStart(repository);
     }
 
     const saved = await repository.entries.save(entries);

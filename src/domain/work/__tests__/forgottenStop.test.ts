@@ -72,6 +72,10 @@ describe('the Switch on the running card', () => {
     expect(offered({ entries: [wardDay, aShift('2026-09-28T16:00', 3, CLINIC)] })).toBe(NIGHT_DUTY);
   });
 
+  it('is not offered while the phone is in another zone', () => {
+    expect(offered({ phoneZone: 'Asia/Bangkok' })).toBeUndefined();
+  });
+
   it('is never to a deleted workplace', () => {
     const entries = [wardDay, aShift('2026-09-28T15:10', 16, CLINIC)];
 
