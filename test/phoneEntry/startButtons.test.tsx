@@ -23,7 +23,7 @@ it('names the workplace and the time', async () => {
   await killUntil(phone, '2026-10-23T07:30');
 
   expect(phone.notifications.showing).toMatchObject([
-    { body: 'You usually start at 07:30 at Ward A.', makesSound: true },
+    { body: 'Ward A, Fri 07:30. That is your usual start.', makesSound: true },
   ]);
 });
 

@@ -1,7 +1,9 @@
-import { anEntry, aShift, at, CLINIC, WARD } from '@test/builders';
+import { anEntry, aShift, at, CLINIC, WARD, WARSAW } from '@test/builders';
 import { historyAt } from '@test/history';
 
 import { startReminders } from '../startReminders';
+import { daysFromTo } from '../time/calendar';
+import { dayAt } from '../time/zone';
 
 const SUNDAY = '2026-10-18T12:00';
 const MONDAYS = ['2026-09-21', '2026-09-28', '2026-10-05', '2026-10-12'];
@@ -87,4 +89,17 @@ describe('a reminder that is due', () => {
 
     expect(timesAt('2026-10-19T12:00', entries)).not.toContain(due);
   });
+});
+
+it('reminds on every working day of a new user’s second week', () => {
+  const days = [...daysFromTo('2026-10-12', '2026-10-16'), '2026-10-19'];
+  const history = historyAt('2026-10-19T16:00', {
+    entries: days.map((day) => aShift(`${day}T07:30`, 8)),
+  });
+
+  const reminders = startReminders({ ...history, running: null }).slice(0, 4);
+
+  expect(reminders.map((reminder) => dayAt(reminder.at, WARSAW))).toEqual(
+    daysFromTo('2026-10-20', '2026-10-23'),
+  );
 });

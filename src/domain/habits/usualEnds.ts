@@ -4,7 +4,7 @@ import { median } from '../statistics';
 import { shiftOn, startsAround, templatesAt, type Shift } from '../templates';
 import { likeEntries } from './likeEntries';
 import { HOUR, nearestTo, type Instant } from '../time/instant';
-import { dayAt } from '../time/zone';
+import { clockLength, dayAt, elapsedTime } from '../time/zone';
 
 /** Where and when an entry starts. One that is not saved yet has no id. */
 export type EntryStart = Pick<Entry, 'workplaceId' | 'start'> & { id?: string };
@@ -39,7 +39,10 @@ export function usualEnds(entry: EntryStart, history: History): Instant[] {
 /** In milliseconds. It is undefined for the first entry at a workplace with no matching template. */
 export function usualLength(entry: EntryStart, history: History): number | undefined {
   const ofLikeEntries = median(likeLengths(entry, history));
-  if (ofLikeEntries !== undefined) return ofLikeEntries;
+  if (ofLikeEntries !== undefined) {
+    // Rosters follow the wall clock, so a usual 24 h duty is 25 h when the clocks go back.
+    return elapsedTime(entry.start, ofLikeEntries, history.zone);
+  }
 
   const lastUsualEnd = usualEnds(entry, history).at(-1);
   if (lastUsualEnd !== undefined) return lastUsualEnd - entry.start;
@@ -55,9 +58,9 @@ export function likeliestEnd(entry: EntryStart, history: History): Instant | und
   return nearestTo(entry.start + (usualLength(entry, history) ?? 0), usualEnds(entry, history));
 }
 
-/** The lengths of the entry's like entries, in milliseconds. It is never one of them itself. */
+/** The wall-clock lengths of the entry's like entries. It is never one of them itself. */
 export function likeLengths(entry: EntryStart, history: History): number[] {
   return likeEntries(entry.workplaceId, entry.start, history)
     .filter(({ id }) => id !== entry.id)
-    .map(({ start, end }) => end - start);
+    .map((like) => clockLength(like, history.zone));
 }

@@ -102,6 +102,16 @@ export function spanOfMonth(month: Month, zone: Zone): Span {
   };
 }
 
+/** How much time passes from `start` until the clocks have moved on by `clockTime` milliseconds. */
+export function elapsedTime(start: Instant, clockTime: number, zone: Zone): number {
+  return clockTime + offsetAt(start, zone) - offsetAt(start + clockTime, zone);
+}
+
+/** How far the clocks move in the span: 24 h from 08:00 to 08:00, also across a clock change. */
+export function clockLength({ start, end }: Span, zone: Zone): number {
+  return end - start + offsetAt(end, zone) - offsetAt(start, zone);
+}
+
 export interface ClockChange {
   direction: 'back' | 'forward';
   minutes: number;

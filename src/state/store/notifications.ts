@@ -5,7 +5,7 @@ import type {
   NotificationContent,
   NotificationText,
 } from '@/lib/device/notifier';
-import { formatDayAndTime, formatTime } from '@/lib/i18n/dates';
+import { formatDayAndTime } from '@/lib/i18n/dates';
 
 import { readZonedNow, tryOrLog, type AppRuntime } from './runtime';
 import type { StoreState } from './state';
@@ -115,7 +115,10 @@ function reminderContent(reminder: Reminder, state: StoreState): NotificationCon
     case 'start': {
       const { workplaceId, at } = reminder;
       const workplace = workplaceOf(reminder, workplaces).name;
-      const body = t('notifications.startBody', { workplace, time: formatTime(t, at, zone) });
+      const body = t('notifications.startBody', {
+        workplace,
+        time: formatDayAndTime(t, at, { now: at, zone }),
+      });
       return { title, body, target: { workplaceId, at } };
     }
     case 'stop': {

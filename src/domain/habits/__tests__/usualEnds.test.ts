@@ -33,6 +33,15 @@ describe('the usual length', () => {
     );
   });
 
+  it.each([
+    ['2026-10-24T08:00', aShift('2026-10-17T08:00', 24), 25],
+    ['2026-10-31T08:00', aShift('2026-10-24T08:00', 25), 24],
+  ])('follows the wall clock for a duty from %s', (start, weekBefore, hours) => {
+    expect(usualLength(anEntry({ start }), historyAt(start, { entries: [weekBefore] }))).toBe(
+      hours * HOUR,
+    );
+  });
+
   it('never counts the entry itself', () => {
     const entry = aShift('2026-10-07T07:50', 12);
 

@@ -259,7 +259,7 @@ export const en = {
     remindersChannel: 'Reminders',
     resultsChannel: 'Results of Start and Stop',
     startTitle: 'Starting work?',
-    startBody: 'You usually start at %{time} at %{workplace}.',
+    startBody: '%{workplace}, %{time}. That is your usual start.',
     startNow: 'Start now',
     startFrom: 'Start from that time',
     stopTitle: 'Still working?',
@@ -286,6 +286,7 @@ export const en = {
     notAllowed: 'This phone does not allow Doba to show notifications.',
     someBlocked: 'Some of Doba’s notifications are turned off in system settings.',
     allow: 'Allow notifications',
+    openDoba: 'Could not save. Open Doba, and try again there.',
   },
 
   pin: {

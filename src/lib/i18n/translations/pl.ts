@@ -265,7 +265,7 @@ export const pl: Translations<'one' | 'few' | 'many'> = {
     remindersChannel: 'Przypomnienia',
     resultsChannel: 'Potwierdzenia Start i Stop',
     startTitle: 'Zaczynasz pracę?',
-    startBody: 'Zwykle zaczynasz o %{time} – %{workplace}.',
+    startBody: '%{workplace}, %{time}. Zwykle zaczynasz o tej porze.',
     startNow: 'Start teraz',
     startFrom: 'Start od tej godziny',
     stopTitle: 'Nadal pracujesz?',
@@ -293,6 +293,7 @@ export const pl: Translations<'one' | 'few' | 'many'> = {
     notAllowed: 'Telefon nie pozwala Dobie wyświetlać powiadomień.',
     someBlocked: 'Część powiadomień Doby jest wyłączona w ustawieniach systemowych.',
     allow: 'Zezwól na powiadomienia',
+    openDoba: 'Nie udało się zapisać. Otwórz Dobę i spróbuj ponownie.',
   },
 
   pin: {
