@@ -15,7 +15,7 @@ export function BrowserPicker({ part, value, label, onPick, children }: PickerPr
         max={part === 'day' ? '2100-12-31' : undefined}
         required
         onClick={({ currentTarget }) => currentTarget.showPicker()}
-        onChange={({ target }) => target.validity.valid && onPick(target.value)}
+        onInput={({ currentTarget }) => currentTarget.validity.valid && onPick(currentTarget.value)}
         style={{
           position: 'absolute',
           inset: 0,

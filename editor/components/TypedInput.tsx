@@ -49,7 +49,7 @@ function TypedInput({ label, value, onChange, type, read, problem }: TypedInputP
       size={5}
       aria-label={label}
       value={text}
-      onChange={({ target }) => change(target.value)}
+      onInput={({ currentTarget }) => change(currentTarget.value)}
       onBlur={() => isValid && setTyped(undefined)}
     />
   );

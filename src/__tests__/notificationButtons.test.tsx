@@ -29,3 +29,29 @@ it('leaves a half-filled form open when Stop is pressed', async () => {
 
   expect(field('Full name')).toHaveDisplayValue('Test');
 });
+
+it('posts a failed Stop as a notification even with the app in front', async () => {
+  const phone = await openApp('2026-10-05T15:05', {
+    entries: [anEntry({ start: '2026-10-05T07:30' })],
+  });
+  phone.sqlite.failNextWrite();
+
+  act(() => phone.notifier.respond({ kind: 'stop', key: phone.notifier.ongoing.key }));
+  await wait();
+
+  expect(phone.notifier.result).toMatchObject({ title: 'Work was not stopped' });
+});
+
+it('still says that the entry is much longer than usual after a second Stop', async () => {
+  const phone = await openApp('2026-10-06T07:25', {
+    entries: [anEntry({ start: '2026-10-05T07:30' })],
+  });
+  const stop = { kind: 'stop', key: phone.notifier.ongoing.key };
+
+  for (const press of [stop, stop]) {
+    act(() => phone.notifier.respond(press));
+    await wait();
+  }
+
+  expect(phone.notifier.result.body).toMatch(/much longer than usual/);
+});

@@ -2,7 +2,7 @@ import { blockedSpan } from './entries/overlap';
 import { weeksAgo } from './habits/history';
 import { withoutDeleted, type Entry } from './records';
 import { mostFrequent } from './statistics';
-import { addDays, daysApart, daysFromTo, weekdayOf, type Day } from './time/calendar';
+import { addDays, daysApart, daysFromTo, weekdayOf } from './time/calendar';
 import { overlaps, type Instant } from './time/instant';
 import { clocksDiffer, dayAt, wallClockAt, wallClockToInstant } from './time/zone';
 import { BACKDATE_LIMIT, type StartFacts } from './work/startOptions';
@@ -53,7 +53,7 @@ export function whyCannotStart(
 /** A weekday has one if work started on it in more than half of the weeks that had any work. */
 function usualStartByWeekday(facts: ReminderFacts) {
   const starts = firstStartOfEachDay(facts);
-  const weeksWithWork = [...new Set(starts.map(({ lastDayOfWeek }) => lastDayOfWeek))];
+  const weeksWithWork = new Set(starts.map(({ week }) => week)).size;
   const firstDay = dayAt(facts.recent[0]?.start ?? facts.now, facts.zone);
 
   return new Map(
@@ -63,11 +63,11 @@ function usualStartByWeekday(facts: ReminderFacts) {
       const workplaceId = mostFrequent(
         onWeekday.filter((start) => start.time === time).map((start) => start.workplaceId),
       );
-      // A week says nothing about a weekday that came before the user's first entry.
-      const weeks = weeksWithWork.filter(
-        (lastDayOfWeek) => lastWeekdayUpTo(lastDayOfWeek, weekday) >= firstDay,
+      // In a new user's second week, it has had only one chance, although two weeks have work.
+      const hadOneChance = onWeekday.some(
+        ({ day, week }) => week === 0 && addDays(day, -7) < firstDay,
       );
-      const isUsual = time && workplaceId && onWeekday.length > weeks.length / 2;
+      const isUsual = time && workplaceId && (onWeekday.length > weeksWithWork / 2 || hadOneChance);
       return isUsual ? [[weekday, { time, workplaceId }] as const] : [];
     }),
   );
@@ -85,16 +85,11 @@ function firstStartOfEachDay(facts: ReminderFacts) {
   const today = dayAt(now, zone);
   const lastDay = starts[0]?.day === today ? today : addDays(today, -1);
 
-  const weeksBack = (day: Day) => Math.floor(daysApart(day, lastDay) / 7);
   return starts
-    .filter(({ day }) => weeksBack(day) < WEEKS)
     .map((start) => ({
       ...start,
       weekday: weekdayOf(start.day),
-      lastDayOfWeek: addDays(lastDay, -7 * weeksBack(start.day)),
-    }));
-}
-
-function lastWeekdayUpTo(day: Day, weekday: number): Day {
-  return addDays(day, -((weekdayOf(day) - weekday + 7) % 7));
+      week: Math.floor(daysApart(start.day, lastDay) / 7),
+    }))
+    .filter(({ week }) => week < WEEKS);
 }

@@ -13,6 +13,7 @@ import {
   whatUserIsTold,
 } from './user';
 import { anEntry, aShift, at } from '../builders';
+import { SimulatedFailure } from '../failures';
 
 describe('Stop in a killed app with a PIN', () => {
   async function killedWithPin() {
@@ -118,8 +119,12 @@ it.each([
   [
     'with an unreadable database',
     '2026-10-23T15:05',
-    (sqlite) => sqlite.failNextRead(),
-    /Could not save/,
+    (sqlite) =>
+      jest
+        .spyOn(sqlite.connection, 'getAllAsync')
+        .mockRejectedValueOnce(new SimulatedFailure('at launch'))
+        .mockRejectedValueOnce(new SimulatedFailure('on the second try')),
+    /Could not save. Open Doba/,
   ],
 ])(
   'leaves the work running after a Stop %s, and says so',
@@ -137,6 +142,16 @@ it.each([
     expect(whatUserIsTold(phone)).toMatch(reason);
   },
 );
+
+it('stops the work when the database opens on a second try', async () => {
+  const { phone, entries } = await onWard();
+  await killUntil(phone, '2026-10-23T15:05');
+  phone.sqlite.failNextRead();
+
+  await pressStop(phone);
+
+  expect(await entries()).toMatchObject([{ end: at('2026-10-23T15:05') }]);
+});
 
 it('removes a reminder whose button was refused, because the button is spent', async () => {
   const { phone } = await onWard();

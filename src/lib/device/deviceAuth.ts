@@ -14,15 +14,13 @@ export interface DeviceAuth {
   authenticate(prompt: string, cancelLabel: string): Promise<DeviceAuthResult>;
 }
 
-/** Anyone who holds the phone can cause these, so they do not mean that the prompt is broken. */
-const REFUSALS: LocalAuthenticationError[] = [
-  'user_cancel',
-  'app_cancel',
-  'system_cancel',
-  'user_fallback',
-  'timeout',
-  'authentication_failed',
-  'lockout',
+/** These mean that the prompt cannot work. Whoever holds the phone can cause the other errors. */
+const BROKEN_PROMPT: LocalAuthenticationError[] = [
+  'not_enrolled',
+  'not_available',
+  'passcode_not_set',
+  'no_space',
+  'invalid_context',
 ];
 
 export const expoDeviceAuth: DeviceAuth = {
@@ -40,7 +38,7 @@ export const expoDeviceAuth: DeviceAuth = {
     try {
       const result = await authenticateAsync({ promptMessage: prompt, cancelLabel });
       if (result.success) return 'passed';
-      return REFUSALS.includes(result.error) ? 'refused' : 'error';
+      return BROKEN_PROMPT.includes(result.error) ? 'error' : 'refused';
     } catch {
       return 'error';
     }

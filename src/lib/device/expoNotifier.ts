@@ -17,11 +17,14 @@ export function createExpoNotifier(logFailure: (error: unknown) => void): Notifi
   let runningKey: string | null = null;
 
   // In the foreground, a notification shows only after this handler answers. By then the work may
-  // have stopped, and a result is not needed once the user is in the app.
+  // have stopped, and a good result is not needed once the user is in the app.
   Notifications.setNotificationHandler({
     handleNotification: ({ request: { identifier, content } }) =>
       Promise.resolve({
-        shouldShowList: isReminder(identifier) || content.data?.key === runningKey,
+        shouldShowList:
+          isReminder(identifier) ||
+          content.data?.key === runningKey ||
+          content.data?.needsAttention === true,
         shouldShowBanner: isReminder(identifier),
         shouldPlaySound: isReminder(identifier),
         shouldSetBadge: false,
@@ -133,7 +136,7 @@ async function showResult({ title, body, needsAttention }: ResultNotification): 
   if (Platform.OS !== 'android') return;
   await Notifications.scheduleNotificationAsync({
     identifier: RESULT_ID,
-    content: { title, body, sound: needsAttention },
+    content: { title, body, sound: needsAttention, data: { needsAttention } },
     trigger: { channelId: CHANNEL_IDS.results },
   });
 }

@@ -67,6 +67,8 @@ function IosPicker(props: PickerProps) {
     <View style={[styles.compact, props.isInvalid && { borderColor: danger }]}>
       <DateTimePicker
         {...utcPickerProps(props)}
+        // Tapping the value that is already shown sends no change, but the user has still picked it.
+        onDismiss={() => props.onPick(props.value[props.part])}
         display="compact"
         accessibilityLabel={props.label}
         locale={LANGUAGES[props.language].pickerLocale}

@@ -1,14 +1,16 @@
+import { wasAwayTooLong } from '@/domain/pin';
 import type { Settings } from '@/domain/settings';
+import type { Instant } from '@/domain/time/instant';
 import { unlessDamaged } from '@/lib/storage/damage';
 import type { Salvage } from '@/lib/storage/repository';
 
 import { makeBackupFile } from './backup';
 import { confirm } from './confirm';
-import { exportFile, type ExportMethod } from './exporting';
+import { ExportError, exportFile, type ExportMethod } from './exporting';
 import { authenticate } from './pin';
 import { launch } from '../store/launch';
-import { tryOrLog, type AppRuntime } from '../store/runtime';
-import { showError, showToast } from '../store/toast';
+import { tryOrLog, waitForUser, type AppRuntime } from '../store/runtime';
+import { showToast } from '../store/toast';
 
 /** Backs up what could be read of a damaged database. */
 export async function exportSalvage(
@@ -16,11 +18,25 @@ export async function exportSalvage(
   salvage: Salvage,
   method: ExportMethod,
 ): Promise<void> {
-  if (!(await tryOrLog(runtime, () => mayExport(runtime)))) {
-    return showError(runtime, runtime.store.getState().t('errors.needsScreenLock'));
+  const { clock } = runtime.services;
+  let checkedAt: Instant | undefined;
+
+  /** Runs again once a folder is picked, because the picker may have been left open. */
+  async function checkOwner() {
+    await waitForUser(runtime);
+    if (checkedAt !== undefined && !wasAwayTooLong(checkedAt, clock.now())) return;
+    if (!(await mayExport(runtime))) {
+      throw new ExportError(runtime.store.getState().t('errors.needsScreenLock'));
+    }
+    checkedAt = clock.now();
   }
-  const nameSuffix = salvage.isComplete ? '' : '-incomplete';
-  await exportFile(runtime, method, () => makeBackupFile(runtime, salvage, nameSuffix));
+
+  async function makeFile() {
+    await checkOwner();
+    return makeBackupFile(runtime, salvage, salvage.isComplete ? '' : '-incomplete');
+  }
+
+  await exportFile(runtime, method, makeFile, checkOwner);
 }
 
 /** Asks first. The guide then opens on a new database, to restore a backup or start empty. */

@@ -17,13 +17,15 @@ export async function exportFile(
   runtime: AppRuntime,
   method: ExportMethod,
   make: () => Promise<ExportedFile>,
+  // The picker can be left open above the lock, and whoever picks a folder then must unlock too.
+  beforeSaving = () => waitForUser(runtime),
 ): Promise<ExportOutcome> {
   const { t } = runtime.store.getState();
   runtime.store.setState({ exporting: method });
   try {
-    return await deliver(runtime, await make(), method);
+    return await deliver(runtime, await make(), method, beforeSaving);
   } catch (error) {
-    runtime.services.logFailure(error);
+    if (!(error instanceof ExportError)) runtime.services.logFailure(error);
     // A damaged database gets a screen of its own.
     if (!isDamageError(error)) {
       showError(runtime, error instanceof ExportError ? error.message : t('common.notExported'));
@@ -38,6 +40,7 @@ async function deliver(
   runtime: AppRuntime,
   file: ExportedFile,
   method: ExportMethod,
+  beforeSaving: () => Promise<void>,
 ): Promise<ExportOutcome> {
   const { files } = runtime.services;
   // The system's sheets draw above the lock, and the app may have locked while the file was made.
@@ -46,8 +49,7 @@ async function deliver(
     await files.share(file);
     return 'shared';
   }
-  // The picker can be left open above the lock, and whoever picks a folder then must unlock too.
-  if (!(await files.saveToFolder(file, () => waitForUser(runtime)))) return 'cancelled';
+  if (!(await files.saveToFolder(file, beforeSaving))) return 'cancelled';
   showToast(runtime, { text: runtime.store.getState().t('common.fileSaved') });
   return 'saved';
 }

@@ -16,6 +16,7 @@ import {
 } from './notificationResults';
 import { saveStart, saveStop, thisMinute } from './work';
 import { showStartResult, showStopResult } from './workResults';
+import { launch } from '../store/launch';
 import { stopKey, syncNotifications } from '../store/notifications';
 import { requestScreen } from '../store/pendingScreen';
 import { tryOrLog, waitUntil, type AppRuntime } from '../store/runtime';
@@ -31,21 +32,28 @@ export async function handleNotificationResponse(
 ): Promise<void> {
   const pressedAt = thisMinute(runtime);
   await waitUntil(runtime, ({ status }) => status !== 'opening');
+  if (runtime.store.getState().status === 'unreadable') await launch(runtime);
+
   if (response.kind === 'tap') requestScreen(runtime, { screen: 'Home' });
-  else await runAction(runtime, response, pressedAt);
+  const result = response.kind === 'tap' ? null : await runAction(runtime, response, pressedAt);
   // Also after a tap, because iOS removes a notification that is tapped.
   await syncNotifications(runtime);
+  await tryOrLog(runtime, () => postResult(runtime, result));
 }
 
-async function runAction(runtime: AppRuntime, action: NotificationAction, pressedAt: Instant) {
-  const { notifier } = runtime.services;
-  const result =
-    action.kind === 'stop'
-      ? await stop(runtime, action.key, pressedAt)
-      : await start(runtime, action, pressedAt);
+function runAction(runtime: AppRuntime, action: NotificationAction, pressedAt: Instant) {
+  return action.kind === 'stop'
+    ? stop(runtime, action.key, pressedAt)
+    : start(runtime, action, pressedAt);
+}
 
-  if (runtime.store.getState().isInFront) return;
-  await tryOrLog(runtime, () => (result ? notifier.showResult(result) : notifier.clearResult()));
+/** A problem is posted even with the app in front, because Android's shade may hide the toast. */
+function postResult(
+  { services: { notifier }, store }: AppRuntime,
+  result: ResultNotification | null,
+) {
+  const isNeeded = result && (result.needsAttention || !store.getState().isInFront);
+  return isNeeded ? notifier.showResult(result) : notifier.clearResult();
 }
 
 async function stop(
@@ -55,7 +63,7 @@ async function stop(
 ): Promise<ResultNotification> {
   const state = runtime.store.getState();
   const { t, status, running } = state;
-  if (status !== 'ready') return notStopped(t, t('common.notSaved'));
+  if (status !== 'ready') return notStopped(t, t('notifications.openDoba'));
   if (!running) return showResultToast(runtime, alreadyStopped(state));
   if (key !== stopKey(running)) {
     return showResultToast(runtime, notStopped(t, t('notifications.outdated')));
@@ -74,7 +82,7 @@ async function start(
 ): Promise<ResultNotification | null> {
   const state = runtime.store.getState();
   const { t } = state;
-  if (state.status !== 'ready') return notStarted(t, t('common.notSaved'));
+  if (state.status !== 'ready') return notStarted(t, t('notifications.openDoba'));
   const reason = whyCannotStart(action, { ...state, now: pressedAt });
   if (reason) return showResultToast(runtime, notStarted(t, t(`notifications.${reason}`)));
 

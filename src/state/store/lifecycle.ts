@@ -69,12 +69,15 @@ async function returnToApp(runtime: AppRuntime, isLongAbsence: boolean): Promise
     t: language === t.language ? t : createTranslate(language),
   }));
   const { status, isLocked, sheet } = runtime.store.getState();
-  if (status !== 'ready') return;
 
   // The sheet's order and its "You are here" were for the time when it was opened.
   if (isLongAbsence && sheet?.kind !== 'finish') closeSheet(runtime);
-  // A share sheet that was left open stays above the lock.
-  if (isLocked) void tryOrLog(runtime, () => runtime.services.files.withdrawShared());
+  // A share sheet that was left open stays above the lock. A damaged database has no lock.
+  if (isLocked || (status === 'damaged' && isLongAbsence)) {
+    void tryOrLog(runtime, () => runtime.services.files.withdrawShared());
+  }
+  if (status !== 'ready') return;
+
   await Promise.all([updateClock(runtime), syncAppSwitcherPreview(runtime)]);
   await syncNotifications(runtime);
 }
