@@ -4,13 +4,14 @@ import {
   isRunning,
   withoutDeleted,
   withRecords,
+  workplaceOf,
   type Entry,
   type StoredRecord,
   type Template,
   type Workplace,
 } from '../records';
 import type { Backup, BackupSettings, Records, RestoreMode } from './backup';
-import { listChanges, type Changes } from './changes';
+import { listChanges, type Changes, type Copies } from './changes';
 import { fitEntries } from './fitEntries';
 import { findDuplicates, joinWorkplaces } from './joinWorkplaces';
 import type { BackupFile } from './read';
@@ -31,8 +32,8 @@ export interface RestoreSummary {
   skipped: SkippedEntry[];
   /** Running in the file, and restored as ended when the backup was made. */
   ended: Entry[];
-  /** The file's workplaces that take in one of the same name from the phone. */
-  joined: Workplace[];
+  /** Each of the phone's workplaces that is joined with the file's, and what it becomes. */
+  joined: Copies<Workplace>[];
   /** Deleted in the file, but kept because work runs there. */
   notDeleted: Workplace[];
   entriesOnlyOnPhone: number;
@@ -80,18 +81,25 @@ export function planRestore(
   const merged = applyWrites(base, fromFile);
   const duplicates = findDuplicates(base.workplaces, fileWorkplaces);
   const joins = duplicates.map((duplicate) => joinWorkplaces(duplicate, merged, now));
-  const joined = [...new Set(duplicates.map(({ inFile }) => inFile))];
+  const result = joins.reduce(applyWrites, merged);
+  const joined = duplicates.map(({ own, inFile }) => ({
+    loser: own,
+    winner: workplaceOf({ workplaceId: inFile.id }, result.workplaces),
+  }));
 
   return {
     writes: joins.reduce(applyWrites, fromFile),
-    result: joins.reduce(applyWrites, merged),
+    result,
     settings: restoredSettings(phone.settings, file.settings, mode),
     // Users see a join as one thing, so the records that it moves are not listed as changed.
     summary: {
       entries: listChanges(phone.entries, merged.entries, without(file.entries, skippedEntries)),
       workplaces: listChanges(
         phone.workplaces,
-        without(merged.workplaces, joined),
+        without(
+          merged.workplaces,
+          joined.map(({ winner }) => winner),
+        ),
         without(fileWorkplaces, notDeleted),
       ),
       templates: listChanges(phone.templates, merged.templates, file.templates),

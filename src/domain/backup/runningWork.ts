@@ -1,5 +1,5 @@
 import { checkLength, LONGEST_ENTRY } from '../entries/editing';
-import { byId, isFinished, isRunning, type Entry, type FinishedEntry } from '../records';
+import { byId, isDeleted, isFinished, isRunning, type Entry, type FinishedEntry } from '../records';
 import type { RestoreMode } from './backup';
 import { DAY, floorToMinute, type Instant } from '../time/instant';
 
@@ -35,11 +35,15 @@ export function resolveRunningWork(
 
   for (const running of incoming.filter(isRunning)) {
     const own = ownById.get(running.id);
+    // The desktop editor can add entries after the time of the backup.
+    const hasLaterWork = entries.some(
+      (entry) => !isDeleted(entry) && entry.start >= floorToMinute(exportedAt),
+    );
     if (mode === 'merge' && own && isFinished(own)) {
       const finished = withEndOf(own, running);
       // If the file's start does not go with the phone's end, the phone's copy stays as it is.
       if (checkLength(finished) === null) entries.push(finished);
-    } else if (isRecentFile || (own && isRunning(own))) {
+    } else if ((isRecentFile && !hasLaterWork) || (own && isRunning(own))) {
       entries.push(running);
     } else {
       const end = Math.min(floorToMinute(exportedAt), running.start + LONGEST_ENTRY);

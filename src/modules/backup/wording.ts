@@ -62,6 +62,12 @@ export function changedRow(copies: Copies<AnyRecord>, context: WordingContext): 
   return { ...heading, lines, minutes };
 }
 
+export function joinedRow(copies: Copies<Workplace>, context: WordingContext): RowWording {
+  const { color, title, lines } = changedRow(copies, context);
+  const differences = lines.filter(({ replaced }) => replaced !== undefined);
+  return { color, title, lines: [{ text: context.t('restore.joined') }, ...differences] };
+}
+
 export function keptRow(copies: Copies<AnyRecord>, context: WordingContext): RowWording {
   const { t } = context;
   if (isDeleted(copies.winner)) return plainRow(copies.loser, context, t('restore.staysDeleted'));

@@ -1,5 +1,5 @@
 import { aBackup } from '@test/backups';
-import { aShift, at, aTemplate, aWorkplace, WARD_DAY, WARD } from '@test/builders';
+import { aShift, at, aTemplate, aWorkplace, WARD, WARD_DAY } from '@test/builders';
 
 import { tombstone, withoutDeleted } from '../../records';
 import { planRestore } from '../restore';
@@ -56,7 +56,7 @@ it('keeps the phone’s rate and location where the file has none', () => {
 
 it('tells of the join, and not of a new workplace or changed entries', () => {
   expect(merge().summary).toMatchObject({
-    joined: [oldWard],
+    joined: [{ winner: oldWard }],
     workplaces: { added: 0, deleted: [] },
     entries: { added: 1, changed: [] },
   });

@@ -1,5 +1,5 @@
 import { aBackup } from '@test/backups';
-import { anEntry, at } from '@test/builders';
+import { anEntry, aShift, at } from '@test/builders';
 
 import { updateRecord } from '../../records';
 import { planRestore } from '../restore';
@@ -103,4 +103,13 @@ describe('a merge', () => {
       skipped: [{ entry: endedAtBackup, blockedBy: own }],
     });
   });
+});
+
+it('ends running work at the backup’s time when the desktop has added later work that day', () => {
+  const entries = [anEntry({ start: '2026-10-01T07:30' }), aShift('2026-10-01T16:00', 3)];
+  const file = { ...aBackup({ entries }), exportedAt: at('2026-10-01T14:00') };
+
+  const { summary } = planRestore(aBackup(), file, 'merge', at('2026-10-01T21:00'));
+
+  expect(summary.ended).toMatchObject([{ end: at('2026-10-01T14:00') }]);
 });

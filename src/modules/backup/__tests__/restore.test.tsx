@@ -78,6 +78,15 @@ describe('the preview', () => {
     expect(rows()[0]).toHaveTextContent(/Ward A.*Joined/);
   });
 
+  it('names the rate that a join replaces', async () => {
+    const phone = await openApp('2026-10-31T23:00', { workplaces: [{ ...WARD, hourlyRate: 250 }] });
+    phone.files.offer(aBackupText({ workplaces: [aWorkplace({ hourlyRate: 220 })] }));
+
+    for (const name of ['Settings', 'Backup', 'Restore a backup']) await tap(name);
+
+    expect(rows()[0]).toHaveTextContent(/250.00 PLN.*220.00 PLN/);
+  });
+
   it('warns what Replace would lose', async () => {
     await previewing(aBackupText());
 

@@ -8,6 +8,7 @@ import { useStoreState } from '@/state/hooks';
 import {
   changedRow,
   deletedRow,
+  joinedRow,
   keptRow,
   plainRow,
   skippedRow,
@@ -87,12 +88,14 @@ export function KeptRecords({ summary }: Props) {
       <PagedSection
         title={t('workplaces.title')}
         items={[
-          ...summary.joined.map((workplace) => ({ workplace, text: t('restore.joined') })),
-          ...summary.notDeleted.map((workplace) => ({ workplace, text: t('restore.notDeleted') })),
+          ...summary.joined.map((copies) => joinedRow(copies, context)),
+          ...summary.notDeleted.map(({ name, color }) => ({
+            color,
+            title: name,
+            lines: [{ text: t('restore.notDeleted') }],
+          })),
         ]}
-        renderRow={({ workplace: { id, name, color }, text }) => (
-          <SummaryRow key={id} color={color} title={name} lines={[{ text }]} />
-        )}
+        renderRow={(row, key) => <SummaryRow key={key} {...row} />}
       />
     </>
   );
