@@ -40,7 +40,7 @@ export function readRequiredText<Name extends FieldName>(
 
 /** What may follow the number in each field. */
 const UNITS = {
-  hourlyRate: /\s*(pln|zł|zl)?(\s*\/\s*(h|hr|hour|godz\.?|godzin[aę]))?$/i,
+  hourlyRate: /(,-)?\s*(pln|z[łl]\.?)?\s*((\/|za|an|per)\s*(h|hr|hour|godz\.?|godzin[aę]))?$/i,
   monthlyLimitH: /\s*(h|hours?|godz\.?|godziny?)$/i,
   radiusM: /\s*m$/i,
 };

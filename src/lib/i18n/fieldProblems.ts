@@ -40,9 +40,9 @@ export function describeRule(t: Translate, field: FieldName): string {
     case 'lon':
       return t('fields.longitude', { max: LIMITS.longitude });
     case 'radiusM':
-      return t('fields.wholeNumber', { max: LIMITS.radiusM });
+      return t('fields.wholeMetres', { max: LIMITS.radiusM });
     case 'monthlyLimitH':
-      return t('fields.wholeNumber', { max: LIMITS.monthlyLimitHours });
+      return t('fields.wholeHours', { max: LIMITS.monthlyLimitHours });
     case 'durationMin':
       return t('fields.duration', { hours: LIMITS.templateMinutes / 60 });
     case 'color':

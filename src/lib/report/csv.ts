@@ -46,7 +46,7 @@ function rowLines(t: Translate, { rows, zone }: Report) {
     row.minutes,
     hours(row.minutes),
     t(`entries.${row.origin}`),
-    remarksOn(t, row),
+    remarksOn(t, row, zone),
   ]);
   return [heads, ...cells];
 }

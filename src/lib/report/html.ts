@@ -97,7 +97,7 @@ function dayColumns(t: Translate, zone: Zone): Column<ReportRow>[] {
     { name: 'end', head: t('entries.end'), text: (row) => endTimeOf(row, zone) },
     { name: 'hours', head: t('report.hours'), text: (row) => formatDuration(row.minutes) },
     { name: 'origin', head: t('report.origin'), text: (row) => t(`entries.${row.origin}`) },
-    { name: 'remarks', head: t('report.remarks'), text: (row) => remarksOn(t, row) },
+    { name: 'remarks', head: t('report.remarks'), text: (row) => remarksOn(t, row, zone) },
   ];
 }
 

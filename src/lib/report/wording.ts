@@ -1,6 +1,8 @@
 import type { Report, ReportRow, ReportTotal } from '@/domain/report';
-import { timeAt, type Zone } from '@/domain/time/zone';
+import type { Instant } from '@/domain/time/instant';
+import { possibleInstants, timeAt, wallClockAt, type Zone } from '@/domain/time/zone';
 
+import { formatTime } from '../i18n/dates';
 import { labelClockChange } from '../i18n/durations';
 import { nameWorkplace, nameWorkplaceOrAll } from '../i18n/names';
 import type { Translate } from '../i18n/translate';
@@ -41,8 +43,11 @@ export function endTimeOf(row: ReportRow, zone: Zone): string {
   return row.endsAtMidnight ? '24:00' : timeAt(row.end, zone);
 }
 
-export function remarksOn(t: Translate, row: ReportRow): string {
+export function remarksOn(t: Translate, row: ReportRow, zone: Zone): string {
+  const happensTwice = (instant: Instant) =>
+    possibleInstants(wallClockAt(instant, zone), zone).length > 1;
   const remarks = [
+    ...[row.start, row.end].filter(happensTwice).map((instant) => formatTime(t, instant, zone)),
     row.continues && t('report.continues'),
     row.isRunning && t('time.running'),
     row.clockChange && labelClockChange(t, row.clockChange),

@@ -77,7 +77,14 @@ it.each([
   expect(readEndTime(typed)).toBe(time);
 });
 
-it.each(['180 zł/godz.', '180zł / h', '180/godz', '180 PLN/hour'])('reads the rate %s', (typed) => {
+it.each([
+  '180 zł/godz.',
+  '180zł / h',
+  '180/godz',
+  '180 PLN an hour',
+  '180 zł za godzinę',
+  '180,- zł.',
+])('reads the rate %s', (typed) => {
   expect(readNumber('hourlyRate', typed).value).toBe(180);
 });
 

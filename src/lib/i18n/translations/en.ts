@@ -182,7 +182,6 @@ export const en = {
     amount: 'It must be a number from 0 to %{max}, with at most two decimal places.',
     latitude: 'The latitude must be a number from −%{max} to %{max}.',
     longitude: 'The longitude must be a number from −%{max} to %{max}.',
-    wholeNumber: 'It must be a whole number from 1 to %{max}.',
     duration: 'The work must last from 1 min to %{hours} h.',
     color: 'It must be a colour written as #RRGGBB.',
     startTime: 'It must be a time like 07:30.',
@@ -191,6 +190,8 @@ export const en = {
     addressTyped: 'Tap Search to find this address, or clear it.',
     searching: 'Doba is still finding the location. Save again in a moment.',
     tooLong: 'This is too long. Shorten it to %{max} characters.',
+    wholeHours: 'It must be a whole number of hours, from 1 to %{max}.',
+    wholeMetres: 'It must be a whole number of metres, from 1 to %{max}.',
   },
 
   guide: {

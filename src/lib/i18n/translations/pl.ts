@@ -187,7 +187,6 @@ export const pl: Translations<'one' | 'few' | 'many'> = {
     amount: 'Musi to być liczba od 0 do %{max}, najwyżej z dwoma miejscami po przecinku.',
     latitude: 'Szerokość geograficzna musi być liczbą od −%{max} do %{max}.',
     longitude: 'Długość geograficzna musi być liczbą od −%{max} do %{max}.',
-    wholeNumber: 'Musi to być liczba całkowita od 1 do %{max}.',
     duration: 'Praca musi trwać od 1 min do %{hours} h.',
     color: 'Musi to być kolor zapisany jako #RRGGBB.',
     startTime: 'Musi to być godzina, na przykład 07:30.',
@@ -196,6 +195,8 @@ export const pl: Translations<'one' | 'few' | 'many'> = {
     addressTyped: 'Dotknij Szukaj, aby znaleźć ten adres, albo go usuń.',
     searching: 'Trwa ustalanie lokalizacji. Zapisz ponownie za chwilę.',
     tooLong: 'Ten tekst jest za długi. Skróć go do %{max} znaków.',
+    wholeHours: 'Musi to być pełna liczba godzin, od 1 do %{max}.',
+    wholeMetres: 'Musi to być pełna liczba metrów, od 1 do %{max}.',
   },
 
   guide: {

@@ -91,3 +91,11 @@ it('marks running work', () => {
     '07:30;10:00;150;2,5000;live;running',
   );
 });
+
+it('says which of the two 02:30s a row means', () => {
+  const entries = [anEntry({ start: '2026-10-25T02:30+01:00', end: '2026-10-25T07:00' })];
+
+  expect(reportAsCsv(createTranslate('en'), aReport({ workplaces: [WARD], entries }))).toContain(
+    '02:30 winter time',
+  );
+});

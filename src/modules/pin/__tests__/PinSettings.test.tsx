@@ -119,3 +119,12 @@ it.each(['Change PIN', 'Remove PIN'])(
     expect(control('Set a PIN')).toBeOnTheScreen();
   },
 );
+
+it('does not take the first six digits of a longer PIN', async () => {
+  await openApp('2026-10-05T12:00');
+  for (const name of ['Settings', 'PIN', 'Set a PIN']) await tap(name);
+
+  await enterPin('12345678');
+
+  expect(screen.getByText('Choose a PIN of 4 to 6 digits')).toBeOnTheScreen();
+});

@@ -28,9 +28,10 @@ export function PinPad({ prompt, error, waitText, onSubmit, children }: Props) {
   const { run, isBusy } = useAsyncTask();
   const pin = typed.slice(0, PIN_LENGTH.max);
   const isWaiting = waitText !== undefined;
-  const isLongEnough = pin.length >= PIN_LENGTH.min;
+  const isTooLong = typed.length > PIN_LENGTH.max;
+  const canSubmit = pin.length >= PIN_LENGTH.min && !isTooLong;
   const submitError = pin === '' ? error : undefined;
-  const shownError = typed.length > PIN_LENGTH.max ? t('pin.tooLong') : submitError;
+  const shownError = isTooLong ? t('pin.tooLong') : submitError;
   useAnnouncement(shownError);
 
   // Otherwise whoever opens the app next would only have to tap OK.
@@ -88,9 +89,9 @@ export function PinPad({ prompt, error, waitText, onSubmit, children }: Props) {
           {digitKey('0')}
           <Button
             label={t('pin.ok')}
-            disabled={!isLongEnough}
+            disabled={!canSubmit}
             onPress={submit}
-            style={[styles.key, !isLongEnough && styles.disabled]}
+            style={[styles.key, !canSubmit && styles.disabled]}
           />
         </Row>
       </Column>

@@ -34,7 +34,9 @@ it('explains a limit that is out of range', async () => {
   enter('Hours a month', '745');
   await tap('Save');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('It must be a whole number from 1 to 744.');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'It must be a whole number of hours, from 1 to 744.',
+  );
 });
 
 it('lets the profile be emptied', async () => {
