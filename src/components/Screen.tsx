@@ -80,14 +80,15 @@ export function Screen({ children, ref, ...frame }: Props & { ref?: Ref<ScreenHa
     <ScreenFrame {...frame}>
       <ScrollView
         ref={scrollRef}
-        innerViewRef={contentRef}
         style={runsUnderFooter && styles.divided}
         onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
         onContentSizeChange={(_, height) => setContentHeight(height)}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={styles.grow}
         keyboardShouldPersistTaps="handled"
       >
-        <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
+        </View>
       </ScrollView>
     </ScreenFrame>
   );
@@ -96,6 +97,7 @@ export function Screen({ children, ref, ...frame }: Props & { ref?: Ref<ScreenHa
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   divided: { borderBottomWidth: 1, borderBottomColor: colors.line },
   content: {
     flexGrow: 1,

@@ -21,6 +21,8 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** The chips share the full width equally. */
   fill?: boolean;
+  /** For use in a horizontal ScrollView. Long labels are shortened in the middle. */
+  isOneLine?: boolean;
 }
 
 /** Chips of which one is chosen. */
@@ -30,9 +32,10 @@ export function Choice<Value extends string | number | null>({
   value,
   onChange,
   fill,
+  isOneLine,
 }: Props<Value>) {
   return (
-    <Row wrap role="radiogroup" aria-label={label}>
+    <Row wrap={!isOneLine} role="radiogroup" aria-label={label}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -40,10 +43,15 @@ export function Choice<Value extends string | number | null>({
             key={String(option.value)}
             isChosen={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, fill && styles.fill]}
+            style={[styles.chip, fill && styles.fill, isOneLine && styles.short]}
           >
             {option.color !== undefined && <Dot color={option.color} />}
-            <Text variant="label" color={isChosen ? 'primary' : 'text'}>
+            <Text
+              numberOfLines={isOneLine ? 1 : undefined}
+              ellipsizeMode="middle"
+              variant="label"
+              color={isChosen ? 'primary' : 'text'}
+            >
               {option.label}
             </Text>
           </Chip>
@@ -75,4 +83,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   fill: { flex: 1 },
+  short: { maxWidth: 200 },
 });

@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import type { TemplateForm } from '@/domain/forms/workplaceForm';
 import { asTemplateHours } from '@/domain/templates';
 import { formatHours } from '@/lib/i18n/dates';
+import { formatDuration } from '@/lib/i18n/durations';
+import { describeHours } from '@/lib/i18n/names';
 import { useStoreState } from '@/state/hooks';
 import { spacing, textScale } from '@/theme';
 
@@ -25,7 +27,9 @@ export function TemplateRow({ template, isOpen, onTick, onToggleOpen }: Props) {
   const styles = useStyles();
   const { isTicked } = template;
   const label = template.label.trim() || defaultLabel(t, template.hours);
-  const hours = formatHours(asTemplateHours(template.hours));
+  const hours = asTemplateHours(template.hours);
+  // Past 24 h, the two times alone do not tell the length.
+  const showsLength = hours.durationMin > 24 * 60;
 
   return (
     <View style={styles.row}>
@@ -36,7 +40,7 @@ export function TemplateRow({ template, isOpen, onTick, onToggleOpen }: Props) {
         <Text fill>{label}</Text>
       </Touchable>
       <Touchable
-        aria-label={t('templates.change', { template: `${label}, ${hours}` })}
+        aria-label={t('templates.change', { template: `${label}, ${describeHours(hours)}` })}
         aria-expanded={isOpen}
         onPress={onToggleOpen}
         style={styles.hours}
@@ -45,9 +49,11 @@ export function TemplateRow({ template, isOpen, onTick, onToggleOpen }: Props) {
           variant="small"
           color={isTicked ? 'primary' : 'muted'}
           tabular
+          centered
           maxFontSizeMultiplier={textScale.tight}
         >
-          {hours}
+          {formatHours(hours)}
+          {showsLength && `\n${formatDuration(hours.durationMin)}`}
         </Text>
         <Icon icon={isOpen ? ChevronDown : ChevronRight} />
       </Touchable>

@@ -46,7 +46,9 @@ export function CalendarTab() {
       }
     >
       <QueryError query={query} />
-      {count && <LimitBanner minutes={count.minutes} isMonthOver={month < thisMonth} />}
+      {count && !workplace && (
+        <LimitBanner minutes={count.minutes} isMonthOver={month < thisMonth} />
+      )}
       <MonthGrid
         month={month}
         days={shown?.days ?? []}

@@ -15,6 +15,7 @@ export function WorkplaceFilter({ value, onChange }: Props) {
   const options = useFilterableWorkplaces().map((workplace) => workplaceOption(t, workplace));
   return (
     <Choice
+      isOneLine
       label={t('entries.workplace')}
       options={[{ value: null, label: t('entries.all') }, ...options]}
       value={value?.id ?? null}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/Screen';
-import { Button, ChoiceField, Text } from '@/components/ui';
+import { Button, Choice, Text } from '@/components/ui';
 import { NameAndColorFields } from '@/components/workplaceForm/NameAndColorFields';
 import { TemplateList } from '@/components/workplaceForm/TemplateList';
 import { workplaceOption } from '@/components/workplaceOption';
@@ -40,12 +41,15 @@ export function WorkplaceStep({ header, guideForm, onOpen, onNext }: Props) {
         {t(isAnother ? 'guide.whereElse' : 'guide.whereWork')}
       </Text>
       {added.some((workplace) => workplace !== stored) && (
-        <ChoiceField
-          label={t('guide.added')}
-          options={added.map((workplace) => workplaceOption(t, workplace))}
-          value={stored?.id}
-          onChange={onOpen}
-        />
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.added}>
+          <Choice
+            isOneLine
+            label={t('guide.added')}
+            options={added.map((workplace) => workplaceOption(t, workplace))}
+            value={stored?.id}
+            onChange={onOpen}
+          />
+        </ScrollView>
       )}
       <NameAndColorFields
         form={form}
@@ -57,3 +61,7 @@ export function WorkplaceStep({ header, guideForm, onOpen, onNext }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  added: { flexGrow: 0 },
+});

@@ -57,5 +57,5 @@ export function EndOffers({ entry }: { entry: Entry }) {
 
 const styles = StyleSheet.create({
   offers: { marginTop: spacing.sm },
-  link: { marginTop: -spacing.xs, marginBottom: -spacing.md },
+  link: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
 });

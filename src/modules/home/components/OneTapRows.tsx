@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import { Row, RowGroup, Section } from '@/components/ui';
 import { WorkplaceName } from '@/components/WorkplaceName';
@@ -14,6 +14,8 @@ import { spacing } from '@/theme';
 import { StartOptionButton } from './StartOptionButton';
 
 const MAX_ROWS = 3;
+/** Assumed until a row is measured, so that the first frame has the right number of rows. */
+const ROW_HEIGHT = 60;
 /** Rough widths in pixels: of a letter, a row's margins, its buttons, and the icon that each has if there is room. */
 const WIDTH = { letter: 7.5, margins: 82, now: 64, from: 104, icon: 20 };
 
@@ -37,8 +39,11 @@ export function OneTapRows({ maxHeight }: { maxHeight: number }) {
     : undefined;
   // If one name needs a line of its own, all get one, so that the rows look alike.
   const isStacked = !rows.every((row) => fitsBesideButtons(row, width / fontScale));
+  const estimate = isStacked ? 2 * ROW_HEIGHT : ROW_HEIGHT;
   const heightOfFirst = (count: number) =>
-    rows.slice(0, count).reduce((sum, { workplace }) => sum + (heights[workplace.id] ?? 0), 0);
+    rows
+      .slice(0, count)
+      .reduce((sum, { workplace }) => sum + (heights[workplace.id] ?? estimate), 0);
   const shown = rows.filter((_, index) => index === 0 || heightOfFirst(index + 1) <= maxHeight);
 
   function measure({ id }: Workplace, { nativeEvent }: LayoutChangeEvent) {
@@ -46,30 +51,37 @@ export function OneTapRows({ maxHeight }: { maxHeight: number }) {
   }
 
   return (
-    <Section title={t('home.oneTap')}>
-      <RowGroup>
-        {shown.map(({ workplace, from }) => (
-          <Row
-            key={workplace.id}
-            onLayout={(event) => measure(workplace, event)}
-            style={[styles.row, isStacked && styles.stacked]}
-          >
-            <WorkplaceName workplace={workplace} variant="label" />
-            <Row wrap={isStacked} style={styles.buttons}>
-              {from !== undefined && (
-                <StartOptionButton action="start" workplace={workplace} from={from} icon={icon} />
-              )}
-              <StartOptionButton
-                testID="start-now"
-                action="start"
-                workplace={workplace}
-                icon={icon}
-              />
+    // With very large text the rows scroll, so that Start stays in view.
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
+      <Section title={t('home.oneTap')}>
+        <RowGroup>
+          {shown.map(({ workplace, from }) => (
+            <Row
+              key={workplace.id}
+              onLayout={(event) => measure(workplace, event)}
+              style={[styles.row, isStacked && styles.stacked]}
+            >
+              <WorkplaceName workplace={workplace} variant="label" />
+              <Row wrap={isStacked} style={styles.buttons}>
+                {from !== undefined && (
+                  <StartOptionButton action="start" workplace={workplace} from={from} icon={icon} />
+                )}
+                <StartOptionButton
+                  testID="start-now"
+                  action="start"
+                  workplace={workplace}
+                  icon={icon}
+                />
+              </Row>
             </Row>
-          </Row>
-        ))}
-      </RowGroup>
-    </Section>
+          ))}
+        </RowGroup>
+      </Section>
+    </ScrollView>
   );
 }
 
@@ -84,6 +96,9 @@ function fitsBesideButtons({ workplace: { name }, from }: OneTap, screenWidth: n
 }
 
 const styles = StyleSheet.create({
+  // It reaches past the card on every side, so that it does not cut off the shadow.
+  scroll: { flexGrow: 0, margin: -spacing.xs },
+  content: { padding: spacing.xs },
   row: { padding: spacing.sm, paddingLeft: spacing.lg },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
   buttons: { justifyContent: 'flex-end' },

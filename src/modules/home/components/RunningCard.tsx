@@ -28,7 +28,7 @@ export function RunningCard({ entry }: { entry: Entry }) {
     <>
       <Card accentColor={workplace.color} isTinted style={styles.card}>
         <Row style={styles.top}>
-          <WorkplaceName workplace={workplace} />
+          <WorkplaceName workplace={workplace} numberOfLines={2} />
           <IconButton
             icon={Pencil}
             label={t('entries.edit')}
@@ -47,8 +47,8 @@ export function RunningCard({ entry }: { entry: Entry }) {
             ? t('work.since', { time: start })
             : t('work.usuallyUntil', { start, end: formatRecentTime(t, usualEnd, history) })}
         </Text>
-        <DayTotals entry={entry} />
         <EndOffers entry={entry} />
+        <DayTotals entry={entry} />
       </Card>
       <ClockChangeNotice span={workedSpan(entry, history.now)} zone={history.zone} />
     </>

@@ -1,14 +1,17 @@
 import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 /** Start, the heading of the one-tap rows, and the space around them and above the cards. */
 const FIXED_HEIGHT = 146;
+/** For the first frame, which is drawn before anything is measured. */
+const ESTIMATES = { tabBar: 74, header: 96, monthCard: 108 };
 
 /** Measures how much height Home has for its one-tap rows, if they are to leave the top cards in view. */
 export function useRoomForRows() {
-  const [screenHeight, onScreenLayout] = useHeight(Infinity);
-  const [headerHeight, onHeaderLayout] = useHeight(0);
-  const [topCardsHeight, onTopCardsLayout] = useHeight(0);
+  const window = useWindowDimensions();
+  const [screenHeight, onScreenLayout] = useHeight(window.height - ESTIMATES.tabBar);
+  const [headerHeight, onHeaderLayout] = useHeight(ESTIMATES.header);
+  const [topCardsHeight, onTopCardsLayout] = useHeight(ESTIMATES.monthCard);
   const height = screenHeight - headerHeight - topCardsHeight - FIXED_HEIGHT;
   return { height, onScreenLayout, onHeaderLayout, onTopCardsLayout };
 }

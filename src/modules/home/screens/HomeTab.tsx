@@ -69,9 +69,9 @@ export function HomeTab() {
           </MonthCard>
           {lateStop && isTall && <LateStopCard entry={lateStop} />}
           {isResumable && <LastEntryCard entry={lastEntry} />}
+          {needsBackup && <BackupBanner />}
         </Column>
         {lastEntry && !isResumable && <LastEntryCard entry={lastEntry} />}
-        {needsBackup && <BackupBanner />}
         {latest && !running && !isChartOnTop && (
           <Card>
             <TwoWeekBars />

@@ -7,7 +7,7 @@ import { useMonthInView } from '@/components/hooks/useMonthInView';
 import { useWorkplaceFilter } from '@/components/hooks/useWorkplaceFilter';
 import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
-import { ChoiceField } from '@/components/ui';
+import { Choice } from '@/components/ui';
 import { isComplete, profileOf } from '@/domain/forms/profileForm';
 import { buildReport, monthToReport } from '@/domain/report';
 import { spanOfMonth } from '@/domain/time/zone';
@@ -38,20 +38,26 @@ export function ReportsTab() {
     else navigation.navigate('Profile', { thenExport: request });
   }
 
-  return (
-    <Screen
-      header={<MonthHeader overline={t('report.tab')} month={month} onChange={setMonth} />}
-      footer={<ExportButtons onExport={send} />}
-    >
-      <QueryError query={query} />
-      {report && <ReportTotals report={report} value={workplace} onChange={setWorkplaceId} />}
-      <ChoiceField
+  const footer = (
+    <>
+      <Choice
         fill
         label={t('report.format')}
         options={REPORT_FORMATS.map((value) => ({ value, label: value.toUpperCase() }))}
         value={format}
         onChange={setFormat}
       />
+      <ExportButtons onExport={send} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<MonthHeader overline={t('report.tab')} month={month} onChange={setMonth} />}
+      footer={footer}
+    >
+      <QueryError query={query} />
+      {report && <ReportTotals report={report} value={workplace} onChange={setWorkplaceId} />}
     </Screen>
   );
 }

@@ -44,7 +44,8 @@ export function RateFields({ form, problems, onChange, rates }: Props) {
           label={t('workplaces.rateFrom')}
           hint={form.rateFrom === 'allMonths' ? undefined : t('workplaces.rateFromHint')}
           options={RATE_FROM_CHOICES.map((value) => ({ value, label: labels[value] }))}
-          value={form.rateFrom}
+          // An unchanged rate does not start this month, so the default is not shown as chosen.
+          value={isChanged || form.rateFrom !== 'thisMonth' ? form.rateFrom : undefined}
           onChange={(rateFrom) => onChange({ rateFrom })}
         />
       )}
