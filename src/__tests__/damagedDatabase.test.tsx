@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { isDamageError } from '@/lib/storage/damage';
 import { OCTOBER_TEXT } from '@test/backups';
+import { at } from '@test/builders';
 import { SimulatedFailure, takeLoggedFailures } from '@test/failures';
 import { aPhone } from '@test/fakes/phone';
 import { openMemorySqlite } from '@test/fakes/sqlite';
@@ -159,6 +160,21 @@ describe('a damaged database', () => {
       expect(phone.files.saved).toHaveLength(files);
     },
   );
+
+  it('asks for the screen lock again if the folder picker was left open', async () => {
+    const phone = await openWithDamaged(SETTINGS, aPhoneWithPin);
+    phone.deviceAuth.screenLock = 'passes';
+    const saveToFolder = phone.files.saveToFolder.bind(phone.files);
+    phone.files.saveToFolder = (...args) => {
+      jest.setSystemTime(at('2026-11-03T15:00'));
+      phone.deviceAuth.screenLock = 'none';
+      return saveToFolder(...args);
+    };
+
+    await tap('Back up to a folder');
+
+    expect(phone.files.saved).toEqual([]);
+  });
 });
 
 describe('a full disk is not taken for damage', () => {

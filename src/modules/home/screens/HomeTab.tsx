@@ -69,8 +69,8 @@ export function HomeTab() {
           </MonthCard>
           {lateStop && isTall && <LateStopCard entry={lateStop} />}
           {isResumable && <LastEntryCard entry={lastEntry} />}
-          {needsBackup && <BackupBanner />}
         </Column>
+        {needsBackup && <BackupBanner />}
         {lastEntry && !isResumable && <LastEntryCard entry={lastEntry} />}
         {latest && !running && !isChartOnTop && (
           <Card>
