@@ -28,7 +28,7 @@ export function RunningCard({ entry }: { entry: Entry }) {
     <>
       <Card accentColor={workplace.color} isTinted style={styles.card}>
         <Row style={styles.top}>
-          <WorkplaceName workplace={workplace} numberOfLines={2} />
+          <WorkplaceName workplace={workplace} />
           <IconButton
             icon={Pencil}
             label={t('entries.edit')}

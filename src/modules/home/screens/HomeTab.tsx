@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Card, Column, IconButton, Text } from '@/components/ui';
 import { isBackupDue } from '@/domain/backup/reminder';
 import { countMonth } from '@/domain/counting';
+import { limitStatus } from '@/domain/monthlyLimit';
 import { isFinished } from '@/domain/records';
 import { dayAt, monthAt } from '@/domain/time/zone';
 import { canResume } from '@/domain/work/ending';
@@ -45,7 +46,9 @@ export function HomeTab() {
   const lastEntry = latest && isFinished(latest) && latest.id !== lateStop?.id ? latest : null;
   const isResumable = lastEntry !== null && canResume(lastEntry, history);
   const needsBackup = !running && isBackupDue({ settings, firstStart }, history);
-  const isChartOnTop = isTall && lastEntry !== null && !(lateStop || isResumable || needsBackup);
+  const isNearLimit = limitStatus(month.minutes, settings.monthlyLimitH).level !== 'below';
+  const hasExtraCard = lateStop !== undefined || isResumable || needsBackup || isNearLimit;
+  const isChartOnTop = isTall && lastEntry !== null && !hasExtraCard;
   // The rows may cover the chart.
   const roomForRows = room.height + (isChartOnTop ? CHART_HEIGHT : 0);
 
