@@ -1,7 +1,7 @@
 import { AFTER_EVERYTHING } from '@/lib/storage/entryTable';
-import { anEntry, WARD } from '@test/builders';
+import { anEntry, aShift, aWorkplace, WARD } from '@test/builders';
 import { aPhone } from '@test/fakes/phone';
-import { launchOn, setClock, wait } from '@test/story';
+import { launchAt, launchOn, setClock, wait } from '@test/story';
 
 import { startWork, stopWork } from '../actions/work';
 
@@ -29,4 +29,23 @@ it('never scans the entries to launch, start, stop or page through the Log', asy
     .join('\n');
   expect(plans).toContain('SEARCH entries');
   expect(plans).not.toContain('SCAN entries');
+});
+
+it.each([
+  ['Start', [], (runtime) => startWork(runtime, WARD.id)],
+  ['Stop', [anEntry({ start: '2026-10-05T07:30' })], (runtime) => stopWork(runtime)],
+])('runs at most 13 statements for %s with ten workplaces', async (_, running, act) => {
+  const others = Array.from({ length: 9 }, () => aWorkplace());
+  const earlier = others.map((workplace, index) => aShift(`2026-09-1${index}T07:30`, 8, workplace));
+  const { runtime, phone } = await launchAt('2026-10-05T15:05', {
+    workplaces: [WARD, ...others],
+    entries: [...earlier, ...running],
+    settings: { remindStart: true, remindStop: true },
+  });
+  const statements = phone.sqlite.recordStatements();
+
+  await act(runtime);
+  await wait();
+
+  expect(statements.length).toBeLessThanOrEqual(13);
 });
