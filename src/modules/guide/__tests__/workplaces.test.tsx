@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { OCTOBER, OCTOBER_TEXT } from '@test/backups';
 import { aNewPhone } from '@test/fakes/phone';
 import { control, enter, openAppOn, tap } from '@test/screens';
 
@@ -81,4 +82,13 @@ it.each([[['Skip']], [['Back', 'Skip']]])('keeps a corrected name after %j', asy
 
   expect(control('Start Ward A now')).toBeOnTheScreen();
   expect(await namesOn(phone)).toEqual(['Ward A']);
+});
+
+it('does not save what was typed before a restore over a restored workplace', async () => {
+  const phone = await withNameTyped('Szp');
+  phone.files.offer(OCTOBER_TEXT);
+
+  for (const name of ['Back', 'Restore a backup', 'Back', 'Continue']) await tap(name);
+
+  expect((await phone.stored()).workplaces).toEqual(expect.arrayContaining(OCTOBER.workplaces));
 });

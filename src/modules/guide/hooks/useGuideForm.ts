@@ -34,6 +34,11 @@ export function useGuideForm() {
     return saved !== null;
   }
 
-  const onChange = (changes: Partial<WorkplaceForm>) => setTyped({ ...form, ...changes });
+  function onChange(changes: Partial<WorkplaceForm>) {
+    // What is typed stays with this workplace, even if a restore then adds others.
+    setWorkplaceId(stored?.id ?? null);
+    setTyped({ ...form, ...changes });
+  }
+
   return { added, stored, form, problems: saving.problems, onChange, open, save };
 }
