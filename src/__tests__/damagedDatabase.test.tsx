@@ -8,7 +8,7 @@ import { aPhone } from '@test/fakes/phone';
 import { openMemorySqlite } from '@test/fakes/sqlite';
 import { aHistoryOf } from '@test/history';
 import { aPhoneWithPin, PIN } from '@test/pin';
-import { control, enter, enterPin, openAppOn, tap } from '@test/screens';
+import { control, enter, enterPin, leaveUntil, openAppOn, tap } from '@test/screens';
 
 const NOW = '2026-11-03T12:00';
 const HISTORY = aHistoryOf(200);
@@ -158,6 +158,30 @@ describe('a damaged database', () => {
       await tap('Back up to a folder');
 
       expect(phone.files.saved).toHaveLength(files);
+    },
+  );
+
+  it('says that a Start was not saved', async () => {
+    await openWithDamaged(INDEX_THAT_WRITES_NEED);
+
+    await tap('Start Ward A now');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Could not save/);
+  });
+
+  it.each([
+    ['with a PIN', aPhoneWithPin, 0],
+    ['without one', aPhone, 1],
+  ])(
+    'withdraws a backup left in the share sheet only with a PIN: %s',
+    async (_, makePhone, files) => {
+      const phone = await openWithDamaged(SETTINGS, makePhone);
+      phone.deviceAuth.screenLock = 'passes';
+      await tap('Back up and share');
+
+      await leaveUntil(phone, '2026-11-03T15:00');
+
+      expect(phone.files.cache.size).toBe(files);
     },
   );
 

@@ -14,7 +14,7 @@ import { Button, Card, IconBadge, Text, useColors } from './ui';
 /** `onClose` is given when the database still opens, so that the user can go on with it. */
 export function DamagedDatabaseScreen({ onClose }: { onClose?: () => void }) {
   const runtime = useRuntime();
-  const { t } = useStoreState('t');
+  const { t, exporting } = useStoreState('t', 'exporting');
   const colors = useColors();
   const { run } = useAsyncTask();
   const { data: salvage, isError } = useSalvage();
@@ -51,6 +51,7 @@ export function DamagedDatabaseScreen({ onClose }: { onClose?: () => void }) {
           <Button
             variant={canBackUp ? 'tinted' : 'primary'}
             label={t('errors.setAside')}
+            disabled={exporting !== null}
             onPress={() => run(() => setDatabaseAside(runtime))}
           />
         </Card>

@@ -39,6 +39,12 @@ export async function exportSalvage(
   await exportFile(runtime, method, makeFile, checkOwner);
 }
 
+/** With a PIN, takes the file from under a share sheet that was left open, as the lock would. */
+export async function withdrawSalvage(runtime: AppRuntime): Promise<void> {
+  const { pinSet } = await readSettingsToKeep(runtime);
+  if (pinSet) await runtime.services.files.withdrawShared();
+}
+
 /** Asks first. The guide then opens on a new database, to restore a backup or start empty. */
 export async function setDatabaseAside(runtime: AppRuntime): Promise<void> {
   const { database, queryClient, services, store } = runtime;

@@ -9,6 +9,7 @@ import { syncNotifications } from './notifications';
 import { readOverview } from './overview';
 import { readZonedNow, tryOrLog, type AppRuntime } from './runtime';
 import { hideToastIfOverdue, showError } from './toast';
+import { withdrawSalvage } from '../actions/damagedDatabase';
 import { handleNotificationResponse } from '../actions/notifications';
 import { resetPinIfDue, syncAppSwitcherPreview } from '../actions/pin';
 import { closeSheet } from '../actions/sheets';
@@ -72,10 +73,9 @@ async function returnToApp(runtime: AppRuntime, isLongAbsence: boolean): Promise
 
   // The sheet's order and its "You are here" were for the time when it was opened.
   if (isLongAbsence && sheet?.kind !== 'finish') closeSheet(runtime);
-  // A share sheet that was left open stays above the lock. A damaged database has no lock.
-  if (isLocked || (status === 'damaged' && isLongAbsence)) {
-    void tryOrLog(runtime, () => runtime.services.files.withdrawShared());
-  }
+  // A share sheet that was left open stays above the lock.
+  if (isLocked) void tryOrLog(runtime, () => runtime.services.files.withdrawShared());
+  if (status === 'damaged' && isLongAbsence) void tryOrLog(runtime, () => withdrawSalvage(runtime));
   if (status !== 'ready') return;
 
   await Promise.all([updateClock(runtime), syncAppSwitcherPreview(runtime)]);

@@ -6,7 +6,7 @@ import type { Repository } from '@/lib/storage/repository';
 import { syncNotifications } from './notifications';
 import { readOverview } from './overview';
 import type { AppRuntime } from './runtime';
-import { hideToastWithAction, showError } from './toast';
+import { hideToastWithAction, showError, showToast } from './toast';
 
 /** The database failed. The user has already been told. */
 export type NotSaved = { kind: 'notSaved' };
@@ -44,10 +44,14 @@ export async function write<Value, Refusal>(
   } catch (error) {
     if (error instanceof Refused) return refuse(error.refusal as Refusal);
     services.logFailure(error);
-    showError(
-      runtime,
-      store.getState().t(isDamageError(error) ? 'errors.damagedNotSaved' : 'common.notSaved'),
-    );
+    const { t } = store.getState();
+    if (isDamageError(error)) {
+      showToast(runtime, {
+        text: t('errors.damagedNotSaved'),
+        isError: true,
+        staysOnNextScreen: true,
+      });
+    } else showError(runtime, t('common.notSaved'));
     return refuse({ kind: 'notSaved' });
   }
 }
