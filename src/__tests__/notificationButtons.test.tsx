@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { SECOND } from '@/domain/time/instant';
 import { anEntry, at, WARD } from '@test/builders';
 import { aPhoneWithPin, PIN } from '@test/pin';
-import { enter, enterPin, field, openApp, openAppOn, tap, wait } from '@test/screens';
+import { enterPin, openApp, openAppOn, openTab, wait } from '@test/screens';
 
 it('says after a slow unlock that a Start was refused', async () => {
   const phone = await openAppOn(await aPhoneWithPin(), '2026-10-06T07:30');
@@ -16,18 +16,16 @@ it('says after a slow unlock that a Start was refused', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Work was not started/);
 });
 
-it('leaves a half-filled form open when Stop is pressed', async () => {
-  const phone = await openApp('2026-10-05T15:05', {
+it('leads to Home, where a late Stop is pointed out', async () => {
+  const phone = await openApp('2026-10-06T07:25', {
     entries: [anEntry({ start: '2026-10-05T07:30' })],
   });
-  await tap('Settings');
-  await tap('Profile');
-  enter('Full name', 'Test');
+  await openTab('calendar');
 
   act(() => phone.notifier.respond({ kind: 'stop', key: phone.notifier.ongoing.key }));
   await wait();
 
-  expect(field('Full name')).toHaveDisplayValue('Test');
+  expect(screen.getByText('That is much longer than usual.')).toBeOnTheScreen();
 });
 
 it('posts a failed Stop as a notification even with the app in front', async () => {

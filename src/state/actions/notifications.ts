@@ -34,7 +34,7 @@ export async function handleNotificationResponse(
   await waitUntil(runtime, ({ status }) => status !== 'opening');
   if (runtime.store.getState().status === 'unreadable') await launch(runtime);
 
-  if (response.kind === 'tap') requestScreen(runtime, { screen: 'Home' });
+  requestScreen(runtime, { screen: 'Home' });
   const result = response.kind === 'tap' ? null : await runAction(runtime, response, pressedAt);
   // Also after a tap, because iOS removes a notification that is tapped.
   await syncNotifications(runtime);

@@ -69,7 +69,6 @@ function showStopRefusal(runtime: AppRuntime, request: StopRequest, refusal: Sto
   const { t } = state;
   switch (refusal.kind) {
     case 'whenFinished':
-      requestScreen(runtime, { screen: 'Home' });
       return openSheet(runtime, { kind: 'finish', running: refusal.running, request });
     case 'clockSetBack':
       requestScreen(runtime, { screen: 'Entry', entry: refusal.running });
