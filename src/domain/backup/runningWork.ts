@@ -30,15 +30,16 @@ export function resolveRunningWork(
   const ownById = byId(phoneEntries);
   const isRecentFile = Math.abs(now - exportedAt) < DAY;
   const entries = incoming.filter((entry) => !isRunning(entry));
+  // Work that was logged since, on the desktop or on this phone, shows that it no longer runs.
+  const hasLaterWork = [...entries, ...(mode === 'merge' ? phoneEntries : [])].some(
+    (entry) => !isDeleted(entry) && entry.start >= floorToMinute(exportedAt),
+  );
   const ended: Entry[] = [];
   const tooShort: Entry[] = [];
 
   for (const running of incoming.filter(isRunning)) {
     const own = ownById.get(running.id);
-    // The desktop editor can add entries after the time of the backup.
-    const hasLaterWork = entries.some(
-      (entry) => !isDeleted(entry) && entry.start >= floorToMinute(exportedAt),
-    );
+
     if (mode === 'merge' && own && isFinished(own)) {
       const finished = withEndOf(own, running);
       // If the file's start does not go with the phone's end, the phone's copy stays as it is.

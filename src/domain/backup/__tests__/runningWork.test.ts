@@ -113,3 +113,16 @@ it('ends running work at the backup’s time when the desktop has added later wo
 
   expect(summary.ended).toMatchObject([{ end: at('2026-10-01T14:00') }]);
 });
+
+it.each([
+  ['ends', null, 1],
+  ['is deleted, so it does not end', 1, 0],
+])('later work on the phone %s the file’s running work', (_, deletedAt, count) => {
+  const phone = aBackup({ entries: [{ ...aShift('2026-10-01T16:00', 3), deletedAt }] });
+  const entries = [anEntry({ start: '2026-10-01T07:30' })];
+  const file = { ...aBackup({ entries }), exportedAt: at('2026-10-01T14:00') };
+
+  expect(planRestore(phone, file, 'merge', at('2026-10-01T21:00')).summary.ended).toHaveLength(
+    count,
+  );
+});
