@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { MINUTE } from '@/domain/time/instant';
 import { anEntry, at, WARSAW } from '@test/builders';
 import { PROFILE } from '@test/reports';
-import { addEntry, leaveUntil, openApp, openTab, reopenApp, tap } from '@test/screens';
+import { addEntry, leaveUntil, openApp, openTab, reopenApp, tap, wait } from '@test/screens';
 
 const duty = anEntry({ start: '2026-10-31T08:00', end: '2026-11-01T08:00' });
 const banner = () => screen.queryByText('Times are in Warsaw time');
@@ -65,6 +66,16 @@ describe('in Bangkok', () => {
     },
   );
 
+  it('deleting a mistaken Start’s entry after it was stopped leaves Warsaw’s zone', async () => {
+    const phone = await flyTo('Asia/Bangkok');
+    await tap('Start Ward A now');
+    await wait(MINUTE);
+
+    for (const name of ['Stop', /Today/, 'Delete entry']) await tap(name);
+
+    expect(await zoneOn(phone)).toBe(WARSAW);
+  });
+
   it('one tap takes the phone’s zone', async () => {
     await flyTo('Asia/Bangkok');
 
@@ -98,6 +109,16 @@ it('takes London’s zone with a Start there', async () => {
   await tap('Start Ward A now');
 
   expect(await zoneOn(phone)).toBe('Europe/London');
+});
+
+it('takes the phone’s zone with a Switch', async () => {
+  const entries = [anEntry({ start: '2026-11-16T07:30' })];
+  const phone = await openApp('2026-11-16T12:00', { entries, settings: { zone: 'Europe/London' } });
+
+  await tap('Switch to…');
+  await tap('Switch to Clinic now');
+
+  expect(await zoneOn(phone)).toBe(WARSAW);
 });
 
 it('takes Warsaw’s zone again with the next Start at home', async () => {

@@ -11,8 +11,8 @@ export interface Settings {
   licenseNo: string | null;
   /** Days are counted in this zone: the phone's when work last started. Null until the first launch. */
   zone: Zone | null;
-  /** The zone comes back to this if the running work is discarded. */
-  zoneBeforeStart: Zone | null;
+  /** The last Start's entry, and the zone that comes back if that entry is deleted. */
+  lastStart: { entryId: string; zoneBefore: Zone } | null;
   notifyRunning: boolean;
   remindStart: boolean;
   remindStop: boolean;
@@ -35,7 +35,7 @@ export const DEFAULT_SETTINGS: Settings = {
   fullName: null,
   licenseNo: null,
   zone: null,
-  zoneBeforeStart: null,
+  lastStart: null,
   notifyRunning: true,
   remindStart: false,
   remindStop: false,

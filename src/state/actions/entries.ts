@@ -1,7 +1,7 @@
 import { addEntry, editEntry, type EntryFields } from '@/domain/entries/editing';
-import { differences, isRunning, tombstone, type Entry } from '@/domain/records';
+import { differences, tombstone, type Entry } from '@/domain/records';
 
-import { restoreZoneBeforeStart } from './zone';
+import { restoreZoneBefore } from './zone';
 import type { AppRuntime } from '../store/runtime';
 import { showToast } from '../store/toast';
 import { write } from '../store/write';
@@ -25,7 +25,7 @@ export async function saveEntry(runtime: AppRuntime, fields: EntryFields, opened
 export async function deleteEntry(runtime: AppRuntime, id: string) {
   const result = await write(runtime, async (repository, { now }) => {
     const stored = await repository.entries.byId(id);
-    if (stored && isRunning(stored)) await restoreZoneBeforeStart(repository);
+    await restoreZoneBefore(repository, id);
     return repository.entries.save(stored ? [tombstone(stored, now)] : []);
   });
   if (result.ok) showToast(runtime, { text: runtime.store.getState().t('entries.deleted') });

@@ -15,7 +15,7 @@ import type { Repository } from '@/lib/storage/repository';
 
 import type { WorkChange } from './undo';
 import { showStartResult, showStopResult } from './workResults';
-import { restoreZoneBeforeStart, takePhoneZone } from './zone';
+import { restoreZoneBefore, takePhoneZone } from './zone';
 import type { Overview } from '../store/overview';
 import type { AppRuntime } from '../store/runtime';
 import { write, type NotSaved } from '../store/write';
@@ -47,7 +47,7 @@ export function saveStart(runtime: AppRuntime, request: StartRequest) {
     const entry = newRunningEntry(request, context);
     if (!entry.ok) return entry;
 
-    await takePhoneZone(runtime, repository);
+    await takePhoneZone(runtime, repository, entry.value);
     const saved = await repository.entries.save([entry.value]);
     return saved.ok ? accept({ before: null, saved: saved.value, zone }) : saved;
   });
@@ -97,9 +97,9 @@ export function saveStop(runtime: AppRuntime, request: StopRequest) {
       const next = newRunningEntry(request.next, context);
       if (!next.ok) return next;
       entries.push(next.value);
-      await takePhoneZone(runtime, repository);
+      await takePhoneZone(runtime, repository, next.value);
     } else if (entries.every(isDeleted)) {
-      await restoreZoneBeforeStart(repository);
+      await restoreZoneBefore(repository, running.id);
     }
 
     const saved = await repository.entries.save(entries);

@@ -1,3 +1,4 @@
+import type { Entry } from '@/domain/records';
 import { nameZone } from '@/lib/i18n/dates';
 import type { Repository } from '@/lib/storage/repository';
 
@@ -9,7 +10,7 @@ import { showToast } from '../store/toast';
 
 export async function switchToPhoneZone(runtime: AppRuntime): Promise<void> {
   const { t, zone, phoneZone } = runtime.store.getState();
-  const result = await changeSettings(runtime, { zone: phoneZone });
+  const result = await changeSettings(runtime, { zone: phoneZone, lastStart: null });
   if (!result.ok) return;
   showToast(runtime, {
     text: t('time.timesAreIn', { city: nameZone(t, phoneZone) }),
@@ -17,19 +18,20 @@ export async function switchToPhoneZone(runtime: AppRuntime): Promise<void> {
   });
 }
 
-/** Part of a write that starts work. */
+/** Part of a write that starts this entry. */
 export function takePhoneZone(
   { services, store }: AppRuntime,
   repository: Repository,
+  entry: Entry,
 ): Promise<void> {
-  return repository.settings.change({
-    zone: services.clock.zone(),
-    zoneBeforeStart: store.getState().zone,
-  });
+  const lastStart = { entryId: entry.id, zoneBefore: store.getState().zone };
+  return repository.settings.change({ zone: services.clock.zone(), lastStart });
 }
 
-/** Part of a write that discards running work, so that a mistaken Start abroad moves no hour. */
-export async function restoreZoneBeforeStart(repository: Repository): Promise<void> {
-  const { zoneBeforeStart } = await repository.settings.read();
-  if (zoneBeforeStart) await repository.settings.change({ zone: zoneBeforeStart });
+/** Part of a write that deletes this entry, so that a mistaken Start abroad moves no hour. */
+export async function restoreZoneBefore(repository: Repository, entryId: string): Promise<void> {
+  const { lastStart } = await repository.settings.read();
+  if (lastStart?.entryId === entryId) {
+    await repository.settings.change({ zone: lastStart.zoneBefore });
+  }
 }
