@@ -4,6 +4,7 @@ import type { Entry } from './records';
 import type { Settings } from './settings';
 import { startReminders, type ReminderFacts, type StartReminder } from './startReminders';
 import { floorToMinute, MINUTE, type Instant } from './time/instant';
+import { withoutLateStops } from './work/lateStop';
 
 /** How long work may run past its usual length before the stop reminder. */
 const STOP_REMINDER_DELAY = 30 * MINUTE;
@@ -40,7 +41,7 @@ export function planNotifications(facts: NotificationFacts): NotificationPlan {
 }
 
 function stopReminders(running: Entry, facts: NotificationFacts): Reminder[] {
-  const length = usualLength(running, facts);
+  const length = usualLength(running, withoutLateStops(facts.settings.lateStops, facts));
   if (length === undefined) return [];
   return [
     { kind: 'stop', at: floorToMinute(running.start + length + STOP_REMINDER_DELAY), running },

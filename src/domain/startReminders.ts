@@ -54,7 +54,7 @@ export function whyCannotStart(
 function usualStartByWeekday(facts: ReminderFacts) {
   const starts = firstStartOfEachDay(facts);
   const weeksWithWork = new Set(starts.map(({ week }) => week)).size;
-  const firstDay = dayAt(facts.recent[0]?.start ?? facts.now, facts.zone);
+  const firstDay = starts.at(-1)?.day ?? '';
 
   return new Map(
     [0, 1, 2, 3, 4, 5, 6].flatMap((weekday) => {
@@ -63,7 +63,7 @@ function usualStartByWeekday(facts: ReminderFacts) {
       const workplaceId = mostFrequent(
         onWeekday.filter((start) => start.time === time).map((start) => start.workplaceId),
       );
-      // In a new user's second week, it has had only one chance, although two weeks have work.
+      // In the second week of work, as after leave, this weekday has come round only once.
       const hadOneChance = onWeekday.some(
         ({ day, week }) => week === 0 && addDays(day, -7) < firstDay,
       );

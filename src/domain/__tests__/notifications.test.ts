@@ -45,6 +45,13 @@ describe('the stop reminder', () => {
     ]);
   });
 
+  it('takes no notice of a late Stop that is still unanswered', () => {
+    const forgotten = aShift('2026-10-02T07:30', 24);
+    const facts = { running, entries: [forgotten], settings: { lateStops: [forgotten.end] } };
+
+    expect(reminderTimes('stop', '2026-10-05T08:00', facts)).toEqual([at('2026-10-05T15:35')]);
+  });
+
   it('follows the usual end when there is no history', () => {
     expect(reminderTimes('stop', '2026-10-05T08:00', { running })).toEqual([
       at('2026-10-05T15:35'),

@@ -38,19 +38,20 @@ export function usualEnds(entry: EntryStart, history: History): Instant[] {
 
 /** In milliseconds. It is undefined for the first entry at a workplace with no matching template. */
 export function usualLength(entry: EntryStart, history: History): number | undefined {
-  const ofLikeEntries = median(likeLengths(entry, history));
-  if (ofLikeEntries !== undefined) {
-    // Rosters follow the wall clock, so a usual 24 h duty is 25 h when the clocks go back.
-    return elapsedTime(entry.start, ofLikeEntries, history.zone);
-  }
+  // Rosters follow the wall clock, so a usual 24 h duty is 25 h when the clocks go back.
+  const onWallClock = (length?: number) => length && elapsedTime(entry.start, length, history.zone);
+
+  const ofLikeEntries = onWallClock(median(likeLengths(entry, history)));
+  if (ofLikeEntries !== undefined) return ofLikeEntries;
 
   const lastUsualEnd = usualEnds(entry, history).at(-1);
   if (lastUsualEnd !== undefined) return lastUsualEnd - entry.start;
 
   const lastLengths = (history.lastEntries.get(entry.workplaceId)?.times ?? []).flatMap(
-    ({ start, end }) => (end === null || start === entry.start ? [] : [end - start]),
+    ({ start, end }) =>
+      end === null || start === entry.start ? [] : [clockLength({ start, end }, history.zone)],
   );
-  return median(lastLengths.slice(0, LAST_ENTRIES_COUNT));
+  return onWallClock(median(lastLengths.slice(0, LAST_ENTRIES_COUNT)));
 }
 
 /** Until when such work usually runs: the usual end that is nearest to its usual length. */

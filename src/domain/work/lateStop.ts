@@ -1,7 +1,8 @@
 import type { History } from '../habits/history';
 import { likeLengths, usualEnds, usualLength } from '../habits/usualEnds';
-import { isFinished, type Entry, type FinishedEntry } from '../records';
+import { isFinished, type FinishedEntry } from '../records';
 import { HOUR, type Instant } from '../time/instant';
+import { clockLength } from '../time/zone';
 
 const LATE_STOP_MARGIN = 4 * HOUR;
 
@@ -13,16 +14,24 @@ export function isMuchLongerThanUsual(entry: FinishedEntry, history: History): b
     usual !== undefined &&
     length > usual + LATE_STOP_MARGIN &&
     usualEnds(entry, history).every((end) => entry.end > end + LATE_STOP_MARGIN) &&
-    likeLengths(entry, history).every((like) => Math.abs(like - length) > HOUR)
+    likeLengths(entry, history).every(
+      (like) => Math.abs(like - clockLength(entry, history.zone)) > HOUR,
+    )
   );
 }
 
 /** The entries that have one of these ends and are much longer than usual, earliest first. */
 export function lateStoppedEntries(ends: Instant[], history: History): FinishedEntry[] {
-  const isInDoubt = ({ end }: Entry) => end !== null && ends.includes(end);
-  // They do not count as habits, or one forgotten weekend would make the next look usual.
-  const others = { ...history, recent: history.recent.filter((entry) => !isInDoubt(entry)) };
+  const others = withoutLateStops(ends, history);
   return history.recent
     .filter(isFinished)
-    .filter((entry) => isInDoubt(entry) && isMuchLongerThanUsual(entry, others));
+    .filter((entry) => ends.includes(entry.end) && isMuchLongerThanUsual(entry, others));
+}
+
+/** Until it is confirmed, one forgotten weekend must not make that length look usual. */
+export function withoutLateStops(ends: Instant[], history: History): History {
+  return {
+    ...history,
+    recent: history.recent.filter(({ end }) => end === null || !ends.includes(end)),
+  };
 }

@@ -35,9 +35,10 @@ describe('the usual length', () => {
 
   it.each([
     ['2026-10-24T08:00', aShift('2026-10-17T08:00', 24), 25],
+    ['2026-10-24T10:00', aShift('2026-10-20T10:00', 24), 25],
     ['2026-10-31T08:00', aShift('2026-10-24T08:00', 25), 24],
-  ])('follows the wall clock for a duty from %s', (start, weekBefore, hours) => {
-    expect(usualLength(anEntry({ start }), historyAt(start, { entries: [weekBefore] }))).toBe(
+  ])('follows the wall clock for a duty from %s', (start, earlier, hours) => {
+    expect(usualLength(anEntry({ start }), historyAt(start, { entries: [earlier] }))).toBe(
       hours * HOUR,
     );
   });
