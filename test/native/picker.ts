@@ -38,5 +38,7 @@ export function chooseInPicker(label: string, dayOrTime: string) {
   if (Platform.OS === 'android') return fireEvent.press(picker);
 
   const timestamp = pickedInstant(picker.props.date, picker.props.timeZoneName);
-  fireEvent(picker, 'change', { nativeEvent: { timestamp } });
+  // iOS reports a change only if the value differs, and then that the picker has closed.
+  if (timestamp !== picker.props.date) fireEvent(picker, 'change', { nativeEvent: { timestamp } });
+  fireEvent(picker, 'pickerDismiss');
 }

@@ -9,6 +9,7 @@ import {
   openAppWith,
   PIN,
   pressInNotification,
+  setClock,
   setPin,
   whatUserIsTold,
 } from './user';
@@ -183,4 +184,14 @@ it('confirms a Start when there is no running notification to show it', async ()
   await pressInNotification(phone, 'Starting work?', 'Start from that time');
 
   expect(whatUserIsTold(phone)).toBe('Started at 07:30. Ward A');
+});
+
+it('says in the shade that a Stop failed, when the shade covers the open app', async () => {
+  const { phone } = await onWard();
+  await setClock(phone, '2026-10-23T15:05');
+  phone.sqlite.failNextWrite();
+
+  await pressStop(phone);
+
+  expect(phone.notifications.titles).toContain('Work was not stopped');
 });

@@ -32,3 +32,11 @@ it.each([
 
   expect(screen.getByText(`${duration} / 320 h`)).toBeOnTheScreen();
 });
+
+it('keeps an end date that was picked as the picker already showed it', async () => {
+  await pickHalfPastTwoUntilSix('2026-10-20');
+
+  await pick('Start date', '2026-10-19');
+
+  expect(screen.getByText('27 h 30 min')).toBeOnTheScreen();
+});

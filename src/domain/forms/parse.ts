@@ -54,7 +54,7 @@ const NUMBER_FORMATS = [
 ];
 
 export function readNumber(field: keyof typeof UNITS, typed: string): Parsed<number> {
-  const text = typed.trim().replace(UNITS[field], '');
+  const text = typed.trim().replace(/\s+/g, ' ').replace(UNITS[field], '');
   if (AMBIGUOUS.test(text)) return refuse({ kind: 'ambiguousNumber' });
 
   const [, whole, fraction = ''] =

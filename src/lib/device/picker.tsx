@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { asUtc, readUtc, type WallClock } from '@/domain/time/calendar';
@@ -63,12 +63,26 @@ function AndroidPicker(props: PickerProps) {
 
 function IosPicker(props: PickerProps) {
   const { primary, danger } = palettes[props.scheme];
+  const utc = utcPickerProps(props);
+  const hasChanged = useRef(false);
+
+  function onValueChange(event: unknown, picked: Date) {
+    hasChanged.current = true;
+    utc.onValueChange(event, picked);
+  }
+
+  /** Tapping the value that is already shown sends no change, but the user has still picked it. */
+  function onDismiss() {
+    if (!hasChanged.current) props.onPick(props.value[props.part]);
+    hasChanged.current = false;
+  }
+
   return (
     <View style={[styles.compact, props.isInvalid && { borderColor: danger }]}>
       <DateTimePicker
-        {...utcPickerProps(props)}
-        // Tapping the value that is already shown sends no change, but the user has still picked it.
-        onDismiss={() => props.onPick(props.value[props.part])}
+        {...utc}
+        onValueChange={onValueChange}
+        onDismiss={onDismiss}
         display="compact"
         accessibilityLabel={props.label}
         locale={LANGUAGES[props.language].pickerLocale}

@@ -83,7 +83,7 @@ export function PinPad({ prompt, error, waitText, onSubmit, children }: Props) {
           <IconButton
             icon={Delete}
             label={t('pin.erase')}
-            onPress={() => setTyped(pin.slice(0, -1))}
+            onPress={() => setTyped(isTooLong ? pin : pin.slice(0, -1))}
             style={styles.key}
           />
           {digitKey('0')}

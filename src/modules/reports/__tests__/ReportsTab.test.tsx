@@ -90,3 +90,12 @@ it('says when the file cannot be made', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Could not export the file/);
 });
+
+it('starts no second export while one is being made', async () => {
+  const phone = await openOctober();
+  const writePdf = jest.spyOn(phone.files, 'writePdf').mockReturnValue(new Promise(() => {}));
+
+  for (const name of ['Share', 'Share', 'Save to a folder']) await tap(name);
+
+  expect(writePdf).toHaveBeenCalledTimes(1);
+});
