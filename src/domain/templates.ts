@@ -1,6 +1,14 @@
 import { daysToEnd, type ClockTimes, type EndHints } from './entries/endDay';
 import { isDeleted, type Template } from './records';
-import { addDays, addMinutes, asUtc, daysApart, type ClockTime, type Day } from './time/calendar';
+import {
+  addDays,
+  addMinutes,
+  daysApart,
+  minuteOfDay,
+  MINUTES_PER_DAY,
+  type ClockTime,
+  type Day,
+} from './time/calendar';
 import { MINUTE, type Instant, type Span } from './time/instant';
 import { dayAt, wallClockToInstant, type Zone } from './time/zone';
 
@@ -26,9 +34,8 @@ export function asFromTo({ startTime, durationMin }: TemplateHours): FromTo {
 }
 
 export function asTemplateHours({ from, to, daysLater }: FromTo): TemplateHours {
-  const start = asUtc({ day: ANY_DAY, time: from });
-  const end = asUtc({ day: addDays(ANY_DAY, daysLater), time: to });
-  return { startTime: from, durationMin: (end - start) / MINUTE };
+  const durationMin = daysLater * MINUTES_PER_DAY + minuteOfDay(to) - minuteOfDay(from);
+  return { startTime: from, durationMin };
 }
 
 /** The end's day follows the new time. `hints` is null once the user has picked that day. */

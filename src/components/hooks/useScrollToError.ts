@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type RefObject } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -7,12 +7,12 @@ import { spacing } from '@/theme';
 export function useScrollToError() {
   const [errorViews] = useState(() => new Set<View>());
   const scrollRef = useRef<ScrollView>(null);
-  // React Native's type for `innerViewRef` leaves out null.
-  const contentRef = useRef<View>(null) as RefObject<View>;
+  const contentRef = useRef<View>(null);
 
   const scrollToError = useCallback(async () => {
-    if (errorViews.size === 0) return;
-    const tops = await Promise.all([...errorViews].map((view) => topOf(view, contentRef.current)));
+    const content = contentRef.current;
+    if (!content || errorViews.size === 0) return;
+    const tops = await Promise.all([...errorViews].map((view) => topOf(view, content)));
     scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - spacing.lg) });
   }, [errorViews]);
 

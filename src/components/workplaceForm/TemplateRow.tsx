@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { TemplateForm } from '@/domain/forms/workplaceForm';
 import { asTemplateHours } from '@/domain/templates';
+import { MINUTES_PER_DAY } from '@/domain/time/calendar';
 import { formatHours } from '@/lib/i18n/dates';
 import { formatDuration } from '@/lib/i18n/durations';
 import { describeHours } from '@/lib/i18n/names';
@@ -29,7 +30,7 @@ export function TemplateRow({ template, isOpen, onTick, onToggleOpen }: Props) {
   const label = template.label.trim() || defaultLabel(t, template.hours);
   const hours = asTemplateHours(template.hours);
   // Past 24 h, the two times alone do not tell the length.
-  const showsLength = hours.durationMin > 24 * 60;
+  const showsLength = hours.durationMin > MINUTES_PER_DAY;
 
   return (
     <View style={styles.row}>

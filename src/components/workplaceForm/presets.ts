@@ -1,7 +1,6 @@
 import type { TemplateForm } from '@/domain/forms/workplaceForm';
-import { ANY_DAY, asTemplateHours, type FromTo } from '@/domain/templates';
-import { asUtc, type ClockTime } from '@/domain/time/calendar';
-import { HOUR } from '@/domain/time/instant';
+import { asTemplateHours, type FromTo } from '@/domain/templates';
+import { minuteOfDay } from '@/domain/time/calendar';
 import type { Translate } from '@/lib/i18n/translate';
 
 /** The usual shifts of a Polish hospital, whose working day is 7 h 35 min. */
@@ -27,10 +26,9 @@ export function withHours(t: Translate, template: TemplateForm, hours: FromTo): 
 /** The preset that starts within two hours of these hours, and differs in length by less than one. */
 export function presetLike(hours: FromTo) {
   const { startTime, durationMin } = asTemplateHours(hours);
-  const timeInMs = (time: ClockTime) => asUtc({ day: ANY_DAY, time });
   return PRESETS.find(
     (preset) =>
-      Math.abs(timeInMs(preset.startTime) - timeInMs(startTime)) <= 2 * HOUR &&
+      Math.abs(minuteOfDay(preset.startTime) - minuteOfDay(startTime)) <= 120 &&
       Math.abs(preset.durationMin - durationMin) < 60,
   );
 }

@@ -1,8 +1,7 @@
-import type { ClockTime } from '../time/calendar';
+import { minuteOfDay, MINUTES_PER_DAY, type ClockTime } from '../time/calendar';
 
 // The day on which a shift ends, for the entry editors and the template form.
 
-const MINUTES_PER_DAY = 24 * 60;
 /** A length within this many minutes of the expected one is a correction of the same shift. */
 const LENGTH_TOLERANCE_MINUTES = 120;
 
@@ -41,8 +40,4 @@ function daysKeepingLength({ from, to }: ClockTimes, minutes: number): number | 
   const missing = minutes - (minuteOfDay(to) - minuteOfDay(from));
   const days = Math.round(missing / MINUTES_PER_DAY);
   return Math.abs(missing - days * MINUTES_PER_DAY) <= LENGTH_TOLERANCE_MINUTES ? days : null;
-}
-
-function minuteOfDay(time: ClockTime): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }

@@ -14,7 +14,7 @@ export interface WallClock {
   time: ClockTime;
 }
 
-const MINUTES_PER_DAY = DAY / MINUTE;
+export const MINUTES_PER_DAY = DAY / MINUTE;
 
 /** The instant at which a clock in UTC shows this reading. UTC has no clock changes to trip on. */
 export function asUtc({ day, time }: WallClock): number {
@@ -24,6 +24,10 @@ export function asUtc({ day, time }: WallClock): number {
 export function readUtc(instant: number): WallClock {
   const iso = new Date(instant).toISOString();
   return { day: iso.slice(0, 10), time: iso.slice(11, 16) };
+}
+
+export function minuteOfDay(time: ClockTime): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 export function midnightOf(day: Day): WallClock {

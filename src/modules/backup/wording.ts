@@ -8,20 +8,19 @@ import {
   type Template,
   type Workplace,
 } from '@/domain/records';
-import { dayAt, type ZonedNow } from '@/domain/time/zone';
+import { dayAt } from '@/domain/time/zone';
 import { formatEntryTimes, formatNearDay } from '@/lib/i18n/dates';
 import { formatDuration } from '@/lib/i18n/durations';
 import { describeEarlierRates, formatRate } from '@/lib/i18n/money';
-import { nameTemplate, nameWorkplace } from '@/lib/i18n/names';
+import { nameTemplate, nameWorkplace, type EntryContext } from '@/lib/i18n/names';
 import type { Translate } from '@/lib/i18n/translate';
 
 // Puts the rows of a restore's summary into words.
 
 export type AnyRecord = Entry | Template | Workplace;
 
-export interface WordingContext extends ZonedNow {
+export interface WordingContext extends EntryContext {
   t: Translate;
-  workplaces: Workplace[];
 }
 
 export interface RowWording {

@@ -4,10 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { BackHeader } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Button, Dot, EmptyState, LinkRow, RowGroup } from '@/components/ui';
-import { toGrosze } from '@/domain/rates';
 import { withoutDeleted, type Workplace } from '@/domain/records';
 import { templatesAt } from '@/domain/templates';
-import { formatMoney } from '@/lib/i18n/money';
+import { formatRate } from '@/lib/i18n/money';
 import type { ScreenProps } from '@/navigation/routes';
 import { useStoreState } from '@/state/hooks';
 
@@ -17,10 +16,10 @@ export function WorkplaceList({ navigation }: ScreenProps<'Workplaces'>) {
   const open = (workplaceId: string | null) => navigation.navigate('Workplace', { workplaceId });
 
   function describe(workplace: Workplace): string {
-    const rate = toGrosze(workplace.hourlyRate);
+    const rate = workplace.hourlyRate;
     const details = [
       t('workplaces.templateCount', { count: templatesAt(workplace.id, templates).length }),
-      rate !== null && t('workplaces.perHour', { amount: formatMoney(t, rate) }),
+      rate !== null && t('workplaces.perHour', { amount: formatRate(t, rate) }),
       workplace.lat !== null && t('workplaces.hasLocation'),
     ];
     return details.filter(Boolean).join(', ');
